@@ -1,0 +1,34 @@
+import { HOUR } from '@fmd/core/time.js';
+import { createAttempts } from './attempts.js';
+import { createAuthenticator } from './authenticate.js';
+import { createFeedAuthenticator } from './feed-keys.js';
+import { passwordMethod } from './passwords.js';
+import { accountRoutes } from './routes.js';
+import { createSigner } from './secrets.js';
+import { createSessions } from './sessions.js';
+import { getUser } from './users.js';
+
+export async function createAccounts(platform) {
+  const { store, clock, duties } = platform;
+  const signer = await createSigner(store);
+  const sessions = createSessions(platform, signer);
+  const attempts = createAttempts(platform);
+  const methods = { password: passwordMethod };
+
+  const dropExpired = () =>
+    store.write(async (trx) => {
+      for (const table of ['sessions', 'challenges', 'signInAttempts']) {
+        await trx.deleteFrom(table).where('expiresAt', '<', clock.now()).execute();
+      }
+    });
+
+  return {
+    signer,
+    openSession: sessions.open,
+    authenticate: createAuthenticator(platform, signer),
+    authenticateFeed: createFeedAuthenticator(platform),
+    getUser: (id) => getUser(store.db, id),
+    routes: (app) => accountRoutes(app, { ...platform, sessions, attempts, methods }),
+    start: () => duties.hold('accounts', () => clock.every(HOUR, dropExpired)),
+  };
+}

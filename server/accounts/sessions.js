@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import { Refusal } from '@fmd/core/errors.js';
+import { DAY, MINUTE, toInstant } from '@fmd/core/time.js';
+import { digest, randomSecret } from './secrets.js';
+
+const ACCESS_LIFE = 15 * MINUTE;
+export const SESSION_LIFE = 30 * DAY;
+
+export const signedOut = () =>
+  new Refusal(401, 'unauthenticated', 'Your session has ended. Sign in again.');
+
+export async function endSessions(trx, announce, column, value) {
+  const ended = await trx
+    .deleteFrom('sessions')
+    .where(column, '=', value)
+    .returning(['id', 'owner'])
+    .execute();
+  for (const { id, owner } of ended) await announce('session.ended', { sessionId: id, owner });
+}
+
+export function createSessions({ store, clock }, signer) {
+  function tokens(sessionId, secret) {
+    const expiresAt = clock.now() + ACCESS_LIFE;
+    return {
+      accessToken: signer.sign('access', { sessionId, expiresAt }),
+      refreshToken: `${sessionId}.${secret}`,
+      expiresAt: toInstant(expiresAt),
+    };
+  }
+
+  /** The session of its current refresh token, or of the one before: a reply may have been lost. */
+  async function findByRefreshToken(db, refreshToken) {
+    const [id, secret = ''] = refreshToken.split('.');
+    const row = await db.selectFrom('sessions').selectAll().where('id', '=', id).executeTakeFirst();
+    const known = row && [row.refreshHash, row.previousHash].includes(digest(secret));
+    return known && row.expiresAt > clock.now() ? { id, secret } : null;
+  }
+
+  return {
+    async open(owner) {
+      const id = randomUUID();
+      const secret = randomSecret();
+      const row = { id, owner, refreshHash: digest(secret), expiresAt: clock.now() + SESSION_LIFE };
+      await store.write((trx) => trx.insertInto('sessions').values(row).execute());
+      return tokens(id, secret);
+    },
+
+    // The next secret follows from the one presented, so a retry, or a second browser tab, gets
+    // the same token again. A token dies once its successor has been used.
+    refresh: (refreshToken) =>
+      store.write(async (trx) => {
+        const session = await findByRefreshToken(trx, refreshToken);
+        if (!session) throw signedOut();
+        const next = signer.mac('refresh', session.secret);
+        await trx
+          .updateTable('sessions')
+          .set({
+            previousHash: digest(session.secret),
+            refreshHash: digest(next),
+            expiresAt: clock.now() + SESSION_LIFE,
+          })
+          .where('id', '=', session.id)
+          .execute();
+        return tokens(session.id, next);
+      }),
+
+    end: ({ accessToken, refreshToken }) =>
+      store.write(async (trx, announce) => {
+        const id =
+          signer.verify('access', accessToken)?.sessionId ??
+          (refreshToken && (await findByRefreshToken(trx, refreshToken))?.id);
+        if (id) await endSessions(trx, announce, 'id', id);
+      }),
+  };
+}

@@ -1,0 +1,61 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { migrate } from './migrate.js';
+
+export const sqliteFile = (dataDir) => join(dataDir, 'fmd.sqlite');
+
+async function openEngine({ dataDir, databaseUrl, log }) {
+  if (databaseUrl) return (await import('./postgres.js')).openPostgres(databaseUrl, log);
+  const { openSqlite } = await import('./sqlite.js');
+  if (!dataDir) return openSqlite(':memory:');
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  return openSqlite(sqliteFile(dataDir));
+}
+
+/**
+ * Opens and migrates the database: PostgreSQL with `databaseUrl`, else SQLite in `dataDir`, else
+ * SQLite in memory. Read through `db`, and make every change through `write`.
+ */
+export async function openStore(options) {
+  const opened = await openEngine(options);
+  const { engine, db, transact } = opened;
+  try {
+    await migrate(opened);
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+  const listeners = new Set();
+
+  return {
+    engine,
+    db,
+
+    /**
+     * Runs `work(trx, announce)` as the only writer. `await announce(topic, message)` records an
+     * event that every server's bus delivers if, and only if, the transaction commits.
+     * Inside `work` use `trx`: `db` and a nested `write` would wait for this very transaction.
+     */
+    async write(work) {
+      let announced = false;
+      const result = await transact((trx) =>
+        work(trx, async (topic, message = {}) => {
+          announced = true;
+          await trx
+            .insertInto('events')
+            .values({ topic, message: JSON.stringify(message) })
+            .execute();
+        }),
+      );
+      if (announced) for (const listener of listeners) listener();
+      return result;
+    },
+
+    onAnnounced(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    close: () => db.destroy(),
+  };
+}

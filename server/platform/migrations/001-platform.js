@@ -1,0 +1,16 @@
+import { primary, required } from '../database/columns.js';
+
+export async function up(db, engine) {
+  await db.schema
+    .createTable('meta')
+    .addColumn('key', 'text', primary)
+    .addColumn('value', 'text', required)
+    .execute();
+
+  await db.schema
+    .createTable('events')
+    .addColumn('seq', engine === 'sqlite' ? 'integer' : 'bigserial', primary)
+    .addColumn('topic', 'text', required)
+    .addColumn('message', 'text', required)
+    .execute();
+}

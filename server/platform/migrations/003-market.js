@@ -1,0 +1,55 @@
+import { primary, required } from '../database/columns.js';
+
+export async function up(db) {
+  await db.schema
+    .createTable('companies')
+    .addColumn('id', 'text', primary)
+    .addColumn('cik', 'text', (column) => column.unique())
+    .addColumn('name', 'text', required)
+    .addColumn('sector', 'text')
+    .addColumn('country', 'text')
+    .addColumn('details', 'text', (column) => column.notNull().defaultTo('{}'))
+    .execute();
+
+  // `details` is the JSON of an instrument's other fields, which depend on its asset class.
+  await db.schema
+    .createTable('instruments')
+    .addColumn('ric', 'text', primary)
+    .addColumn('name', 'text', required)
+    .addColumn('assetClass', 'text', required)
+    .addColumn('currency', 'text', required)
+    .addColumn('exchange', 'text', required)
+    .addColumn('companyId', 'text')
+    .addColumn('details', 'text', (column) => column.notNull().defaultTo('{}'))
+    .execute();
+  await db.schema
+    .createIndex('instrumentsByCompany')
+    .on('instruments')
+    .column('companyId')
+    .execute();
+
+  const createBars = (table, timeType) =>
+    db.schema
+      .createTable(table)
+      .addColumn('ric', 'text', required)
+      .addColumn('time', timeType, required)
+      .addColumn('open', 'text')
+      .addColumn('high', 'text')
+      .addColumn('low', 'text')
+      .addColumn('close', 'text', required)
+      .addColumn('volume', 'text')
+      .addPrimaryKeyConstraint(`${table}Key`, ['ric', 'time'])
+      .execute();
+  await createBars('minuteBars', 'bigint');
+  await createBars('dailyBars', 'text');
+
+  // From the trading day `day` on, `sharesBefore` shares are `sharesAfter`.
+  await db.schema
+    .createTable('splits')
+    .addColumn('ric', 'text', required)
+    .addColumn('day', 'text', required)
+    .addColumn('sharesBefore', 'text', required)
+    .addColumn('sharesAfter', 'text', required)
+    .addPrimaryKeyConstraint('splitsKey', ['ric', 'day'])
+    .execute();
+}
