@@ -21,3 +21,9 @@ export const userIdForm = object({ userId: userIdRule });
 export const passwordForm = object({
   password: string().required('Enter your password.').max(1024, 'That password is too long.'),
 });
+
+export const codeForm = object({
+  code: string()
+    .trim()
+    .matches(new RegExp(`^\\d{${CODE_LENGTH}}$`), `Enter the ${CODE_LENGTH}-digit code.`),
+});

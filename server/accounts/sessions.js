@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@fmd/core/errors.js';
-import { DAY, MINUTE, toInstant } from '@fmd/core/time.js';
+import { DAY, MINUTE, SECOND, toInstant } from '@fmd/core/time.js';
 import { digest, randomSecret } from './secrets.js';
 
 const ACCESS_LIFE = 15 * MINUTE;
@@ -25,6 +25,7 @@ export function createSessions({ store, clock }, signer) {
       accessToken: signer.sign('access', { sessionId, expiresAt }),
       refreshToken: `${sessionId}.${secret}`,
       expiresAt: toInstant(expiresAt),
+      expiresIn: ACCESS_LIFE / SECOND,
     };
   }
 

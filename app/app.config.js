@@ -1,0 +1,26 @@
+module.exports = {
+  name: 'Financial Market Data',
+  slug: 'financial-market-data',
+  version: '1.0.0',
+  scheme: 'fmd',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: 'app.financialmarketdata', supportsTablet: true },
+  android: {
+    package: 'app.financialmarketdata',
+    allowBackup: false,
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  web: { output: 'single', themeColor: '#E6E0E9' },
+  experiments: { baseUrl: '/app' },
+  plugins: [
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-calendar',
+      { calendarPermission: 'Adds company events to your calendar.', remindersPermission: false },
+    ],
+  ],
+};

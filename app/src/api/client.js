@@ -1,0 +1,30 @@
+import { send } from './http';
+import { accessToken } from './tokens';
+
+export { ApiError } from './http';
+
+export const clientEvents = { onNoAccess: () => {} };
+
+async function call(request) {
+  const sendWith = (token) =>
+    send({ ...request, headers: { ...request.headers, Authorization: `Bearer ${token}` } });
+
+  const token = await accessToken();
+  try {
+    return await sendWith(token).catch(async (error) => {
+      if (error.status !== 401) throw error;
+      return sendWith(await accessToken(token));
+    });
+  } catch (error) {
+    if (error.reason === 'entitlement') clientEvents.onNoAccess();
+    throw error;
+  }
+}
+
+/** Signed-in calls. `options` are axios's: `params`, `headers`, `signal`. */
+export const api = {
+  get: (url, options) => call({ ...options, method: 'get', url }),
+  post: (url, data, options) => call({ ...options, method: 'post', url, data }),
+  put: (url, data, options) => call({ ...options, method: 'put', url, data }),
+  delete: (url, options) => call({ ...options, method: 'delete', url }),
+};

@@ -1,0 +1,52 @@
+import { TextInput, View } from 'react-native';
+import { createStyles, radius, space, useTheme } from '../../theme';
+import { Text } from './Text';
+
+/** A labelled input with its error beneath. `accessory` sits inside, at the right. */
+export function Field({ label, error, accessory, style, ...input }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.field, style]}>
+      <Text variant="row" tone="muted">
+        {label}
+      </Text>
+      <View style={[styles.box, error && styles.wrong]}>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.muted}
+          style={styles.input}
+          {...input}
+        />
+        {accessory}
+      </View>
+      {error ? (
+        <Text role="alert" variant="note" tone="danger">
+          {error}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  field: { gap: 6 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.field,
+    backgroundColor: colors.card,
+  },
+  wrong: { borderColor: colors.danger },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 46,
+    paddingHorizontal: space.md,
+    borderRadius: radius.field,
+    fontSize: 16,
+    color: colors.text,
+  },
+}));

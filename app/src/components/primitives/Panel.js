@@ -1,0 +1,80 @@
+import { View } from 'react-native';
+import { createStyles, radius, space, TOUCH } from '../../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export function Panel({ title, style, children }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.panel, style]}>
+      {title ? (
+        <Text role="heading" variant="heading" tone="title" style={styles.title}>
+          {title}
+        </Text>
+      ) : null}
+      {children}
+    </View>
+  );
+}
+
+/** A label, with an optional `note` under it, and a `value` or children at the right. */
+export function RuledRow({ label, note, value, last, onPress, style, children, ...props }) {
+  const styles = useStyles();
+  const Row = onPress ? Touchable : View;
+  return (
+    <Row onPress={onPress} style={[styles.row, !last && styles.ruled, style]} {...props}>
+      <View style={styles.words}>
+        <Text variant="row" tone={value === undefined ? 'text' : 'muted'}>
+          {label}
+        </Text>
+        {note ? (
+          <Text variant="note" tone="muted">
+            {note}
+          </Text>
+        ) : null}
+      </View>
+      {value === undefined ? null : (
+        <Text variant="row" tabular style={styles.value}>
+          {value ?? '—'}
+        </Text>
+      )}
+      {children}
+    </Row>
+  );
+}
+
+export function Tag({ label, tone = 'onAction', fill = 'action', style }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.tag, styles[fill], style]}>
+      <Text variant="badge" tone={tone}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  panel: {
+    backgroundColor: colors.panel,
+    borderRadius: radius.panel,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  title: { paddingVertical: space.sm },
+  row: {
+    minHeight: TOUCH,
+    paddingVertical: space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+  },
+  ruled: { borderBottomWidth: 1, borderColor: colors.line },
+  words: { flex: 1, gap: 2 },
+  value: { maxWidth: '65%', textAlign: 'right' },
+  tag: { borderRadius: radius.pill, paddingHorizontal: 6, paddingVertical: 2 },
+  action: { backgroundColor: colors.action },
+  chrome: { backgroundColor: colors.chrome },
+  danger: { backgroundColor: colors.danger },
+  delayedTint: { backgroundColor: colors.delayedTint },
+}));

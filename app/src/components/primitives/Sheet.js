@@ -1,0 +1,55 @@
+import X from 'lucide-react-native/icons/x';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles, radius, READING_WIDTH, space } from '../../theme';
+import { IconButton } from './Button';
+import { Text } from './Text';
+
+/** A bottom sheet. Put content that may overflow in a ScrollView. */
+export function Sheet({ visible, title, onClose, tall, children }) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  if (!visible) return null;
+  return (
+    <Modal transparent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={onClose}
+        />
+        <View style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom + space.md }]}>
+          <View style={styles.head}>
+            <Text role="heading" variant="heading" tone="title" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton label="Close" icon={X} onPress={onClose} />
+          </View>
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  scrim: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    backgroundColor: colors.scrim,
+  },
+  sheet: {
+    width: '100%',
+    maxWidth: READING_WIDTH,
+    maxHeight: '85%',
+    paddingHorizontal: space.lg,
+    backgroundColor: colors.page,
+    borderTopLeftRadius: radius.dialog,
+    borderTopRightRadius: radius.dialog,
+  },
+  tall: { height: '70%' },
+  head: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.xs },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,65 @@
+import { MESSAGES } from '@fmd/core/errors.js';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { space, useTheme } from '../../theme';
+import { Button } from './Button';
+import { Text } from './Text';
+
+/** `action` is `{ label, onPress }`. */
+export function EmptyState({ icon: Icon, title, note, action, children }) {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.state}>
+      {Icon ? <Icon size={48} strokeWidth={1.5} color={colors.outline} /> : null}
+      <Text role="heading" variant="heading" tone="title" style={styles.words}>
+        {title}
+      </Text>
+      {note ? (
+        <Text variant="note" tone="muted" style={styles.words}>
+          {note}
+        </Text>
+      ) : null}
+      {action ? <Button {...action} /> : null}
+      {children}
+    </View>
+  );
+}
+
+export function ErrorState({ error, onRetry }) {
+  const title = error?.reason ? error.message : MESSAGES.unavailable;
+  return (
+    <EmptyState
+      icon={CloudOff}
+      title={title}
+      action={{ label: 'Retry', onPress: () => onRetry() }}
+    />
+  );
+}
+
+export function Loading() {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.state}>
+      <ActivityIndicator aria-label="Loading" size="large" color={colors.action} />
+    </View>
+  );
+}
+
+/** Shows `children(data)` once a query has data, and until then its progress or its failure. */
+export function QueryState({ query, children }) {
+  if (query.data !== undefined) return children(query.data);
+  if (query.isError || query.isPaused)
+    return <ErrorState error={query.error} onRetry={query.refetch} />;
+  return <Loading />;
+}
+
+const styles = StyleSheet.create({
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.xxl,
+    gap: space.md,
+  },
+  words: { textAlign: 'center', maxWidth: 340 },
+});

@@ -1,0 +1,8 @@
+export { Button, IconButton } from './Button';
+export { Field } from './Field';
+export { Panel, RuledRow, Tag } from './Panel';
+export { Pills, SubPills } from './Pills';
+export { Sheet } from './Sheet';
+export { EmptyState, ErrorState, Loading, QueryState } from './States';
+export { Text } from './Text';
+export { Touchable } from './Touchable';

@@ -1,0 +1,53 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  createNavigationContainerRef,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AlertsScreen } from '../screens/AlertsScreen';
+
+import { MoreScreen } from '../screens/MoreScreen';
+
+import { NewsScreen } from '../screens/NewsScreen';
+
+import { SearchScreen } from '../screens/SearchScreen';
+
+import { WatchlistsScreen } from '../screens/WatchlistsScreen';
+import { useTheme } from '../theme';
+import { TabBar } from './TabBar';
+
+export const navigationRef = createNavigationContainerRef();
+
+const Tab = createBottomTabNavigator();
+const Stack = createNativeStackNavigator();
+const OWN_HEADERS = { headerShown: false };
+const DOCUMENT_TITLE = { formatter: () => 'Financial Market Data' };
+
+function Tabs() {
+  return (
+    <Tab.Navigator screenOptions={OWN_HEADERS} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Watchlists" component={WatchlistsScreen} />
+      <Tab.Screen name="News" component={NewsScreen} />
+      <Tab.Screen name="Search" component={SearchScreen} />
+      <Tab.Screen name="Alerts" component={AlertsScreen} />
+      <Tab.Screen name="More" component={MoreScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export function Navigator() {
+  const { dark, colors } = useTheme();
+  const theme = {
+    ...DefaultTheme,
+    dark,
+    colors: { ...DefaultTheme.colors, background: colors.page },
+  };
+  return (
+    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={DOCUMENT_TITLE}>
+      <Stack.Navigator screenOptions={OWN_HEADERS}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

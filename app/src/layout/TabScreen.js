@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+import Search from 'lucide-react-native/icons/search';
+import { View } from 'react-native';
+import { Text, Touchable } from '../components/primitives';
+import { useSession } from '../store/session';
+import { createStyles, radius, space, TOUCH, useTheme } from '../theme';
+import { HeaderBar } from './HeaderBar';
+import { UnreadCount } from './UnreadCount';
+
+/** A tab's frame: avatar, search capsule (or `centre` in its place) and bell over the content. */
+export function TabScreen({ centre, children }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { navigate } = useNavigation();
+  const name = useSession((session) => session.user?.displayName ?? '');
+  const initials = name
+    .split(/\s+/, 2)
+    .map((word) => [...word][0])
+    .join('');
+
+  return (
+    <View style={styles.screen}>
+      <HeaderBar>
+        <Touchable aria-label="Profile" onPress={() => navigate('More')} style={styles.target}>
+          <View style={[styles.disc, styles.avatar]}>
+            <Text variant="pill" tone="title">
+              {initials.toUpperCase()}
+            </Text>
+          </View>
+        </Touchable>
+        {centre ?? (
+          <Touchable onPress={() => navigate('Search')} style={styles.search}>
+            <View style={styles.capsule}>
+              <Search size={16} color={colors.muted} />
+              <Text variant="note" tone="muted" numberOfLines={1}>
+                Search markets and news
+              </Text>
+            </View>
+          </Touchable>
+        )}
+        <Touchable
+          aria-label="Open alerts"
+          onPress={() => navigate('Alerts')}
+          style={styles.target}
+        >
+          <View style={styles.disc}>
+            <Bell size={18} color={colors.onAction} />
+            <UnreadCount tab="Alerts" />
+          </View>
+        </Touchable>
+      </HeaderBar>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  target: { width: TOUCH, height: TOUCH, alignItems: 'center', justifyContent: 'center' },
+  disc: {
+    width: 34,
+    height: 34,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.action,
+  },
+  avatar: { backgroundColor: colors.card },
+  search: { flex: 1, minHeight: TOUCH, justifyContent: 'center' },
+  capsule: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.pill,
+    backgroundColor: colors.card,
+  },
+}));
