@@ -1,0 +1,76 @@
+import { inChunks, upsert } from './batch.js';
+
+const INSTRUMENT_DEFAULTS = { decimals: null, delayMinutes: 0, quoteUnit: null };
+
+const given = (record) =>
+  Object.fromEntries(Object.entries(record ?? {}).filter(([, value]) => value != null));
+const fromRow = ({ details, ...columns }) => ({ ...JSON.parse(details), ...columns });
+
+/** A field left out never erases a stored one, and a `guessed` one only fills a gap. */
+const merge = (stored, { guessed, ...record }) => ({
+  ...guessed,
+  ...given(stored),
+  ...given(record),
+});
+
+export function instrumentFromRow(row) {
+  const instrument = { ...INSTRUMENT_DEFAULTS, ...fromRow(row) };
+  if (instrument.currency === 'GBX') instrument.quoteUnit ??= 'pence';
+  return instrument;
+}
+
+export function instrumentToRow(instrument) {
+  const { ric, name, assetClass, currency, exchange, companyId = null, ...details } = instrument;
+  return { ric, name, assetClass, currency, exchange, companyId, details: JSON.stringify(details) };
+}
+
+function companyToRow({ id, cik = null, name, sector = null, country = null, ...details }) {
+  return { id, cik, name, sector, country, details: JSON.stringify(details) };
+}
+
+const rowsWhere = (trx, table, column, values) =>
+  values.length > 0 ? trx.selectFrom(table).selectAll().where(column, 'in', values).execute() : [];
+
+export const padCik = (cik) => String(cik).padStart(10, '0');
+
+/** Adds or updates valid instruments. */
+export async function saveInstruments(store, instruments) {
+  for (const chunk of inChunks(instruments)) {
+    await store.write(async (trx, announce) => {
+      const rics = [...new Set(chunk.map(({ ric }) => ric))];
+      const rows = await rowsWhere(trx, 'instruments', 'ric', rics);
+      const merged = new Map(rows.map((row) => [row.ric, fromRow(row)]));
+      for (const record of chunk) merged.set(record.ric, merge(merged.get(record.ric), record));
+      await upsert(trx, 'instruments', ['ric'], [...merged.values()].map(instrumentToRow));
+      await announce('instruments.changed', { rics });
+    });
+  }
+}
+
+/**
+ * Adds or updates valid companies and gives their ids, in order. A known CIK decides which company
+ * is meant; a new company without an `id` takes its ten-digit CIK.
+ */
+export async function saveCompanies(store, companies) {
+  const ids = [];
+  for (const chunk of inChunks(companies)) {
+    await store.write(async (trx, announce) => {
+      const records = chunk.map((record) => ({ ...record, cik: record.cik && padCik(record.cik) }));
+      const ciks = records.map(({ cik }) => cik).filter(Boolean);
+      const known = await rowsWhere(trx, 'companies', 'cik', ciks);
+      const idOfCik = new Map(known.map(({ cik, id }) => [cik, id]));
+      for (const record of records) {
+        record.id = idOfCik.get(record.cik) ?? record.id ?? record.cik;
+        if (record.cik) idOfCik.set(record.cik, record.id);
+        ids.push(record.id);
+      }
+      const changed = [...new Set(records.map(({ id }) => id))];
+      const rows = await rowsWhere(trx, 'companies', 'id', changed);
+      const merged = new Map(rows.map((row) => [row.id, fromRow(row)]));
+      for (const record of records) merged.set(record.id, merge(merged.get(record.id), record));
+      await upsert(trx, 'companies', ['id'], [...merged.values()].map(companyToRow));
+      await announce('companies.changed', { ids: changed });
+    });
+  }
+  return ids;
+}
