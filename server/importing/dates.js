@@ -1,0 +1,80 @@
+const MONTHS = [
+  'jan ene gen',
+  'feb fev',
+  'mar mrz maart mrt',
+  'apr avr abr',
+  'may mai mag mei',
+  'jun juin giu',
+  'jul juil lug',
+  'aug aou ago',
+  'sep set',
+  'oct okt ott out',
+  'nov',
+  'dec dez dic',
+].map((names) => names.split(' '));
+
+const CLOCK =
+  /(?:T|,? +|^)(\d\d?):(\d\d)(?::(\d\d)(?:[.,](\d{1,9}))?)? ?([ap]m)? ?(Z|UTC|GMT)?(?:([+-])(\d\d):?(\d\d)?)?$/i;
+const YEAR_LAST = /^(\d\d?)([-./])(\d\d?)\2(\d{4}|\d\d)(?!\d)/;
+const two = (number) => String(number).padStart(2, '0');
+
+function toDay(yearText, month, day) {
+  const short = Number(yearText);
+  const year = yearText.length === 2 ? short + (short < 50 ? 2000 : 1900) : short;
+  const date = new Date(Date.UTC(year, month - 1, day));
+  const real = date.getUTCFullYear() === year && date.getUTCMonth() === month - 1;
+  return real && year >= 1700 ? `${year}-${two(month)}-${two(day)}` : null;
+}
+
+function monthNamed(word) {
+  const bare = word.normalize('NFD').toLowerCase().replace(/\W/g, '');
+  return MONTHS.findIndex((names) => names.some((name) => bare.startsWith(name))) + 1;
+}
+
+function readCalendarDay(text, order) {
+  let parts = /^(\d{4})[-./](\d\d?)[-./](\d\d?)$/.exec(text) ?? /^(\d{4})(\d\d)(\d\d)$/.exec(text);
+  if (parts) return toDay(parts[1], +parts[2], +parts[3]);
+  if ((parts = YEAR_LAST.exec(text))?.[0] === text) {
+    const [, first, mark, second, year] = parts;
+    const settled = order ?? (mark === '.' ? 'dmy' : dateOrderOf(text));
+    if (settled === 'either') return null;
+    return settled === 'mdy' ? toDay(year, +first, +second) : toDay(year, +second, +first);
+  }
+  if ((parts = /^(\d\d?)[-./ ]+(\p{L}+)[-./, ]+(\d{4}|\d\d)$/u.exec(text))) {
+    return toDay(parts[3], monthNamed(parts[2]), +parts[1]);
+  }
+  parts = /^(?:\p{L}+, )?(\p{L}+)\.? (\d\d?),? (\d{4})$/u.exec(text);
+  return parts && toDay(parts[3], monthNamed(parts[1]), +parts[2]);
+}
+
+/** The order that a date proves: 'dmy', 'mdy', 'either' (as `03/04/2025`), or null if it needs none. */
+export function dateOrderOf(text) {
+  const [, first, mark, second] = YEAR_LAST.exec(text) ?? [];
+  if (!mark || +first === +second) return null;
+  if (second > 12) return first > 12 ? null : 'mdy';
+  return first > 12 || mark === '.' ? 'dmy' : 'either';
+}
+
+/**
+ * A date with or without a time: `{ day, clock, offset }`, or null. `day` is as written, `clock` is
+ * milliseconds into it and `offset` milliseconds east of UTC; each is null if the text has none.
+ */
+export function readStamp(text, order) {
+  if (!text || text.length > 60) return null;
+  if (/^(\d{9,10}|\d{12,13})$/.test(text) && !/^(19|20)\d{10}$/.test(text)) {
+    return readStamp(new Date(text.length > 10 ? +text : text * 1000).toISOString());
+  }
+  const time = text.includes(':') ? CLOCK.exec(text) : null;
+  const day = readCalendarDay(time ? text.slice(0, time.index) : text, order);
+  if (!day || !time) return day && { day, clock: null, offset: null };
+  const [, hours, minutes, seconds = 0, fraction = '', half, utc, sign, east, eastMinutes] = time;
+  if (hours > (half ? 12 : 23) || minutes > 59 || seconds > 59) return null;
+  const hour = half ? (hours % 12) + (/p/i.test(half) ? 12 : 0) : +hours;
+  const clock =
+    ((hour * 60 + +minutes) * 60 + +seconds) * 1000 + +fraction.padEnd(3, '0').slice(0, 3);
+  const shift = (east * 60 + +(eastMinutes ?? 0)) * 60_000;
+  return { day, clock, offset: sign ? (sign === '-' ? -shift : shift) : utc ? 0 : null };
+}
+
+/** The `YYYY-MM-DD` of a date as written; null if unreadable, or ambiguous with no `order`. */
+export const readDay = (text, order) => readStamp(text, order)?.day ?? null;
