@@ -1,3 +1,86 @@
-export function createSync() {
-  return {};
+import { toSettings } from '@fmd/core/settings.js';
+import { USER_SETTINGS, WATCHLISTS } from '@fmd/core/sync/kinds.js';
+import { DAY, HOUR } from '@fmd/core/time.js';
+import { ricsOf, toItems } from '@fmd/core/watchlists.js';
+import { findRow, liveRows, rowsOfKind, saveVersion, toRecord } from './records.js';
+import { syncRoutes } from './routes.js';
+import { applyWrite } from './writes.js';
+
+const RECEIPT_LIFE = 30 * DAY;
+
+function followSymbol(list, { ric, newRic }) {
+  const rics = ricsOf(list);
+  if (!rics.includes(ric)) return null;
+  return { items: toItems([...new Set(rics.map((held) => (held === ric ? newRic : held)))]) };
+}
+
+/** Versioned records of each user: watchlists, settings, and the kinds that others register. */
+export function createSync(platform, { market }) {
+  const { store, clock, duties } = platform;
+  const kinds = new Map([WATCHLISTS, USER_SETTINGS].map((kind) => [kind.name, kind]));
+
+  /**
+   * An edit by the server, inside the caller's transaction. `change(record, owner)` gives the
+   * fields to replace, or null. Deleted records are included, as they may be restored.
+   */
+  async function rewrite(trx, announce, name, change) {
+    const kind = kinds.get(name);
+    for (const previous of await rowsOfKind(trx, kind).execute()) {
+      const { owner, id, deletedAt } = previous;
+      const changed = change(toRecord(previous), owner);
+      if (!changed) continue;
+      const fields = { ...JSON.parse(previous.fields), ...changed };
+      const edit = { owner, id, previous, fields, deletedAt, now: clock.now(), byServer: true };
+      await saveVersion(trx, announce, kind, edit);
+    }
+  }
+
+  async function get(name, owner, id, db = store.db) {
+    const row = await findRow(db, kinds.get(name), owner, id);
+    return row && row.deletedAt == null ? toRecord(row) : null;
+  }
+
+  market.onAction?.(async (trx, announce, action) => {
+    if (action.type !== 'symbol_change') return;
+    await rewrite(trx, announce, WATCHLISTS.name, (list) => followSymbol(list, action));
+  });
+
+  const pruneReceipts = () =>
+    store.write((trx) =>
+      trx
+        .deleteFrom('receipts')
+        .where('createdAt', '<', clock.now() - RECEIPT_LIFE)
+        .execute(),
+    );
+
+  return {
+    /**
+     * Adds a kind (see core/sync/kinds.js) before routes are built. It may also have
+     * `check(trx, { owner, id, fields, previous })` to refuse a write,
+     * `onWrite(trx, announce, { owner, record, previous, byServer })` to act within it, and
+     * `decorate(db, owner, records)` to add what lies outside the version.
+     */
+    register: (kind) => kinds.set(kind.name, kind),
+    rewrite,
+    get,
+    watchlist: (owner, id) => get(WATCHLISTS.name, owner, id),
+    settings: async (owner, db = store.db) =>
+      toSettings((await liveRows(db, USER_SETTINGS, owner)).map(toRecord)),
+
+    /** Every user's records of a kind, each with its `owner`. */
+    async all(name, db = store.db) {
+      const rows = await rowsOfKind(db, kinds.get(name)).where('deletedAt', 'is', null).execute();
+      return rows.map((row) => ({ ...toRecord(row), owner: row.owner }));
+    },
+
+    async create(name, owner, id, input) {
+      const write = { action: 'put', owner, id, version: 0, input };
+      const { status, body } = await applyWrite(platform, kinds.get(name), write);
+      if (status !== 200) throw new Error(body.message);
+      return body;
+    },
+
+    routes: (app) => syncRoutes(app, platform, [...kinds.values()]),
+    start: () => duties.hold('receipts', () => clock.every(HOUR, pruneReceipts)),
+  };
 }

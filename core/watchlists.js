@@ -1,0 +1,45 @@
+import { array, number, object, string } from 'yup';
+import { invalid, MESSAGES } from './errors.js';
+
+export const MAX_WATCHLISTS = 50;
+export const MAX_ITEMS = 200;
+export const MAX_NAME_LENGTH = 40;
+export const VIEW_MODES = ['compact', 'detailed', 'fx'];
+export const TOO_MANY_LISTS = `You can have up to ${MAX_WATCHLISTS} watchlists.`;
+export const TOO_MANY_ITEMS = `A watchlist holds up to ${MAX_ITEMS} instruments.`;
+
+export const watchlistName = string()
+  .typeError('The name must be text.')
+  .trim()
+  .required('Enter a name for the list.')
+  .test(
+    'length',
+    `Use up to ${MAX_NAME_LENGTH} characters.`,
+    (name = '') => [...(name ?? '')].length <= MAX_NAME_LENGTH,
+  );
+
+const item = object({
+  ric: string().required('Each item needs a ric.').max(64),
+  position: number().integer(),
+});
+
+export const watchlistSchema = object({
+  name: watchlistName,
+  viewMode: string().oneOf(VIEW_MODES).default('compact'),
+  items: array(item.required())
+    .required('Send the items of the list, even if there are none.')
+    .max(MAX_ITEMS, TOO_MANY_ITEMS),
+});
+
+export const toItems = (rics) => rics.map((ric, position) => ({ ric, position }));
+export const ricsOf = (list) => list.items.map(({ ric }) => ric);
+
+/** Puts items in the order of their positions and numbers them from 0. */
+export function orderItems(items) {
+  const rics = items
+    .map(({ ric, position }, index) => ({ ric, position: position ?? index }))
+    .sort((a, b) => a.position - b.position)
+    .map(({ ric }) => ric);
+  if (new Set(rics).size < rics.length) throw invalid(MESSAGES.duplicateItem, 'duplicate');
+  return toItems(rics);
+}

@@ -1,0 +1,70 @@
+import { RESTORE_DAYS } from '@fmd/core/sync/kinds.js';
+import { DAY, toInstant } from '@fmd/core/time.js';
+
+const DELETED_SHOWN = 200;
+
+export const toRecord = (row) => ({
+  ...JSON.parse(row.fields),
+  id: row.id,
+  version: row.version,
+  createdAt: toInstant(row.createdAt),
+  updatedAt: toInstant(row.updatedAt),
+  ...(row.deletedAt != null && { deletedAt: toInstant(row.deletedAt) }),
+});
+
+export const restorableSince = (now) => now - RESTORE_DAYS * DAY;
+
+export const rowsOfKind = (db, kind) =>
+  db.selectFrom('records').selectAll().where('kind', '=', kind.name);
+
+const rowsOf = (db, kind, owner) => rowsOfKind(db, kind).where('owner', '=', owner);
+
+export const findRow = (db, kind, owner, id) =>
+  rowsOf(db, kind, owner).where('id', '=', id).executeTakeFirst();
+
+export const liveRows = (db, kind, owner) =>
+  rowsOf(db, kind, owner)
+    .where('deletedAt', 'is', null)
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
+
+export const deletedRows = (db, kind, owner, now) =>
+  rowsOf(db, kind, owner)
+    .where('deletedAt', '>', restorableSince(now))
+    .orderBy('deletedAt', 'desc')
+    .limit(DELETED_SHOWN)
+    .execute();
+
+/** Records as clients see them, with whatever their kind keeps outside the version. */
+export async function present(db, kind, owner, rows) {
+  const records = rows.map(toRecord);
+  return kind.decorate ? kind.decorate(db, owner, records) : records;
+}
+
+/** Stores the version after `previous` (a row, if there is one) and tells the owner's devices. */
+export async function saveVersion(trx, announce, kind, change) {
+  const { owner, id, previous, fields, now, deletedAt = null, byServer = false } = change;
+  const next = {
+    version: (previous?.version ?? 0) + 1,
+    fields: fields ? JSON.stringify(fields) : previous.fields,
+    updatedAt: now,
+    deletedAt,
+  };
+  const row = { owner, kind: kind.name, id, createdAt: previous?.createdAt ?? now, ...next };
+  await trx
+    .insertInto('records')
+    .values(row)
+    .onConflict((conflict) => conflict.columns(['owner', 'kind', 'id']).doUpdateSet(next))
+    .execute();
+  await kind.onWrite?.(trx, announce, {
+    owner,
+    record: toRecord(row),
+    previous: previous ? toRecord(previous) : null,
+    byServer,
+  });
+  const [record] = await present(trx, kind, owner, [row]);
+  await announce('record.changed', { owner, kind: kind.name, id, deleted: deletedAt != null });
+  await announce('stream.user', { owner, message: { type: 'record', kind: kind.name, record } });
+  return record;
+}

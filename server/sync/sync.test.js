@@ -1,0 +1,80 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DAY } from '@fmd/core/time.js';
+import { ricsOf, toItems } from '@fmd/core/watchlists.js';
+import { startServer } from '../testing/server.js';
+
+const list = (fields) => ({ name: 'Banks', items: [], viewMode: 'compact', version: 0, ...fields });
+
+async function signedIn(t, options) {
+  const server = await startServer(t, options);
+  return { server, user: await server.signIn() };
+}
+
+test('the manual order of a list is kept (case 22)', async (t) => {
+  const { user } = await signedIn(t);
+  await user.put('/watchlists/a', list({ items: toItems(['Z', 'A', 'M']).reverse() }));
+  const [stored] = (await user.get('/watchlists')).body.watchlists;
+  assert.deepEqual(ricsOf(stored), ['Z', 'A', 'M']);
+});
+
+test('a stale write or delete gets the server copy and changes nothing', async (t) => {
+  const { user } = await signedIn(t);
+  await user.put('/watchlists/a', list());
+  const { body: current } = await user.put('/watchlists/a', list({ name: 'New', version: 1 }));
+  const expected = { reason: 'conflict', message: 'Updated from another device', current };
+  assert.deepEqual((await user.put('/watchlists/a', list({ version: 1 }))).body, expected);
+  assert.deepEqual((await user.delete('/watchlists/a?version=1')).body, expected);
+});
+
+test('a retry gets the first reply, also after a restart', async (t) => {
+  const { server, user } = await signedIn(t, { durable: true });
+  const key = { 'idempotency-key': 'one' };
+  const first = await user.put('/watchlists/a', list(), key);
+  await server.restart();
+  assert.deepEqual((await user.put('/watchlists/a', list(), key)).body, first.body);
+  assert.equal((await user.put('/watchlists/a', list({ name: 'Other' }), key)).status, 422);
+});
+
+test('blank names, duplicates and lists past the limits are refused', async (t) => {
+  const { user } = await signedIn(t);
+  const refusal = async (fields) => (await user.put('/watchlists/x', list(fields))).body.message;
+  assert.equal(await refusal({ name: '  ' }), 'Enter a name for the list.');
+  assert.equal(await refusal({ name: 'x'.repeat(41) }), 'Use up to 40 characters.');
+  assert.equal(await refusal({ items: toItems(['A', 'A']) }), 'Already in this list.');
+  const items = toItems(Array.from({ length: 201 }, (_, n) => `R${n}`));
+  assert.equal(await refusal({ items }), 'A watchlist holds up to 200 instruments.');
+  for (let n = 0; n < 50; n++) await user.put(`/watchlists/l${n}`, list());
+  assert.equal(await refusal(), 'You can have up to 50 watchlists.');
+});
+
+test('a deleted list stays deleted, and can be restored for 30 days', async (t) => {
+  const { server, user } = await signedIn(t);
+  for (const id of ['a', 'b']) {
+    await user.put(`/watchlists/${id}`, list());
+    assert.equal((await user.delete(`/watchlists/${id}?version=1`)).status, 204);
+  }
+  for (const version of [0, 1, 2]) {
+    assert.equal((await user.put('/watchlists/a', list({ version }))).status, 409);
+  }
+  assert.equal((await user.post('/watchlists/a/restore', { version: 2 })).body.name, 'Banks');
+  const later = server.clock.now() + 30 * DAY;
+  t.mock.method(server.clock, 'now', () => later);
+  assert.equal((await user.post('/watchlists/b/restore', { version: 2 })).status, 410);
+});
+
+test("one user cannot see or change another's list", async (t) => {
+  const { server, user } = await signedIn(t);
+  const other = await server.signIn('other');
+  await user.put('/watchlists/a', list());
+  assert.deepEqual((await other.get('/sync')).body.records.watchlists, []);
+  assert.equal((await other.delete('/watchlists/a?version=1')).status, 404);
+});
+
+test('settings are saved by key, and only known ones', async (t) => {
+  const { server, user } = await signedIn(t);
+  await user.put('/settings/theme', { value: 'dark', version: 0 });
+  assert.equal((await server.sync.settings(user.user.id)).theme, 'dark');
+  assert.equal((await user.put('/settings/theme', { value: 'pink', version: 1 })).status, 400);
+  assert.equal((await user.put('/settings/font', { value: 'big', version: 0 })).status, 404);
+});
