@@ -1,3 +1,110 @@
-export function createMail() {
-  return {};
+import { randomUUID } from 'node:crypto';
+import { Refusal } from '@fmd/core/errors.js';
+import { DAY, HOUR, MINUTE, SECOND } from '@fmd/core/time.js';
+import { openTransport } from './transport.js';
+
+const AT_ONCE = 5;
+const retryDelay = (attempts) => Math.min(5 * SECOND * 2 ** (attempts - 1), 15 * MINUTE);
+
+/**
+ * A durable outbox. A mail is `queued`, then `retrying`, and ends as `sent` or `failed`; each step
+ * is announced as 'mail.changed'. A crash between sending and recording sends the mail again,
+ * under the same Message-ID.
+ */
+export function createMail({ config, log, clock, store, bus, duties }) {
+  const transport = openTransport(config);
+  const from = config.mailFrom ?? 'Financial Market Data <fmd@localhost>';
+  let holding = false;
+  let sending = Promise.resolve();
+
+  async function attempt({ id, content, attempts, expiresAt }) {
+    const settled = (status) => ({ status, content: null, dueAt: null });
+    if (clock.now() >= expiresAt) return settled('failed');
+    try {
+      await transport.send(id, { ...JSON.parse(content), from, messageId: `<${id}@fmd>` });
+      return settled('sent');
+    } catch (error) {
+      log.warn({ mail: id, reason: error.message }, 'A mail was not accepted');
+      // Only an unknown recipient is final: the operator can mend a refused login or sender.
+      if (error.command === 'RCPT TO' && error.responseCode >= 500) return settled('failed');
+      return { status: 'retrying', dueAt: clock.now() + retryDelay(attempts + 1) };
+    }
+  }
+
+  async function deliver(row) {
+    const outcome = { ...(await attempt(row)), attempts: row.attempts + 1 };
+    await store.write(async (trx, announce) => {
+      await trx.updateTable('outbox').set(outcome).where('id', '=', row.id).execute();
+      await announce('mail.changed', { id: row.id, status: outcome.status });
+    });
+  }
+
+  async function sendDue() {
+    while (holding) {
+      const due = await store.db
+        .selectFrom('outbox')
+        .selectAll()
+        .where('dueAt', '<=', clock.now())
+        .orderBy('expiresAt')
+        .limit(AT_ONCE)
+        .execute();
+      if (due.length === 0) return;
+      await Promise.all(due.map(deliver));
+    }
+  }
+
+  /** Tries every mail that is due, and resolves when done. */
+  function flush() {
+    sending = sending
+      .then(sendDue)
+      .catch((error) => log.error({ err: error }, 'The outbox could not be sent'));
+    return sending;
+  }
+
+  const prune = () =>
+    store.write((trx) =>
+      trx
+        .deleteFrom('outbox')
+        .where('expiresAt', '<', clock.now() - 90 * DAY)
+        .execute(),
+    );
+
+  function begin() {
+    holding = true;
+    const stops = [
+      // Not awaited, so that a slow mail server holds up no other event.
+      bus.subscribe('mail.queued', () => void flush()),
+      clock.every(5 * SECOND, flush),
+      clock.every(HOUR, prune),
+    ];
+    return () => {
+      holding = false;
+      for (const stop of stops) stop();
+      return sending;
+    };
+  }
+
+  return {
+    available: Boolean(transport),
+    folder: transport?.folder,
+    flush,
+
+    /** Adds a mail to the caller's transaction and gives its id. It is tried until `expiresAt`. */
+    async queue(trx, announce, { to, subject, text, icalEvent, expiresAt = clock.now() + DAY }) {
+      if (!transport) {
+        throw new Refusal(409, 'mail_unavailable', 'Email is not set up on this server.');
+      }
+      const id = randomUUID();
+      const content = JSON.stringify({ to, subject, text, icalEvent });
+      await trx
+        .insertInto('outbox')
+        .values({ id, content, status: 'queued', attempts: 0, dueAt: clock.now(), expiresAt })
+        .execute();
+      await announce('mail.queued');
+      return id;
+    },
+
+    start: () => transport && duties.hold('mail', begin),
+    stop: () => transport?.close(),
+  };
 }

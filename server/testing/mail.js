@@ -1,0 +1,41 @@
+import { EventEmitter, once } from 'node:events';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+/**
+ * A real SMTP server on loopback; pass its `url` as `smtpUrl`. `received` holds the parsed mails,
+ * `next()` waits for the next unread one, and `refuse(...codes)` turns away that many recipients.
+ */
+export async function startMailServer(t) {
+  const received = [];
+  const refusals = [];
+  const arrivals = new EventEmitter();
+  let read = 0;
+
+  const smtp = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    onRcptTo(_address, _session, done) {
+      const responseCode = refusals.shift();
+      done(responseCode && Object.assign(new Error('Refused'), { responseCode }));
+    },
+    async onData(stream, _session, done) {
+      received.push(await simpleParser(stream));
+      done();
+      arrivals.emit('mail');
+    },
+  });
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  t.after(() => new Promise((resolve) => smtp.close(resolve)));
+
+  return {
+    url: `smtp://127.0.0.1:${smtp.server.address().port}`,
+    received,
+    refuse: (...codes) => refusals.push(...codes),
+    async next() {
+      while (received.length <= read) await once(arrivals, 'mail');
+      return received[read++];
+    },
+  };
+}
