@@ -1,6 +1,7 @@
 import { HOUR } from '@fmd/core/time.js';
 import { createAttempts } from './attempts.js';
 import { createAuthenticator } from './authenticate.js';
+import { createCodeMethod } from './codes.js';
 import { createFeedAuthenticator } from './feed-keys.js';
 import { passwordMethod } from './passwords.js';
 import { accountRoutes } from './routes.js';
@@ -8,12 +9,15 @@ import { createSigner } from './secrets.js';
 import { createSessions } from './sessions.js';
 import { getUser } from './users.js';
 
-export async function createAccounts(platform) {
+export async function createAccounts(platform, { mail }) {
   const { store, clock, duties } = platform;
   const signer = await createSigner(store);
   const sessions = createSessions(platform, signer);
   const attempts = createAttempts(platform);
-  const methods = { password: passwordMethod };
+  const methods = {
+    password: passwordMethod,
+    otp: createCodeMethod(platform, { mail, signer, attempts }),
+  };
 
   const dropExpired = () =>
     store.write(async (trx) => {

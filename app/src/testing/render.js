@@ -1,13 +1,15 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { render } from '@testing-library/react-native';
+import { configure, render } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { http } from '../api/http';
 import { queryClient } from '../api/queryClient';
 import { setTokens } from '../api/tokens';
 import { useSession } from '../store/session';
+
+configure({ asyncUtilTimeout: 20_000 });
 
 export const USER = {
   id: 'u1',

@@ -1,0 +1,37 @@
+import { button, enterCredentials, expect, signIn, tab, test } from './support/fixtures.js';
+
+test('check 2: an account with no subscription sees No-access and asks for no data', async ({
+  page,
+  demo,
+}) => {
+  const calls = new Set();
+  page.on('request', (request) => calls.add(new URL(request.url()).pathname));
+  page.on('websocket', () => calls.add('/stream'));
+  await enterCredentials(page, demo, 'lapsed');
+  await expect(page.getByText('A subscription is needed')).toBeVisible();
+  const allowed = /^\/($|app\/|auth\/|me$|health$|demo\/|favicon)/;
+  expect([...calls].filter((path) => !allowed.test(path))).toEqual([]);
+  await button(page, 'Sign out').tap();
+  await expect(page.getByLabel('User ID')).toBeVisible();
+});
+
+test('an unknown ID and a wrong password are each named', async ({ page, demo }) => {
+  await enterCredentials(page, demo, 'analyst', 'not the password');
+  await expect(page.getByText('That password is not right.')).toBeVisible();
+  await button(page, 'Back').tap();
+  await page.getByLabel('User ID').fill('nobody');
+  await button(page, 'Next').tap();
+  await expect(page.getByText("We couldn't find that User ID.")).toBeVisible();
+});
+
+test('a session survives a reload, and a refused refresh keeps the User ID', async ({
+  page,
+  demo,
+}) => {
+  await signIn(page, demo);
+  await page.reload();
+  await expect(tab(page, 'Watchlists')).toBeVisible();
+  await page.context().clearCookies();
+  await page.reload();
+  await expect(page.getByLabel('User ID')).toHaveValue('analyst');
+});
