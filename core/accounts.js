@@ -1,7 +1,7 @@
 import { object, string } from 'yup';
 
 export const STATUSES = ['active', 'suspended', 'none'];
-export const SIGN_IN_METHODS = ['password', 'otp'];
+export const SIGN_IN_METHODS = ['password', 'sso', 'otp'];
 export const ENTITLEMENTS = ['realtime', 'research', 'research_share', 'news_premium'];
 export const CODE_LENGTH = 6;
 

@@ -35,3 +35,26 @@ test('a session survives a reload, and a refused refresh keeps the User ID', asy
   await page.reload();
   await expect(page.getByLabel('User ID')).toHaveValue('analyst');
 });
+
+async function signOnAs(page, { url }, account) {
+  await page.goto(url);
+  await page.getByLabel('User ID').fill('sso');
+  const [popup] = await Promise.all([page.waitForEvent('popup'), button(page, 'Next').tap()]);
+  await popup.getByLabel('Account').fill(account);
+  await button(popup, 'Continue').click({ noWaitAfter: true });
+}
+
+test("check 1: a single sign-on ID opens the organisation's page, then Watchlists", async ({
+  page,
+  demo,
+}) => {
+  await signOnAs(page, demo, 'sso');
+  await expect(tab(page, 'Watchlists')).toBeVisible();
+});
+
+test('signing on as someone else is refused', async ({ page, demo }) => {
+  await signOnAs(page, demo, 'analyst');
+  await expect(
+    page.getByText('You signed in as someone other than the User ID entered.'),
+  ).toBeVisible();
+});

@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import { CODE_LENGTH } from '@fmd/core/accounts.js';
 import { Refusal } from '@fmd/core/errors.js';
 import { MINUTE } from '@fmd/core/time.js';
+import { keepChallenge, takeChallenge } from './challenges.js';
 import { sameSecret } from './secrets.js';
 
 const LIFE = 10 * MINUTE;
@@ -12,13 +13,6 @@ const SENDS = { limit: 5, window: 15 * MINUTE };
 export function createCodeMethod({ store, clock }, { mail, signer, attempts }) {
   const keyOf = (user) => `code ${user.id}`;
   const seal = (user, code) => signer.mac(keyOf(user), code);
-  const discard = (trx, user) =>
-    trx.deleteFrom('challenges').where('key', '=', keyOf(user)).execute();
-  const keep = (trx, user, content, expiresAt) =>
-    trx
-      .insertInto('challenges')
-      .values({ key: keyOf(user), owner: user.id, content: JSON.stringify(content), expiresAt })
-      .execute();
 
   return {
     async begin(user) {
@@ -33,8 +27,10 @@ export function createCodeMethod({ store, clock }, { mail, signer, attempts }) {
       const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
       const expiresAt = clock.now() + LIFE;
       await store.write(async (trx, announce) => {
-        await discard(trx, user);
-        await keep(trx, user, { sealed: seal(user, code), tries: TRIES }, expiresAt);
+        const key = keyOf(user);
+        await takeChallenge(trx, key, clock.now());
+        const content = { sealed: seal(user, code), tries: TRIES };
+        await keepChallenge(trx, { key, owner: user.id, content, expiresAt });
         await mail.queue(trx, announce, {
           to: user.email,
           subject: 'Your sign-in code',
@@ -46,17 +42,12 @@ export function createCodeMethod({ store, clock }, { mail, signer, attempts }) {
 
     async check(user, { code = '' }) {
       const problem = await store.write(async (trx) => {
-        const row = await trx
-          .selectFrom('challenges')
-          .selectAll()
-          .where('key', '=', keyOf(user))
-          .executeTakeFirst();
-        await discard(trx, user);
-        if (!row || row.expiresAt <= clock.now())
-          return 'That code has expired. Ask for a new one.';
-        const { sealed, tries } = JSON.parse(row.content);
+        const challenge = await takeChallenge(trx, keyOf(user), clock.now());
+        if (!challenge) return 'That code has expired. Ask for a new one.';
+        const { sealed, tries } = challenge.content;
         if (sameSecret(sealed, seal(user, code.trim()))) return null;
-        if (tries > 1) await keep(trx, user, { sealed, tries: tries - 1 }, row.expiresAt);
+        if (tries > 1)
+          await keepChallenge(trx, { ...challenge, content: { sealed, tries: tries - 1 } });
         return 'That code is not right.';
       });
       if (problem) throw new Refusal(401, 'credentials', problem);

@@ -7,6 +7,7 @@ import { passwordMethod } from './passwords.js';
 import { accountRoutes } from './routes.js';
 import { createSigner } from './secrets.js';
 import { createSessions } from './sessions.js';
+import { createSsoMethod } from './sso.js';
 import { getUser } from './users.js';
 
 export async function createAccounts(platform, { mail }) {
@@ -16,6 +17,7 @@ export async function createAccounts(platform, { mail }) {
   const attempts = createAttempts(platform);
   const methods = {
     password: passwordMethod,
+    sso: createSsoMethod(platform, { attempts }),
     otp: createCodeMethod(platform, { mail, signer, attempts }),
   };
 
@@ -32,7 +34,10 @@ export async function createAccounts(platform, { mail }) {
     authenticate: createAuthenticator(platform, signer),
     authenticateFeed: createFeedAuthenticator(platform),
     getUser: (id) => getUser(store.db, id),
-    routes: (app) => accountRoutes(app, { ...platform, sessions, attempts, methods }),
+    routes(app) {
+      accountRoutes(app, { ...platform, sessions, attempts, methods });
+      methods.sso.routes(app);
+    },
     start: () => duties.hold('accounts', () => clock.every(HOUR, dropExpired)),
   };
 }

@@ -43,16 +43,15 @@ export function accountRoutes(app, { store, bus, sessions, attempts, methods }) 
     async (request) => {
       const row = await findUser(request);
       const method = row.signInMethod;
-      await methods[method].begin?.(row);
-      return { method };
+      return { method, ...(await methods[method].begin?.(row, request)) };
     },
   );
 
   app.post(
     '/auth/token',
     open(
-      'Sign in with a password or a one-time code',
-      { userId: text, password: text, code: text, cookie: cookieFlag },
+      'Sign in with a password, a one-time code or a single sign-on code',
+      { userId: text, password: text, code: text, codeVerifier: text, cookie: cookieFlag },
       ['userId'],
     ),
     async (request, reply) => {

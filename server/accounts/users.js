@@ -47,13 +47,14 @@ async function toColumns(changes) {
   return Object.fromEntries(Object.entries(columns).filter(([, value]) => value !== undefined));
 }
 
-function checkCanSignIn({ signInMethod, passwordHash, email }) {
+function checkCanSignIn({ signInMethod, passwordHash, email, orgId }) {
   if (signInMethod === 'password' && !passwordHash) {
     throw invalid('A password user needs a password. Pass --password-stdin.');
   }
   if (signInMethod === 'otp' && !email) {
     throw invalid('One-time codes are mailed, so this user needs --email.');
   }
+  if (signInMethod === 'sso' && !orgId) throw invalid('A single sign-on user needs --org.');
 }
 
 export async function addUser(store, { userId: typed, ...fields }) {

@@ -12,7 +12,7 @@ const withUserOptions = (command) =>
     .option('--password-stdin', 'read the password from standard input')
     .option('--name <name>', 'the name shown in the app')
     .option('--email <address>', 'where codes, alerts and invitations go')
-    .option('--org <id>', 'the organisation')
+    .option('--org <id>', 'the organisation, for single sign-on')
     .addOption(dataOption());
 
 async function readFields(options) {

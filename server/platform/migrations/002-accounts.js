@@ -2,6 +2,15 @@ import { ownedByUser, primary, required } from '../database/columns.js';
 
 export async function up(db) {
   await db.schema
+    .createTable('orgs')
+    .addColumn('id', 'text', primary)
+    .addColumn('issuer', 'text', required)
+    .addColumn('clientId', 'text', required)
+    .addColumn('clientSecret', 'text')
+    .addColumn('claim', 'text', required)
+    .execute();
+
+  await db.schema
     .createTable('users')
     .addColumn('id', 'text', primary)
     .addColumn('userId', 'text', required)
@@ -25,7 +34,7 @@ export async function up(db) {
     .execute();
   await db.schema.createIndex('sessionsByOwner').on('sessions').column('owner').execute();
 
-  // Short-lived secrets, such as mailed codes.
+  // Short-lived secrets: mailed codes, and single sign-on in progress.
   await db.schema
     .createTable('challenges')
     .addColumn('key', 'text', primary)
