@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../components/primitives';
 import { useDemo } from '../hooks/useDemo';
 import { createStyles, space } from '../theme';
+import { OfflineBanner } from './OfflineBanner';
 
 /** The lilac bar at the top of every signed-in screen, with the notices that belong under it. */
 export function HeaderBar({ children }) {
@@ -19,6 +20,7 @@ export function HeaderBar({ children }) {
           </Text>
         ) : null}
       </View>
+      <OfflineBanner />
     </>
   );
 }

@@ -1,9 +1,11 @@
 import { useStream } from '../hooks/useStream';
+import { useSyncEngine } from '../hooks/useSyncEngine';
 import { Navigator } from './Navigator';
 
 /** Runs for as long as a subscriber is signed in. Apart, so that it never redraws the screens. */
 function Services() {
   useStream();
+  useSyncEngine();
   return null;
 }
 

@@ -1,0 +1,3 @@
+import { useReachability } from '../store/online';
+
+export const useOnline = () => useReachability((state) => state.online);

@@ -1,0 +1,20 @@
+import { createRecordActions } from '@fmd/core/sync/actions.js';
+import { randomUUID } from 'expo-crypto';
+import { useMemo } from 'react';
+import { edit, syncNow, useSync } from '../store/sync';
+
+/** The records of a kind with unsent edits applied. `error` is set only with nothing to show. */
+export function useRecords(kind, { deleted = false } = {}) {
+  const all = useSync((state) => state.records[kind.name]);
+  const loaded = useSync((state) => state.loaded);
+  const error = useSync((state) => (state.loaded ? null : state.error));
+  const records = useMemo(
+    () => (all ?? []).filter((record) => Boolean(record.deletedAt) === deleted),
+    [all, deleted],
+  );
+  return { records, isLoading: !loaded && !error, error, refetch: syncNow };
+}
+
+export const recordActions = (kind) => createRecordActions(edit, randomUUID, kind);
+
+export const useUnsentCount = () => useSync((state) => state.unsent);
