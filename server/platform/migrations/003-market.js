@@ -52,4 +52,22 @@ export async function up(db) {
     .addColumn('sharesAfter', 'text', required)
     .addPrimaryKeyConstraint('splitsKey', ['ric', 'day'])
     .execute();
+
+  // `state` is the JSON of a quote in the live or the delayed book.
+  await db.schema
+    .createTable('quotes')
+    .addColumn('book', 'text', required)
+    .addColumn('ric', 'text', required)
+    .addColumn('state', 'text', required)
+    .addPrimaryKeyConstraint('quotesKey', ['book', 'ric'])
+    .execute();
+
+  // One second's samples, waiting to enter the delayed book at `due`.
+  await db.schema
+    .createTable('quoteSamples')
+    .addColumn('due', 'bigint', required)
+    .addColumn('seq', 'bigint', required)
+    .addColumn('samples', 'text', required)
+    .addPrimaryKeyConstraint('quoteSamplesKey', ['due', 'seq'])
+    .execute();
 }

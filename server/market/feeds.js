@@ -1,0 +1,12 @@
+import { SECOND } from '@fmd/core/time.js';
+
+const SILENCE_LIMIT = 30 * SECOND;
+
+/** Which feeds are alive. After a restart each is down until it is heard again. */
+export function createFeedWatch(clock) {
+  const lastHeard = new Map();
+  return {
+    heard: (name) => lastHeard.set(name, clock.now()),
+    isDown: (name) => clock.now() - (lastHeard.get(name) ?? -Infinity) >= SILENCE_LIMIT,
+  };
+}

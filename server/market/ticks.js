@@ -1,0 +1,70 @@
+import { isDecimal } from '@fmd/core/decimal.js';
+import { invalid } from '@fmd/core/errors.js';
+import { isDay } from '@fmd/core/instruments.js';
+import { MINUTE } from '@fmd/core/time.js';
+
+const ALWAYS_POSITIVE = new Set(['equity', 'private_equity', 'fund', 'fx', 'crypto']);
+const INSTANT = /^(19[7-9]|2\d\d)\d-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
+
+function figure(tick, field) {
+  const value = tick[field] ?? null;
+  if (value !== null && !isDecimal(value)) {
+    throw invalid(`${field} must be a decimal string such as "101.25".`);
+  }
+  return value;
+}
+
+function price(tick, field, instrument) {
+  const value = figure(tick, field);
+  if (value !== null && Number(value) <= 0 && ALWAYS_POSITIVE.has(instrument.assetClass)) {
+    throw invalid(`${field} must be above 0.`);
+  }
+  return value;
+}
+
+/** Gives `read(tick, now)`, which checks a feed's tick by hand: a schema costs too much here. */
+export function createTickReader(instruments) {
+  // Ticks in a row tend to share their time, and nearly always their day.
+  let checkedDay = null;
+  let checkedText = null;
+  let checkedTime = NaN;
+
+  function readTime(text) {
+    if (text === checkedText) return checkedTime;
+    if (typeof text !== 'string' || !INSTANT.test(text)) return NaN;
+    const day = text.slice(0, 10);
+    if (day !== checkedDay && !isDay(day)) return NaN;
+    checkedDay = day;
+    checkedText = text;
+    checkedTime = Date.parse(text);
+    return checkedTime;
+  }
+
+  return (tick, now) => {
+    if (typeof tick?.ric !== 'string') throw invalid('A tick must be an object with a ric.');
+    const instrument = instruments.get(tick.ric);
+    if (!instrument) throw invalid('ric is not a known instrument.');
+    const asOf = readTime(tick.asOf);
+    if (Number.isNaN(asOf)) throw invalid('asOf must be an instant such as 2027-01-06T15:00:00Z.');
+    if (asOf > now + MINUTE) throw invalid("asOf is over a minute ahead of the server's clock.");
+    const read = {
+      ric: instrument.ric,
+      asOf: Math.min(asOf, now),
+      last: price(tick, 'last', instrument),
+      bid: price(tick, 'bid', instrument),
+      ask: price(tick, 'ask', instrument),
+      yield: figure(tick, 'yield'),
+      volume: figure(tick, 'volume'),
+      previousClose: figure(tick, 'previousClose'),
+      confirmed: tick.confirmed === true,
+    };
+    if (read.volume?.startsWith('-')) throw invalid('volume must not be negative.');
+    if (Number(read.previousClose) < 0) price(tick, 'previousClose', instrument);
+    if (!(read.last ?? read.bid ?? read.ask ?? read.yield ?? read.volume ?? read.previousClose)) {
+      throw invalid('A tick needs last, bid, ask, yield, volume or previousClose.');
+    }
+    if (instrument.assetClass === 'rate' || instrument.quoteUnit === 'yield')
+      read.last ??= read.yield;
+    return read;
+  };
+}
