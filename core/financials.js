@@ -1,0 +1,53 @@
+const lines = (statement, rows) =>
+  rows.map(([key, label, traits]) => ({ key, label, statement, kind: 'money', ...traits }));
+
+export const STATEMENTS = [
+  { key: 'income', label: 'Income' },
+  { key: 'balance', label: 'Balance sheet' },
+  { key: 'cashFlow', label: 'Cash flow' },
+];
+
+/** Every line in reading order. `kind` is money, perShare or shares; `margin` names its share of revenue. */
+export const LINES = [
+  ...lines('income', [
+    ['revenue', 'Revenue', { total: true }],
+    ['netInterestIncome', 'Net interest income'],
+    ['noninterestIncome', 'Non-interest income'],
+    ['costOfRevenue', 'Cost of revenue'],
+    ['grossProfit', 'Gross profit', { total: true, margin: 'Gross margin' }],
+    ['researchAndDevelopment', 'Research and development'],
+    ['sellingAndAdministrative', 'Selling and administrative'],
+    ['noninterestExpense', 'Non-interest expense'],
+    ['operatingIncome', 'Operating income', { total: true, margin: 'Operating margin' }],
+    ['pretaxIncome', 'Income before tax'],
+    ['incomeTax', 'Income tax'],
+    ['netIncome', 'Net income', { total: true, margin: 'Net margin' }],
+    ['basicEps', 'Basic EPS', { kind: 'perShare' }],
+    ['dilutedEps', 'Diluted EPS', { kind: 'perShare' }],
+    ['dilutedShares', 'Diluted shares', { kind: 'shares' }],
+  ]),
+  ...lines('balance', [
+    ['cash', 'Cash and equivalents'],
+    ['receivables', 'Receivables'],
+    ['inventory', 'Inventory'],
+    ['currentAssets', 'Current assets'],
+    ['loans', 'Loans'],
+    ['property', 'Property and equipment'],
+    ['goodwill', 'Goodwill'],
+    ['totalAssets', 'Total assets', { total: true }],
+    ['currentLiabilities', 'Current liabilities'],
+    ['deposits', 'Deposits'],
+    ['longTermDebt', 'Long-term debt'],
+    ['totalLiabilities', 'Total liabilities', { total: true }],
+    ['equity', "Shareholders' equity", { total: true }],
+  ]),
+  ...lines('cashFlow', [
+    ['operatingCashFlow', 'Operating cash flow', { total: true }],
+    ['depreciation', 'Depreciation and amortisation'],
+    ['investingCashFlow', 'Investing cash flow', { total: true }],
+    ['capitalExpenditure', 'Capital expenditure'],
+    ['financingCashFlow', 'Financing cash flow', { total: true }],
+    ['dividendsPaid', 'Dividends paid'],
+    ['buybacks', 'Share buybacks'],
+  ]),
+];
