@@ -1,8 +1,10 @@
 import { Decimal } from '@fmd/core/decimal.js';
 import { conceptsOf } from './concepts.js';
+import { groupBy } from './group.js';
 import { addDays } from './periods.js';
 
-export const byFiling = (a, b) => a.filed.localeCompare(b.filed) || a.filing.localeCompare(b.filing);
+export const byFiling = (a, b) =>
+  a.filed.localeCompare(b.filed) || a.filing.localeCompare(b.filing);
 
 function difference(whole, part) {
   const { concept, form, filed } = whole.filed >= part.filed ? whole : part;
@@ -19,10 +21,10 @@ function difference(whole, part) {
 /** Gives `figure(line, period)`: as last filed, else worked out from year-to-date figures, else null. */
 export function createFigureReader(facts, { currency, taxonomy }) {
   const units = { money: currency, perShare: `${currency}/shares`, shares: 'shares' };
-  const versions = Map.groupBy(facts.toSorted(byFiling), ({ concept, unit, start, end }) =>
+  const versions = groupBy(facts.toSorted(byFiling), ({ concept, unit, start, end }) =>
     [concept, unit, start, end].join(),
   );
-  const startsByEnd = Map.groupBy(
+  const startsByEnd = groupBy(
     facts.filter((fact) => fact.start),
     (fact) => fact.end,
   );

@@ -1,4 +1,5 @@
 import { DAY, toUtcDay } from '@fmd/core/time.js';
+import { groupBy } from './group.js';
 
 const YEAR_DAYS = 365.25;
 
@@ -17,19 +18,19 @@ const isFiscalYear = (fact) => isYear(fact) && !fact.form.startsWith('10-Q');
 
 /** The most frequent value; the earlier one in a tie. */
 export function commonest(values) {
-  const groups = [...Map.groupBy(values, (value) => value).values()];
+  const groups = [...groupBy(values, (value) => value).values()];
   return groups.sort((a, b) => b.length - a.length)[0]?.[0];
 }
 
 function distinctPeriods(spans) {
-  return [...Map.groupBy(spans, (span) => span.end)]
+  return [...groupBy(spans, (span) => span.end)]
     .map(([end, group]) => ({ start: commonest(group.map((span) => span.start)), end }))
     .sort((a, b) => b.end.localeCompare(a.end));
 }
 
 /** Each filing's newest fact: the only one that the filing's `fy` and `fp` describe. */
 const ownPeriods = (facts) =>
-  [...Map.groupBy(facts, (fact) => fact.filing).values()].map((group) =>
+  [...groupBy(facts, (fact) => fact.filing).values()].map((group) =>
     group.reduce((newest, fact) => (fact.end > newest.end ? fact : newest)),
   );
 
@@ -52,7 +53,7 @@ export function fiscalYears(facts) {
 
 /** The quarters that lie between two year-to-date figures, such as the fourth. */
 function impliedQuarters(facts) {
-  return [...Map.groupBy(facts, (fact) => fact.start).values()].flatMap((group) => {
+  return [...groupBy(facts, (fact) => fact.start).values()].flatMap((group) => {
     const ends = [...new Set(group.map((fact) => fact.end))].sort();
     return ends.slice(1).map((end, index) => ({ start: addDays(ends[index], 1), end }));
   });

@@ -1,7 +1,8 @@
 import { Decimal } from '@fmd/core/decimal.js';
 import { buildStatements } from './statements.js';
 
-const factKey = ({ concept, unit, start, end, filing }) => [concept, unit, start, end, filing].join();
+const factKey = ({ concept, unit, start, end, filing }) =>
+  [concept, unit, start, end, filing].join();
 
 async function readColumn(db, companyId, column) {
   const row = await db
@@ -17,7 +18,6 @@ export async function saveFacts(trx, companyId, added) {
   const kept = (await readColumn(trx, companyId, 'facts')) ?? [];
   const facts = [...new Map([...kept, ...added].map((fact) => [factKey(fact), fact])).values()];
   const statements = buildStatements(facts);
-  if (!statements) throw new Error('It reports no fiscal year or quarter in US GAAP or IFRS.');
   const columns = Object.fromEntries(
     Object.entries({ ...statements, facts }).map(([name, value]) => [name, JSON.stringify(value)]),
   );

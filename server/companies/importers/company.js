@@ -1,0 +1,44 @@
+import { readFile, stat } from 'node:fs/promises';
+import { padCik, saveCompanies } from '../../market/reference.js';
+
+const LARGEST_JSON = 100 * 2 ** 20;
+
+/** The id of the company that an id, an instrument code or a CIK names. */
+export async function findCompanyId(db, name) {
+  const first = (table, column, key, value) =>
+    db.selectFrom(table).select(`${column} as id`).where(key, '=', value).executeTakeFirst();
+  const found =
+    (await first('companies', 'id', 'id', name)) ??
+    (await first('instruments', 'companyId', 'ric', name.toUpperCase())) ??
+    (await first('companies', 'id', 'cik', padCik(name)));
+  return found?.id ?? null;
+}
+
+export async function readSecFile(file) {
+  if ((await stat(file)).size > LARGEST_JSON) throw new Error('It is larger than 100 MB.');
+  const text = new TextDecoder().decode(await readFile(file));
+  let document;
+  try {
+    document = JSON.parse(text);
+  } catch (error) {
+    throw new Error('It is not JSON, or it was cut short.', { cause: error });
+  }
+  if (!/^\d{1,10}$/.test(document?.cik)) throw new Error('It has no "cik", as SEC files do.');
+  return document;
+}
+
+/** The company with this CIK, added if new. A known one keeps the name that it has. */
+export async function companyOfCik(store, cik, name) {
+  const known = await store.db
+    .selectFrom('companies')
+    .select('id')
+    .where('cik', '=', padCik(cik))
+    .executeTakeFirst();
+  if (known) return known.id;
+  const printable = typeof name === 'string' && name.replace(/\p{Cc}/gu, '').trim();
+  const [id] = await saveCompanies(store, [{ cik, name: printable || `CIK ${cik}` }]);
+  return id;
+}
+
+export const isDay = (text) =>
+  typeof text === 'string' && /^\d{4}-\d\d-\d\d$/.test(text) && !Number.isNaN(Date.parse(text));
