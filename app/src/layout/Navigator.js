@@ -5,6 +5,7 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AddInstrumentsScreen } from '../screens/AddInstrumentsScreen';
 import { AlertsScreen } from '../screens/AlertsScreen';
 
 import { MoreScreen } from '../screens/MoreScreen';
@@ -47,6 +48,7 @@ export function Navigator() {
     <NavigationContainer ref={navigationRef} theme={theme} documentTitle={DOCUMENT_TITLE}>
       <Stack.Navigator screenOptions={OWN_HEADERS}>
         <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="AddInstruments" component={AddInstrumentsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );
