@@ -7,14 +7,14 @@ export const bearerToken = (request) =>
  * A route's `config.access` is 'open', 'session' (signed in), 'feed' (a feed key) or, when it says
  * nothing, 'subscriber'. `config.feature` also names an entitlement.
  */
-export function guardRoutes(app, accounts) {
+export const accessOf = (route) => route.config?.access ?? 'subscriber';
+
+export function guardRoutes(app, accounts, countRequest) {
   app.decorateRequest('user', null);
   app.decorateRequest('sessionId', null);
   app.decorateRequest('feed', null);
 
-  app.addHook('onRequest', async (request) => {
-    const { access = 'subscriber', feature } = request.routeOptions.config;
-    if (access === 'open' || request.is404) return;
+  async function admit(request, access) {
     if (access === 'feed') {
       request.feed = await accounts.authenticateFeed(bearerToken(request));
       return;
@@ -23,6 +23,20 @@ export function guardRoutes(app, accounts) {
     request.user = user;
     request.sessionId = sessionId;
     if (access !== 'session') requireSubscription(user);
+    const { feature } = request.routeOptions.config;
     if (feature) requireEntitlement(user, feature);
+  }
+
+  app.addHook('onRequest', async (request, reply) => {
+    const access = accessOf(request.routeOptions);
+    if (access === 'open' || request.is404) return countRequest(request);
+    // No cache may replay an old price, or one user's data to the next.
+    reply.header('cache-control', 'no-store');
+    try {
+      await admit(request, access);
+    } finally {
+      // A feed is the operator's own, and a refused tick is worse than a busy server.
+      if (!request.feed) await countRequest(request);
+    }
   });
 }

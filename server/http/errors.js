@@ -15,6 +15,10 @@ export function answerErrors(app) {
       return reply.code(error.statusCode).send({ reason, message: error.message });
     }
     request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
+    if (error.code === 'SQLITE_FULL') {
+      const message = 'The server is out of disk space, so nothing was saved.';
+      return reply.code(507).send({ reason: 'disk_full', message });
+    }
     return reply.code(500).send({ reason: 'unavailable', message: MESSAGES.unavailable });
   });
 

@@ -14,9 +14,10 @@ export const PASSWORD = 'correct horse battery';
  * ends. `durable` keeps its data on disk, for `restart()` and for commands run beside it.
  */
 export async function startServer(t, options = {}) {
-  const { now, clock = createTestClock(now), durable, ...settings } = options;
+  const { now, clock = createTestClock(now), durable, log, ...settings } = options;
   const config = readConfig(
-    {},
+    // Tests and benchmarks squeeze hours of requests into seconds.
+    { FMD_RATE_LIMIT: '1000000' },
     { logLevel: 'error', dataDir: durable ? temporaryFolder() : null, ...settings },
   );
   const server = {};
@@ -24,7 +25,7 @@ export async function startServer(t, options = {}) {
   let feeds = 0;
 
   async function start() {
-    running = await buildServer(await openPlatform(config, { clock }));
+    running = await buildServer(await openPlatform(config, { clock, log }));
     await running.start();
     Object.assign(server, running, { start, stop });
   }

@@ -1,0 +1,39 @@
+import assert from 'node:assert/strict';
+import { readFileSync, readdirSync, statSync, truncateSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { fmd } from '../testing/cli.js';
+import { temporaryFolder } from '../testing/files.js';
+import { startServer } from '../testing/server.js';
+import { backUp, restore } from './backup.js';
+
+test('a backup of a running server restores its users and their sessions', async (t) => {
+  const server = await startServer(t, { durable: true });
+  const session = await server.signIn();
+  const file = join(temporaryFolder(), 'backup.sqlite');
+  const dataDir = join(temporaryFolder(), 'restored');
+
+  assert.equal((await fmd(['backup', file, '--data', server.config.dataDir])).stderr, '');
+  assert.equal(statSync(file).mode & 0o077, 0);
+  assert.equal((await fmd(['restore', file, '--data', dataDir])).stderr, '');
+
+  const restored = await startServer(t, { dataDir });
+  assert.deepEqual((await restored.client(await session.token()).get('/me')).body, session.user);
+});
+
+test('nothing is overwritten, and a damaged backup is refused', async (t) => {
+  const { dataDir } = (await startServer(t, { durable: true })).config;
+  const file = join(temporaryFolder(), 'backup.sqlite');
+  const empty = temporaryFolder();
+  await backUp(dataDir, file);
+
+  await assert.rejects(restore(file, dataDir), /holds a database already/);
+  await assert.rejects(backUp(empty, `${file}.2`), /There is no database/);
+  truncateSync(file, 8192);
+  await assert.rejects(restore(file, empty), /is damaged/);
+  writeFileSync(file, 'notes');
+  await assert.rejects(restore(file, empty), /not an fmd database/);
+  await assert.rejects(backUp(dataDir, file), /exists already/);
+  assert.equal(readFileSync(file, 'utf8'), 'notes');
+  assert.deepEqual(readdirSync(empty), []);
+});
