@@ -1,0 +1,14 @@
+import { signOf } from '@fmd/core/prices/format.js';
+import { quoteState } from '@fmd/core/prices/state.js';
+
+/** The colour of a held quote's move. A price in doubt is grey, whichever way it moved. */
+export function moveTone(held) {
+  if (quoteState(held).doubtful) return 'stale';
+  return ['down', 'muted', 'up'][signOf(held.quote.change) + 1];
+}
+
+export function stateTone({ key, doubtful }) {
+  if (key === 'live') return 'up';
+  if (key === 'delayed' || key === 'suspect') return 'delayed';
+  return doubtful ? 'stale' : 'muted';
+}

@@ -1,0 +1,64 @@
+import { SECOND } from '@fmd/core/time.js';
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useCallback, useEffect, useSyncExternalStore } from 'react';
+import { api } from '../api/client';
+import { agePolledQuotes, heldQuote, markUnknown, onQuote, receiveQuotes } from '../store/quotes';
+import { claimQuotes } from '../ws/quotes';
+import { useForeground } from './useForeground';
+import { useOnline } from './useOnline';
+
+/** The same text for the same symbols in any order, fit for a query's key and its `rics`. */
+export const joinRics = (rics) => [...new Set(rics)].sort().join(',');
+
+async function pollQuotes(rics, signal) {
+  const askedAt = Date.now();
+  try {
+    const { quotes, errors } = await api.get('/quotes', { params: { rics }, signal });
+    receiveQuotes(quotes, 'polled', askedAt);
+    markUnknown(errors.filter(({ reason }) => /unknown|not_found/.test(reason)).map((e) => e.ric));
+    // A reply that waited out the device's sleep is old on arrival.
+    agePolledQuotes();
+    return quotes;
+  } catch (error) {
+    if (!signal.aborted) agePolledQuotes(0);
+    throw error;
+  }
+}
+
+/** Streams `rics` while this screen is in front. */
+export function useStreamedQuotes(rics) {
+  const joined = joinRics(rics);
+  const [focused, foreground, online] = [useIsFocused(), useForeground(), useOnline()];
+  const wanted = focused && foreground && online && joined !== '';
+  useEffect(() => (wanted ? claimQuotes(joined.split(',')) : undefined), [wanted, joined]);
+}
+
+/** Polls `rics` every 5 s in front, every 30 s behind another screen, and not in the background. */
+export function usePolledQuotes(rics) {
+  const joined = joinRics(rics);
+  const focused = useIsFocused();
+  const query = useQuery({
+    queryKey: ['quotes', joined],
+    queryFn: ({ signal }) => pollQuotes(joined, signal),
+    enabled: useForeground() && joined !== '',
+    refetchInterval: (focused ? 5 : 30) * SECOND,
+    meta: { persist: true },
+  });
+  const saved = query.data;
+  useEffect(() => receiveQuotes(saved ?? [], 'old'), [saved]);
+  return query;
+}
+
+/** Declares the symbols that a screen shows. */
+export function useWatchQuotes(rics) {
+  useStreamedQuotes(rics);
+  return usePolledQuotes(rics);
+}
+
+export function useHeldQuote(ric) {
+  const subscribe = useCallback((listener) => onQuote(ric, listener), [ric]);
+  return useSyncExternalStore(subscribe, () => heldQuote(ric));
+}
+
+export const useQuote = (ric) => useHeldQuote(ric).quote;

@@ -1,0 +1,47 @@
+import { compareDecimals } from '../decimal.js';
+import { signOf } from '../prices/format.js';
+
+const compareText = (a, b) => (a < b ? -1 : Number(a > b));
+
+export const SORTS = {
+  manual: { label: 'My order' },
+  symbol: { label: 'Symbol', read: ({ ric }) => ric.toUpperCase(), compare: compareText },
+  pctChange: { label: '% change', read: ({ quote }) => quote?.pctChange, compare: compareDecimals },
+  last: { label: 'Last price', read: ({ quote }) => quote?.last, compare: compareDecimals },
+  assetClass: {
+    label: 'Asset class',
+    read: ({ instrument }) => instrument?.assetClass,
+    compare: compareText,
+  },
+};
+
+export const MANUAL_ORDER = { sort: 'manual', descending: false, assetClass: null };
+
+/** The symbols to show, from rows of {ric, quote, instrument}. Rows with no figure go last. */
+export function arrange(rows, { sort, descending, assetClass }) {
+  const shown = rows.filter((row) => !assetClass || row.instrument?.assetClass === assetClass);
+  const { read, compare } = SORTS[sort];
+  if (read) {
+    shown.sort((a, b) => {
+      const [left, right] = [read(a), read(b)];
+      if (left == null || right == null) return Number(left == null) - Number(right == null);
+      return descending ? compare(right, left) : compare(left, right);
+    });
+  }
+  return shown.map((row) => row.ric);
+}
+
+export function countMovers(quotes) {
+  const signs = quotes.map((quote) => signOf(quote?.change));
+  return {
+    risers: signs.filter((sign) => sign > 0).length,
+    fallers: signs.filter((sign) => sign < 0).length,
+  };
+}
+
+/** How many places the row at `index` steps aside while another is dragged `from` → `to`. */
+export function stepAside(index, from, to) {
+  'worklet';
+  if (index > from && index <= to) return -1;
+  return index < from && index >= to ? 1 : 0;
+}
