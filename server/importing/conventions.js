@@ -36,7 +36,11 @@ export function createConventions() {
   );
   return {
     seeDate: dates.see,
-    seeNumber: numbers.see,
+    seeNumber(text, separator) {
+      // Only the locales that separate with semicolons also group thousands with a point.
+      const plain = separator !== ';' && /^[^.,]*\.\d{3}$/.test(text);
+      if (!plain) numbers.see(text);
+    },
     settle: ({ dateOrder, decimal }) => ({
       dateOrder: dateOrder ?? dates.result(),
       decimalMark: { point: '.', comma: ',' }[decimal] ?? numbers.result(),

@@ -69,7 +69,7 @@ function findColumns(headings, columns) {
  * Streams a table as people save it: any of four separators, titles above the header, empty rows.
  * `columns` maps each field to the headings that may name it, best first. The header is the first
  * row with all `required` fields; `headings` stands in for a file that has none.
- * Yields `{ line, values, cells, headings }`, where a field that the row lacks is undefined.
+ * Yields `{ line, values, cells, headings, separator }`; a field that the row lacks is undefined.
  */
 export async function* readTable(file, { columns, required, headings: given, hint = '' }) {
   let header;
@@ -99,11 +99,17 @@ export async function* readTable(file, { columns, required, headings: given, hin
     const cells = splitCells(text, header.separator);
     const values = {};
     for (const [field, place] of header.places) values[field] = cells[place];
-    yield { line, values, cells, headings: header.headings };
+    yield { line, values, cells, headings: header.headings, separator: header.separator };
   }
   if (!header) {
     throw invalid(
       `No header with ${required.join(' and ')} in the first ${HEADER_WITHIN} lines.${hint}`,
     );
   }
+}
+
+/** Whether a row's cells have slipped against the header, so that no column can be trusted. */
+export function isRagged({ cells, headings }) {
+  const named = headings.findLastIndex(Boolean) + 1;
+  return cells.length < named || cells.findLastIndex(Boolean) >= named;
 }

@@ -1,0 +1,32 @@
+import { Option } from 'commander';
+import { importCommand } from '../importing.js';
+
+const withConventions = (command) =>
+  command
+    .addOption(new Option('--date-order <order>', 'how to read 03/04/2025').choices(['dmy', 'mdy']))
+    .addOption(new Option('--decimal <mark>', 'the decimal mark').choices(['point', 'comma']));
+
+const series =
+  (source) =>
+  async (...job) => {
+    const module = await import('../../history/imports/series.js');
+    return module.importSeries(module[source], ...job);
+  };
+
+async function bars(...job) {
+  const { importBars } = await import('../../history/imports/bars.js');
+  return importBars(...job);
+}
+
+export function register(parent) {
+  withConventions(importCommand(parent, 'bars', "one instrument's daily or intraday bars", bars))
+    .requiredOption('--ric <ric>', 'the instrument, which is added if new')
+    .option('--tz <zone>', 'the zone of times that name none, such as America/New_York')
+    .option('--columns <names>', 'every column in order, such as date,open,high,low,close,-')
+    .option('--name <name>', "the instrument's name")
+    .option('--asset-class <class>', 'its asset class')
+    .option('--currency <code>', 'its currency')
+    .option('--exchange <mic>', 'its venue');
+  withConventions(importCommand(parent, 'fx', 'ECB euro reference rates', series('ECB_RATES')));
+  withConventions(importCommand(parent, 'rates', 'US Treasury yields', series('TREASURY_RATES')));
+}
