@@ -27,7 +27,8 @@ export const withInstants = (bars) =>
 
 /**
  * A chart's bars, and the `baseline` that its change is measured from. A range ends at the latest
- * bar rather than today, so that a weekend or an old file still draws.
+ * bar rather than today, so that a weekend or an old file still draws. `asOf` is the time of the
+ * quote that the last bar follows, if it follows one.
  */
 export async function readRange(reader, range) {
   const lastDay = await reader.lastDay();
@@ -41,9 +42,11 @@ export async function readRange(reader, range) {
     const whole = firstDay && (range === '1D' || !(days[0]?.time < firstDay));
     if (whole) {
       const baseline = range === '1D' ? reader.quote?.previousClose : bars[0].close;
-      return { intraday: true, bars: withInstants(thinBars(bars, MOST_BARS)), baseline };
+      const thinned = withInstants(thinBars(bars, MOST_BARS));
+ return { intraday: true, bars: thinned, baseline, asOf: toInstant(reader.tradedAt) };
     }
   }
   const baseline = range === '1D' ? reader.quote?.previousClose : days[0]?.close;
-  return { intraday: false, bars: thinBars(days, MOST_BARS), baseline };
+  const asOf = reader.dayInProgress === lastDay ? toInstant(reader.tradedAt) : null;
+ return { intraday: false, bars: thinBars(days, MOST_BARS), baseline, asOf };
 }

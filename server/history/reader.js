@@ -1,8 +1,7 @@
 import { MINUTE } from '@fmd/core/time.js';
+import { DELAY } from '../market/index.js';
 import { mergeBars, selectBars } from './bars.js';
 import { adjustBars, unappliedSplits } from './splits.js';
-
-const DELAY = 15 * MINUTE;
 
 /** One instrument's bars as one user may see them at this moment. */
 export async function openReader({ store, clock }, market, instrument, user, { adjusted = true }) {
@@ -45,6 +44,8 @@ export async function openReader({ store, clock }, market, instrument, user, { a
     delayed,
     quote,
     dayOf,
+    tradedAt,
+    dayInProgress: current?.time,
 
     async lastDay() {
       const newestFirst = storedDays('0000', '9999').clearOrderBy().orderBy('time', 'desc');

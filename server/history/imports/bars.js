@@ -41,7 +41,7 @@ export async function importBars(platform, file, options, report) {
   if (!span) throw invalid('No row could be read as a bar.');
 
   const stored = await writer.finish();
-  if (survey.intraday) await sumDays(platform, ric, span, report);
+  if (survey.intraday) await sumDays(platform, ric, span);
   else {
     await store.write((trx) =>
       trx
