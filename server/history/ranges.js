@@ -43,10 +43,10 @@ export async function readRange(reader, range) {
     if (whole) {
       const baseline = range === '1D' ? reader.quote?.previousClose : bars[0].close;
       const thinned = withInstants(thinBars(bars, MOST_BARS));
- return { intraday: true, bars: thinned, baseline, asOf: toInstant(reader.tradedAt) };
+      return { intraday: true, bars: thinned, baseline, asOf: toInstant(reader.tradedAt) };
     }
   }
   const baseline = range === '1D' ? reader.quote?.previousClose : days[0]?.close;
   const asOf = reader.dayInProgress === lastDay ? toInstant(reader.tradedAt) : null;
- return { intraday: false, bars: thinBars(days, MOST_BARS), baseline, asOf };
+  return { intraday: false, bars: thinBars(days, MOST_BARS), baseline, asOf };
 }

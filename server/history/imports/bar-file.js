@@ -83,7 +83,8 @@ function readBar(row, { dateOrder, decimalMark, intraday, localTime }) {
 
   const bar = { time: stamp.day };
   if (intraday) bar.time = localTime.instantOf(stamp);
-  else if (stamp.offset === 0 && stamp.clock) bar.time = localTime.dayOf(localTime.instantOf(stamp));
+  else if (stamp.offset === 0 && stamp.clock)
+    bar.time = localTime.dayOf(localTime.instantOf(stamp));
   if (bar.time === null) return { problem: 'The clocks skipped this time.' };
 
   for (const field of FIGURES) {
@@ -96,5 +97,6 @@ function readBar(row, { dateOrder, decimalMark, intraday, localTime }) {
 
 /** Yields `{ line, bar, marksSplit }` or `{ line, problem }` for each row. */
 export async function* readBars(file, options, survey) {
-  for await (const row of readRows(file, options)) yield { line: row.line, ...readBar(row, survey) };
+  for await (const row of readRows(file, options))
+    yield { line: row.line, ...readBar(row, survey) };
 }

@@ -59,7 +59,8 @@ for (const [text, flag, options] of [
 
 test('bad rows are skipped alone with their line, and a repeat changes nothing', async (t) => {
   const { load, stored, skips } = await setUp(t);
-  const text = 'Date,Close\n2024-02-30,1\n2024-03-01,x\n2024-03-04,1,5\n"2024-03-05,2\n2024-03-06,7';
+  const text =
+    'Date,Close\n2024-02-30,1\n2024-03-01,x\n2024-03-04,1,5\n"2024-03-05,2\n2024-03-06,7';
   assert.deepEqual(await load(text), { read: 5, stored: 1, skipped: 4 });
   assert.equal(skips[1], 'line 3: The close is not a number.');
   await load(text);

@@ -7,7 +7,12 @@ import { mergeBars, selectBars } from '../bars.js';
 function storeDay(store, ric, time, bars) {
   return store.write(async (trx) => {
     const find = (table) =>
-      trx.selectFrom(table).select('time').where('ric', '=', ric).where('time', '=', time).execute();
+      trx
+        .selectFrom(table)
+        .select('time')
+        .where('ric', '=', ric)
+        .where('time', '=', time)
+        .execute();
     const summed = (await find('summedDays')).length > 0;
     if (!summed && (await find('dailyBars')).length > 0) return;
     if (!summed) await trx.insertInto('summedDays').values({ ric, time }).execute();
