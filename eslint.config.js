@@ -21,7 +21,7 @@ export default defineConfig([
     files: ['app/**/*.test.js', 'app/**/testing/**', 'app/**/__mocks__/**'],
     languageOptions: { globals: globals.jest },
   },
-  { files: ['app/*.config.js'], languageOptions: { globals: globals.node } },
+  { files: ['app/*.config*.js'], languageOptions: { globals: globals.node } },
   {
     rules: {
       eqeqeq: ['error', 'always', { null: 'ignore' }],

@@ -16,6 +16,7 @@ import { SearchScreen } from '../screens/SearchScreen';
 
 import { WatchlistsScreen } from '../screens/WatchlistsScreen';
 import { useTheme } from '../theme';
+import { followLinks } from './links';
 import { TabBar } from './TabBar';
 
 export const navigationRef = createNavigationContainerRef();
@@ -45,7 +46,12 @@ export function Navigator() {
     colors: { ...DefaultTheme.colors, background: colors.page },
   };
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer
+      ref={navigationRef}
+      onReady={() => followLinks(navigationRef)}
+      theme={theme}
+      documentTitle={DOCUMENT_TITLE}
+    >
       <Stack.Navigator screenOptions={OWN_HEADERS}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="AddInstruments" component={AddInstrumentsScreen} />

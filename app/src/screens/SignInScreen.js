@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button, IconButton, Panel, RuledRow, Text } from '../components/primitives';
+import { CodeField } from '../components/signIn/CodeField';
 import { Emblem } from '../components/signIn/Emblem';
 import { SignInStep } from '../components/signIn/SignInStep';
 import { useDemo } from '../hooks/useDemo';
@@ -52,8 +53,7 @@ function CodeStep({ userId, ...step }) {
         name="code"
         label="Code from your email"
         schema={codeForm}
-        autoComplete="one-time-code"
-        inputMode="numeric"
+        Input={CodeField}
       />
       <Button kind="secondary" label="Send a new code" onPress={resend} />
     </>

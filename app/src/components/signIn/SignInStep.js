@@ -5,7 +5,16 @@ import { space } from '../../theme';
 import { Button, Field } from '../primitives';
 
 /** One field and its buttons. A refusal from `onSubmit` shows under the field. */
-export function SignInStep({ name, schema, initial = '', action, onSubmit, onBack, ...input }) {
+export function SignInStep({
+  name,
+  schema,
+  initial = '',
+  action,
+  onSubmit,
+  onBack,
+  Input = Field,
+  ...input
+}) {
   const form = useForm({ resolver: yupResolver(schema), defaultValues: { [name]: initial } });
   const { field, fieldState } = useController({ name, control: form.control });
   const submit = form.handleSubmit((values) =>
@@ -14,7 +23,7 @@ export function SignInStep({ name, schema, initial = '', action, onSubmit, onBac
 
   return (
     <>
-      <Field
+      <Input
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="go"
