@@ -1,0 +1,22 @@
+import { createReadStream } from 'node:fs';
+import { importCommand } from '../importing.js';
+import { toSource, withSourceOptions } from '../source-options.js';
+
+async function importNews(platform, file, options, report) {
+  const { readFeed, readFeedBytes } = await import('../../news/formats/index.js');
+  const { saveStories } = await import('../../news/save.js');
+  const { loadTagger } = await import('../../news/tagger.js');
+  const { stories, read, rejected } = readFeed(
+    await readFeedBytes(createReadStream(file)),
+    toSource(options.source, options),
+    { now: platform.clock.now() },
+  );
+  for (const { index, reason } of rejected) report.skip(`item ${index + 1}`, reason);
+  const stored = await saveStories(platform, stories, await loadTagger(platform.store.db));
+  return { read, stored, skipped: rejected.length };
+}
+
+export const register = (parent) =>
+  withSourceOptions(
+    importCommand(parent, 'news', 'RSS, Atom, JSON Feed, NewsML-G2 or ninjs', importNews),
+  ).requiredOption('--source <name>', 'the name shown beside its stories');

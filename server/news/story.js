@@ -1,0 +1,44 @@
+import { createHash } from 'node:crypto';
+import { invalid, validate } from '@fmd/core/errors.js';
+import { storySchema } from '@fmd/core/news.js';
+import { toLine, toParagraphs } from './text.js';
+
+const LAST_INSTANT = Date.UTC(9999, 0);
+const ZONE = /(?:z|gmt|utc?|[ecmp][sd]t|\d:\d\d(?:\.\d+)?\s*(?:gmt|utc)?[+-]\d\d:?\d\d)$/i;
+const NAMED_ZONES = { BST: '+0100', CET: '+0100', CEST: '+0200', JST: '+0900' };
+
+export const hash = (...parts) =>
+  createHash('sha256').update(JSON.stringify(parts)).digest('base64url').slice(0, 22);
+
+/** ISO 8601 or RFC 822. A time with no zone is UTC, never the server's own. */
+export function readTime(value) {
+  if (typeof value !== 'string' || value.length > 60 || !/\d{4}|\d:\d\d/.test(value)) return null;
+  const text = value.trim().replace(/[A-Z]+$/, (zone) => NAMED_ZONES[zone] ?? zone);
+  const time = Date.parse(ZONE.test(text) ? text : text + (/\dT\d/.test(text) ? 'Z' : ' UTC'));
+  return time > 0 && time < LAST_INSTANT ? time : null;
+}
+
+const readLink = (url) =>
+  /^https?:\/\//i.test(url ?? '') && URL.canParse(url) ? new URL(url).href : null;
+
+/** Checks a story from any source and reduces it to plain text, or throws a Refusal. */
+export function readStory(input) {
+  const story = validate(storySchema, input);
+  const headline = toLine(toParagraphs(story.headline ?? ''));
+  if (!headline && !story.withdrawn) throw invalid('A story needs a headline.');
+  return {
+    key: hash(story.source, story.id),
+    source: story.source,
+    sourceType: story.sourceType,
+    market: toLine(story.market ?? '') || null,
+    premium: story.premium,
+    withdrawn: story.withdrawn,
+    headline,
+    body: toParagraphs(story.body ?? '') || null,
+    url: readLink(story.url),
+    published: readTime(story.published),
+    modified: readTime(story.modified),
+    rics: (story.rics ?? []).map(toLine).filter(Boolean),
+    topics: (story.topics ?? []).map(toLine).filter(Boolean),
+  };
+}
