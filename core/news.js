@@ -26,8 +26,12 @@ export const TOPICS = Object.keys(TOPIC_LABELS);
 export const MARKETS = Object.keys(MARKET_LABELS);
 export const SOURCE_TYPES = Object.keys(SOURCE_TYPE_LABELS);
 
+// yup's own trim() throws on a value that is not text.
 const text = (name, max) =>
-  string().typeError(`${name} must be text.`).max(max, `${name} has at most ${max} characters.`);
+  string()
+    .transform((value) => (typeof value === 'string' ? value.trim() : value))
+    .typeError(`${name} must be text.`)
+    .max(max, `${name} has at most ${max} characters.`);
 const codes = (name) =>
   array(text(name, 200).required(`${name} cannot hold an empty value.`))
     .typeError(`${name} must be a list.`)
@@ -36,20 +40,19 @@ const codes = (name) =>
 
 export const sourceSchema = object({
   source: text('source', 80)
-    .trim()
     .required('A source name is needed.')
     .matches(/^\P{Cc}*$/u, 'A source name cannot hold control characters.'),
   sourceType: text('sourceType', 20)
     .oneOf(SOURCE_TYPES, `sourceType is one of ${SOURCE_TYPES.join(', ')}.`)
     .default('newswire'),
-  market: text('market', 40).trim().lowercase().nullable(),
+  market: text('market', 40).nullable(),
   premium: boolean().typeError('premium is true or false.').default(false),
 });
 
 /** A story as its source sends it. `id` is the source's own. */
 export const storySchema = sourceSchema
   .shape({
-    id: text('id', 2000).trim().required('A story needs an id.'),
+    id: text('id', 2000).required('A story needs an id.'),
     headline: text('headline', 1000).nullable(),
     body: text('body', 200_000).nullable(),
     url: text('url', 2000).nullable(),

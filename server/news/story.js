@@ -30,7 +30,7 @@ export function readStory(input) {
     key: hash(story.source, story.id),
     source: story.source,
     sourceType: story.sourceType,
-    market: toLine(story.market ?? '') || null,
+    market: toLine(story.market ?? '').toLowerCase() || null,
     premium: story.premium,
     withdrawn: story.withdrawn,
     headline,
