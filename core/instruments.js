@@ -19,7 +19,12 @@ export const isRic = (value) => typeof value === 'string' && /^[!-+\--~]{1,40}$/
 export const RIC_RULE = '${path} must be 1 to 40 characters with no space or comma.';
 
 /** One spelling whichever list a US ticker came from: `BRK.B`, and `ABR.PD` for a preferred share. */
-export const usTicker = (ticker) => ticker.trim().replace('$', '.P').replace(/[-/]/g, '.');
+export const usTicker = (ticker) =>
+  ticker
+    .trim()
+    .replace('$', '.P')
+    .replace(/[-/]/g, '.')
+    .replace(/\.(WT|WS|UN|RI|RT)$/, (suffix) => suffix.slice(0, 2));
 
 export const isDay = (value) =>
   /^\d{4}-\d\d-\d\d$/.test(value) && new Date(value).toJSON()?.slice(0, 10) === value;

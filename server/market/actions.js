@@ -3,6 +3,7 @@ import { dayField, positiveField, ricField } from '@fmd/core/instruments.js';
 import { DAY, toUtcDay } from '@fmd/core/time.js';
 import { object, string } from 'yup';
 import { applyLateSplit } from './quote-state.js';
+import { UNKNOWN_RIC } from './ticks.js';
 
 const NO_SPLITS = [];
 const NOTICE = 4 * DAY;
@@ -80,7 +81,7 @@ export function createActions({
     }
     await persistence.save();
     await store.write(async (trx, announce) => {
-      if (!(await findInstrument(trx, action.ric))) throw invalid('ric is not a known instrument.');
+      if (!(await findInstrument(trx, action.ric))) throw invalid(UNKNOWN_RIC);
       if (action.type === 'symbol_change') await moveSymbol(trx, announce, action);
       else if (!(await storeSplit(trx, action))) return;
       await announce('market.action', action);

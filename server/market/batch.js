@@ -1,6 +1,7 @@
 import { Refusal } from '@fmd/core/errors.js';
 
 export const MAX_BATCH = 10_000;
+export const MAX_BYTES = 8 * 2 ** 20;
 
 /**
  * Reads each record of an ingest batch alone. `read(record)` gives the value to keep or throws a
@@ -23,7 +24,7 @@ export function readBatch(batch, read) {
 /** The options of a feed's route whose body is `{ [field]: [...] }`. */
 export const ingestRoute = (field, summary) => ({
   config: { access: 'feed' },
-  bodyLimit: 8 * 2 ** 20,
+  bodyLimit: MAX_BYTES,
   schema: {
     summary,
     tags: ['ingest'],

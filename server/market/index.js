@@ -7,6 +7,7 @@ import { loadCalendars } from './calendars.js';
 import { quoteFromCloses } from './closes.js';
 import { createDelayLine } from './delay.js';
 import { createFeedWatch } from './feeds.js';
+import { acceptFeeds } from './ingest-socket.js';
 import { loadInstruments } from './instruments.js';
 import { createIntraday } from './intraday.js';
 import { createPersistence } from './persistence.js';
@@ -21,7 +22,7 @@ function createSequence(clock) {
   return () => (seq = Math.max(seq + 1, clock.now() * 1000));
 }
 
-export async function createMarket(platform) {
+export async function createMarket(platform, { accounts }) {
   const { config, store, bus, clock, duties } = platform;
   const basics = {
     ...platform,
@@ -63,7 +64,10 @@ export async function createMarket(platform) {
     ...createIntraday({ ...parts, persistence }),
     ...createActions({ ...parts, persistence }),
 
-    routes: (app) => marketRoutes(app, platform, market),
+    routes(app) {
+      marketRoutes(app, platform, market);
+      acceptFeeds(app, { bus, accounts, ingestTicks: market.ingestTicks });
+    },
 
     async start() {
       age();

@@ -3,6 +3,8 @@ import { invalid } from '@fmd/core/errors.js';
 import { isDay } from '@fmd/core/instruments.js';
 import { MINUTE } from '@fmd/core/time.js';
 
+export const UNKNOWN_RIC = 'ric is not a known instrument.';
+
 const ALWAYS_POSITIVE = new Set(['equity', 'private_equity', 'fund', 'fx', 'crypto']);
 const INSTANT = /^(19[7-9]|2\d\d)\d-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
 
@@ -43,7 +45,7 @@ export function createTickReader(instruments) {
   return (tick, now) => {
     if (typeof tick?.ric !== 'string') throw invalid('A tick must be an object with a ric.');
     const instrument = instruments.get(tick.ric);
-    if (!instrument) throw invalid('ric is not a known instrument.');
+    if (!instrument) throw invalid(UNKNOWN_RIC);
     const asOf = readTime(tick.asOf);
     if (Number.isNaN(asOf)) throw invalid('asOf must be an instant such as 2027-01-06T15:00:00Z.');
     if (asOf > now + MINUTE) throw invalid("asOf is over a minute ahead of the server's clock.");

@@ -1,0 +1,35 @@
+import { InvalidArgumentError } from 'commander';
+
+const HELP = `
+The file is CSV with a time column (timestamp, time or asOf) and last, or bid and ask; volume and
+yield are optional. The feed key is read from FMD_FEED_KEY.
+
+Example:
+  FMD_FEED_KEY=$(fmd key add replay) fmd replay ticks.csv --ric USD/JPY --speed 60`;
+
+function readSpeed(text) {
+  if (text === 'max') return Infinity;
+  if (!(Number(text) > 0)) throw new InvalidArgumentError('Give a number above 0, or max.');
+  return Number(text);
+}
+
+async function replay(file, options) {
+  const key = process.env.FMD_FEED_KEY;
+  if (!key) throw new Error('Set FMD_FEED_KEY to a key from `fmd key add`.');
+  const { replayTicks } = await import('../../market/replay.js');
+  const skip = (line, reason) => console.error(`${file}: skipped line ${line}: ${reason}`);
+  const { accepted, skipped } = await replayTicks(file, { ...options, key, skip });
+  if (accepted === 0) throw new Error(`${file}: No tick was accepted.`);
+  console.log(`Sent ${accepted} ticks, skipped ${skipped}.`);
+}
+
+export function register(program) {
+  program
+    .command('replay <file>')
+    .description('publish a tick file to a server, each tick stamped as it is sent')
+    .requiredOption('--ric <symbol>', 'the instrument that the ticks are for')
+    .option('--url <address>', "the server's address", 'http://127.0.0.1:8080')
+    .option('--speed <n|max>', "how many times faster than the file's own pace", readSpeed, 1)
+    .addHelpText('after', HELP)
+    .action(replay);
+}

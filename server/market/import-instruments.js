@@ -1,0 +1,113 @@
+import { readFile } from 'node:fs/promises';
+import { Refusal, invalid, validate } from '@fmd/core/errors.js';
+import { instrumentSchema, usTicker } from '@fmd/core/instruments.js';
+import { readDay } from '../importing/dates.js';
+import { readNumber } from '../importing/numbers.js';
+import { readTable } from '../importing/table.js';
+import { saveCompanies, saveInstruments } from './reference.js';
+
+const SEC_VENUES = new Map(
+  Object.entries({ Nasdaq: 'XNAS', NYSE: 'XNYS', OTC: 'OTCM', CBOE: 'BATS' }),
+);
+const NASDAQ_VENUES = new Map(
+  Object.entries({ N: 'XNYS', A: 'XASE', P: 'ARCX', Z: 'BATS', V: 'IEXG' }),
+);
+const US_EQUITY = { assetClass: 'equity', currency: 'USD', exchange: 'US' };
+
+const COLUMNS = {
+  ...Object.fromEntries(Object.keys(instrumentSchema.fields).map((field) => [field, [field]])),
+  ric: ['ric', 'symbol', 'act symbol', 'ticker'],
+  name: ['name', 'security name'],
+  exchange: ['exchange', 'mic'],
+  testIssue: ['test issue'],
+  etf: ['etf'],
+};
+
+/** The US lists are sure only of `known`. The rest fills gaps, so it never erases better fields. */
+function usListing(ticker, name, known, likely) {
+  if (typeof ticker !== 'string') throw invalid('The ticker is missing.');
+  const guessed = validate(instrumentSchema, {
+    ric: usTicker(ticker),
+    name,
+    ...US_EQUITY,
+    ...likely,
+  });
+  return { ric: guessed.ric, ...known, guessed };
+}
+
+function fromSec({ cik, name, ticker, exchange }) {
+  if (!/^\d{1,10}$/.test(cik)) throw invalid('cik must be up to ten digits.');
+  const instrument = usListing(ticker, name, {}, { exchange: SEC_VENUES.get(exchange) ?? 'US' });
+  return { instrument, company: { cik: String(cik), guessed: { name: instrument.guessed.name } } };
+}
+
+function fromNasdaq({ ric, name, exchange, testIssue, etf }) {
+  if (testIssue === 'Y') throw invalid('It is a test issue.');
+  const venue = exchange === undefined ? 'XNAS' : NASDAQ_VENUES.get(exchange);
+  // An ETF trades all day like a share; the class `fund` is for what is valued once a day.
+  return { instrument: usListing(ric, name, { exchange: venue, etf: etf === 'Y' }) };
+}
+
+function fromOwnTable(values) {
+  const row = Object.fromEntries(Object.entries(values).filter(([, value]) => value));
+  row.assetClass &&= row.assetClass.replace(/[ -]/, '_');
+  row.maturity &&= readDay(row.maturity) ?? row.maturity;
+  for (const field of ['pipSize', 'coupon']) {
+    row[field] &&= readNumber(row[field]) ?? readNumber(row[field], ',') ?? row[field];
+  }
+  return { instrument: validate(instrumentSchema, row) };
+}
+
+/** Both readers yield `[place, read]`, where `read()` gives `{ instrument, company }` or refuses. */
+async function* secRows(file) {
+  const list = JSON.parse(new TextDecoder().decode(await readFile(file)));
+  const rows =
+    Array.isArray(list?.fields) && Array.isArray(list.data)
+      ? list.data.map((row) =>
+          Object.fromEntries(list.fields.map((field, at) => [field, row?.[at]])),
+        )
+      : Object.values(list ?? {}).map((row) => ({
+          cik: row?.cik_str,
+          name: row?.title,
+          ticker: row?.ticker,
+        }));
+  if (!rows.some(({ ticker }) => ticker)) throw invalid('It is not an SEC ticker list.');
+  for (const [index, row] of rows.entries()) yield [`row ${index + 1}`, () => fromSec(row)];
+}
+
+async function* tableRows(file) {
+  for await (const { line, values } of readTable(file, {
+    columns: COLUMNS,
+    required: ['ric', 'name'],
+  })) {
+    if (values.ric?.startsWith('File Creation Time')) continue;
+    yield [`line ${line}`, () => ('testIssue' in values ? fromNasdaq : fromOwnTable)(values)];
+  }
+}
+
+export async function importInstruments({ store }, file, report) {
+  const listings = [];
+  let read = 0;
+  for await (const [place, readRow] of /\.json$/i.test(file) ? secRows(file) : tableRows(file)) {
+    read += 1;
+    try {
+      listings.push(readRow());
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      report.skip(place, error.message);
+    }
+  }
+  if (read > 0 && listings.length === 0) throw invalid('No row could be read.');
+
+  const issued = listings.filter(({ company }) => company);
+  const ids = await saveCompanies(
+    store,
+    issued.map(({ company }) => company),
+  );
+  issued.forEach(({ instrument }, index) => (instrument.companyId = ids[index]));
+  await saveInstruments(
+    store,
+    listings.map(({ instrument }) => instrument),
+  );
+  return { read, stored: listings.length, skipped: read - listings.length };
+}

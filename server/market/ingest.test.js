@@ -1,0 +1,151 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import test from 'node:test';
+import { toInstant } from '@fmd/core/time.js';
+import fc from 'fast-check';
+import { WebSocket } from 'ws';
+import { removeFeedKey } from '../accounts/feed-keys.js';
+import { fmd } from '../testing/cli.js';
+import { needsSamples, sample, temporaryFolder } from '../testing/files.js';
+import { addInstruments } from '../testing/market.js';
+import { startServer } from '../testing/server.js';
+import { importInstruments } from './import-instruments.js';
+
+function fileOf(name, text) {
+  const file = join(temporaryFolder(), name);
+  writeFileSync(file, text);
+  return file;
+}
+
+async function load(server, file) {
+  const skips = [];
+  const counts = await importInstruments(server, file, { skip: (place) => skips.push(place) });
+  await server.bus.settle();
+  return { ...counts, skips };
+}
+
+test("a feed key cannot read quotes, and a user's token cannot ingest", async (t) => {
+  const server = await startServer(t);
+  assert.equal((await (await server.feed()).get('/quotes?rics=A')).status, 401);
+  assert.equal((await (await server.signIn()).post('/ingest/ticks', { ticks: [] })).status, 401);
+});
+
+test('a malformed tick is rejected alone', async (t) => {
+  const server = await startServer(t);
+  await addInstruments(server, 'A', 'B');
+  const asOf = toInstant(server.clock.now());
+  const junk = fc.oneof(
+    fc.jsonValue(),
+    fc.record({
+      ric: fc.constant('B'),
+      asOf: fc.oneof(fc.constant(asOf), fc.jsonValue()),
+      last: fc.jsonValue(),
+      bid: fc.jsonValue(),
+    }),
+  );
+  const keepsTheRest = fc.property(
+    fc.array(junk),
+    fc.integer({ min: 10, max: 99 }),
+    (ticks, last) => {
+      const answer = server.market.ingestTicks('f', [
+        ...ticks,
+        { ric: 'A', asOf, last: `${last}` },
+      ]);
+      assert.equal(answer.accepted + answer.rejected.length, ticks.length + 1);
+      assert.equal(server.market.live.quote('A').last, `${last}`);
+    },
+  );
+  fc.assert(keepsTheRest, { seed: 7 });
+});
+
+test('a feed streams ticks over a socket until its key is revoked', async (t) => {
+  const server = await startServer(t);
+  await addInstruments(server, 'A');
+  const { key } = await server.feed('wire');
+  const url = `${(await server.listen()).replace('http', 'ws')}/ingest/stream`;
+  assert.match((await once(new WebSocket(url), 'error'))[0].message, /401/);
+
+  const ws = new WebSocket(url, { headers: { authorization: `Bearer ${key}` } });
+  await once(ws, 'open');
+  const ask = async (text) => {
+    ws.send(text);
+    return JSON.parse((await once(ws, 'message'))[0]);
+  };
+  assert.equal((await ask('null')).reason, 'invalid');
+  const ticks = [{ ric: 'A', asOf: toInstant(server.clock.now()), last: '7' }];
+  assert.deepEqual(await ask(JSON.stringify({ ticks })), { accepted: 1, rejected: [] });
+  assert.equal(server.market.live.quote('A').last, '7');
+  const closed = once(ws, 'close');
+  await removeFeedKey(server.store, 'wire');
+  assert.equal((await closed)[0], 4401);
+});
+
+test('a spreadsheet of instruments is read, and a poorer list erases none of it', async (t) => {
+  const server = await startServer(t);
+  const csv =
+    'My list\n\nRIC;Name;Asset Class;Currency;Exchange;Pip Size\nBRK.B;Berkshire B;Equity;usd;XNYS;\nBAD;Bad;toy;USD;XNYS;\nUSD/HUF;Forint;FX;HUF;FX;0,01\n';
+  assert.deepEqual(await load(server, fileOf('own.csv', csv)), {
+    read: 3,
+    stored: 2,
+    skipped: 1,
+    skips: ['line 5'],
+  });
+  const sec = {
+    0: { cik_str: 1067983, ticker: 'BRK-B', title: 'BERKSHIRE HATHAWAY INC' },
+    1: null,
+  };
+  await load(server, fileOf('company_tickers.json', JSON.stringify(sec)));
+  const { instruments } = server.market;
+  const { name, exchange, companyId } = instruments.get('BRK.B');
+  assert.deepEqual([name, exchange, companyId], ['Berkshire B', 'XNYS', '0001067983']);
+  assert.equal(instruments.get('USD/HUF').pipSize, '0.01');
+  const matched = ['NYSE:BRK-B', 'FX:usdhuf', 'NOPE'].map(
+    (symbol) => instruments.match(symbol)?.ric,
+  );
+  assert.deepEqual(matched, ['BRK.B', 'USD/HUF', undefined]);
+});
+
+test('the SEC and Nasdaq lists agree on one spelling per ticker', needsSamples, async (t) => {
+  const server = await startServer(t);
+  const stored = [];
+  for (const name of ['company_tickers_exchange.json', 'nasdaqlisted.txt', 'otherlisted.txt']) {
+    stored.push((await load(server, sample(`instruments/${name}`))).stored);
+  }
+  assert.deepEqual(stored, [10142, 4973 - 8, 6606 - 25]);
+  const { get, ofCompany } = server.market.instruments;
+  assert.deepEqual(
+    ofCompany(get('BRK.B').companyId)
+      .map(({ ric }) => ric)
+      .sort(),
+    ['BRK.A', 'BRK.B'],
+  );
+  assert.equal(get('ABR.PD').companyId, get('ABR').companyId);
+  assert.ok(['NA', 'NAN', 'TRUE'].every(get));
+});
+
+test('replaying real ticks ends at the last mid', needsSamples, async (t) => {
+  const server = await startServer(t, { clock: null });
+  await addInstruments(server, {
+    ric: 'USD/JPY',
+    assetClass: 'fx',
+    currency: 'JPY',
+    exchange: 'FX',
+  });
+  const env = { FMD_FEED_KEY: (await server.feed()).key };
+  const args = [
+    'replay',
+    sample('ticks/truefx-usdjpy-ticks.csv'),
+    '--url',
+    await server.listen(),
+    '--speed',
+    'max',
+  ];
+  assert.equal(
+    (await fmd([...args, '--ric', 'USD/JPY'], { env })).stdout,
+    'Sent 1000 ticks, skipped 0.\n',
+  );
+  assert.equal(server.market.live.quote('USD/JPY').last, '86.845');
+  assert.match((await fmd([...args, '--ric', 'NOPE'], { env })).stderr, /no instrument NOPE/);
+});
