@@ -96,10 +96,12 @@ export function createActions({
     if (action.type === 'symbol_change') {
       for (const holder of [delayLine, live, delayed]) holder.rename(action.ric, action.newRic);
     } else if (entry?.state.day === action.day) {
-      // A split for a later day is applied when each book rolls into that day.
       applyLateSplit(entry.state, action);
       delayLine.record(entry, entry.state.tickAt, null);
       live.commit(entry);
+    } else {
+      // A split for a later day is applied when each book rolls into that day.
+      for (const book of [live, delayed]) book.refresh(action.ric);
     }
   });
 

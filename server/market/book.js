@@ -41,20 +41,26 @@ export function createBook({ clock, log, instruments, calendars, splits, feeds, 
     const venue = calendars.venue(instrument.exchange);
     const { day, state: marketState } = venue.at(shown);
     const dated = state.imported || isValued(instrument);
-    const rolls = !dated && venue.known && day > state.day;
-    if (rolls) rollTo(state, day, splits.of(entry.ric));
+    const newDay = !dated && venue.known && day > state.day ? day : null;
     const trading = !dated && marketState === 'open';
     const stale = trading && shown - state.asOf > STALE_AFTER;
     const feedDown = trading && feeds.isDown(state.feed);
     const same =
-      marketState === entry.marketState && stale === entry.stale && feedDown === entry.feedDown;
+      newDay === entry.newDay &&
+      marketState === entry.marketState &&
+      stale === entry.stale &&
+      feedDown === entry.feedDown;
+    entry.newDay = newDay;
     entry.marketState = marketState;
     entry.stale = stale;
     entry.feedDown = feedDown;
-    return rolls || !same;
+    return !same;
   }
 
-  function toQuote({ ric, state, marketState, stale, feedDown, seq }, instrument) {
+  function toQuote({ ric, state: held, newDay, marketState, stale, feedDown, seq }, instrument) {
+    // Only a tick rolls the state itself, so the last ticks of a day may still arrive after its end.
+    const state = newDay ? { ...held } : held;
+    if (newDay) rollTo(state, newDay, splits.of(ric));
     const { last, bid, ask, open, high, low, previousClose, volume, suspect } = state;
     return {
       ric,
@@ -100,7 +106,7 @@ export function createBook({ clock, log, instruments, calendars, splits, feeds, 
     open(ric) {
       let entry = entries.get(ric);
       if (!entry) {
-        const status = { marketState: null, stale: false, feedDown: false };
+        const status = { newDay: null, marketState: null, stale: false, feedDown: false };
         entry = { ric, state: blankState(), bar: null, quote: null, seq: nextSeq(), ...status };
         entries.set(ric, entry);
       }
@@ -132,7 +138,7 @@ export function createBook({ clock, log, instruments, calendars, splits, feeds, 
       }
     },
 
-    /** For a change of the instrument itself, such as its delay. */
+    /** For a change of the instrument itself, such as its delay or a split. */
     refresh(ric) {
       if (entries.has(ric)) changed(entries.get(ric));
     },

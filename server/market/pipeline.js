@@ -26,19 +26,13 @@ export function createPipeline(parts) {
     const day = valued ? toUtcDay(tick.asOf) : span.day;
     // The closing trade is stamped with the very instant of the close.
     const regular = valued || span.state === 'open' || venue.at(tick.asOf - 1).state === 'open';
-    const late = day < state.day;
-    if (late && splits.of(tick.ric).some((split) => day < split.day && split.day <= state.day))
-      return;
+    if (day < state.day) return;
     if (day > state.day) rollTo(state, day, splits.of(tick.ric));
     state.feed = feed;
 
     let price = null;
     if (isSuspect(state, tick, instrument)) {
       state.suspect = true;
-    } else if (late) {
-      // The clock has begun a new day, and this tick is the end of an earlier one.
-      price = takeTick(state, { ...tick, volume: null, previousClose: null }, instrument, false);
-      if (price !== null && regular) state.previousClose = state.closeBefore = price;
     } else {
       const volumeBefore = state.volume;
       price = takeTick(state, tick, instrument, regular);

@@ -242,3 +242,15 @@ test('imported closes give a dated quote until a feed prices the instrument', as
   tick({ last: '12' });
   live({ previousClose: '11', dated: false });
 });
+
+test("a day's last tick that arrives after the roll still sets the close and its bar", async (t) => {
+  const { server, tick, tickAt, live } = await open(t, { assetClass: 'fx', exchange: 'FX' });
+  await tickAt('2027-01-06T21:59:00Z', { last: '1.10' });
+  await server.clock.jumpTo('2027-01-06T22:00:02Z');
+  live({ previousClose: '1.10', high: null });
+  tick({ last: '1.12', asOf: '2027-01-06T21:59:59Z' });
+  live({ previousClose: '1.12', pctChange: '0.00' });
+  await server.market.save();
+  const bars = await server.store.db.selectFrom('dailyBars').select(['time', 'close']).execute();
+  assert.deepEqual(bars, [{ time: '2027-01-06', close: '1.12' }]);
+});
