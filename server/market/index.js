@@ -4,6 +4,7 @@ import { createActions, loadSplits } from './actions.js';
 import { createBars } from './bars.js';
 import { createBook } from './book.js';
 import { loadCalendars } from './calendars.js';
+import { createCatchUp } from './catch-up.js';
 import { quoteFromCloses } from './closes.js';
 import { createDelayLine } from './delay.js';
 import { createFeedWatch } from './feeds.js';
@@ -37,7 +38,8 @@ export async function createMarket(platform, { accounts }) {
   const delayLine = createDelayLine(basics, delayed);
   const parts = { ...basics, live, delayed, delayLine, bars: createBars() };
   const persistence = createPersistence(parts);
-  let stopAgeing;
+  const catchUp = createCatchUp(parts);
+  let stops = [];
 
   await persistence.restore();
   await quoteFromCloses(parts);
@@ -61,6 +63,8 @@ export async function createMarket(platform, { accounts }) {
     bookFor: (user) => (hasEntitlement(user, 'realtime') ? live : delayed),
     ingestTicks: createPipeline(parts),
     save: persistence.save,
+    catchUp,
+    age,
     ...createIntraday({ ...parts, persistence }),
     ...createActions({ ...parts, persistence }),
 
@@ -71,17 +75,16 @@ export async function createMarket(platform, { accounts }) {
 
     async start() {
       age();
-      stopAgeing = clock.every(SECOND, age);
-      await duties.hold('market.save', () => {
-        const stops = [clock.every(SECOND, persistence.save), clock.every(HOUR, persistence.prune)];
-        return () => {
-          for (const stop of stops) stop();
-          return persistence.save();
-        };
-      });
+      // Every server saves what it has seen, so that no tick depends on one server staying up.
+      stops = [clock.every(SECOND, age), clock.every(SECOND, persistence.save)];
+      if (config.databaseUrl) stops.push(clock.every(5 * SECOND, catchUp));
+      await duties.hold('market.prune', () => clock.every(HOUR, persistence.prune));
     },
 
-    stop: () => stopAgeing?.(),
+    stop() {
+      for (const stop of stops) stop();
+      return persistence.save();
+    },
   };
   return market;
 }

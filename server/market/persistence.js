@@ -26,6 +26,7 @@ export function createPersistence({ store, clock, live, delayed, delayLine, bars
         book,
         ric,
         state: JSON.stringify({ state, bar }),
+        savedAt: clock.now(),
       }));
     });
     const tables = { quotes, quoteSamples: delayLine.unsaved.splice(0), ...bars.drain() };

@@ -254,3 +254,15 @@ test("a day's last tick that arrives after the roll still sets the close and its
   const bars = await server.store.db.selectFrom('dailyBars').select(['time', 'close']).execute();
   assert.deepEqual(bars, [{ time: '2027-01-06', close: '1.12' }]);
 });
+
+test('a server that missed ticks ends with the right price', async (t) => {
+  const { server, tick } = await open(t, {}, { durable: true });
+  const cutOff = await startServer(t, { dataDir: server.config.dataDir });
+  for (const last of ['12', '10']) tick({ last });
+  await server.market.save();
+  await cutOff.clock.advance(5 * SECOND);
+  await cutOff.market.catchUp();
+  const { last, high } = cutOff.market.live.quote('A');
+  assert.deepEqual([last, high], ['10', '12']);
+  assert.equal(cutOff.market.delayed.quote('A'), null);
+});

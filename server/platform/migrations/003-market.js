@@ -59,6 +59,7 @@ export async function up(db) {
     .addColumn('book', 'text', required)
     .addColumn('ric', 'text', required)
     .addColumn('state', 'text', required)
+    .addColumn('savedAt', 'bigint', required)
     .addPrimaryKeyConstraint('quotesKey', ['book', 'ric'])
     .execute();
 
