@@ -1,3 +1,62 @@
-export function createAlerts() {
-  return {};
+import { ALERT_RULES } from '@fmd/core/alerts/rules.js';
+import { invalid } from '@fmd/core/errors.js';
+import { TOPICS } from '@fmd/core/news.js';
+import { toInstant } from '@fmd/core/time.js';
+import { followActions } from './actions.js';
+import { deviceRoutes } from './device-routes.js';
+import { startEngine } from './engine.js';
+import { createRecorder } from './fires.js';
+import { alertRoutes } from './routes.js';
+import { readStates, trackRule } from './states.js';
+
+export function createAlerts(platform, { market, news, sync, mail }) {
+  const record = createRecorder({ sync, mail });
+  const deps = { market, news, sync, mail, record };
+  let engine = null;
+
+  /** A rule that could never fire is refused. One whose subject has gone can still be switched off. */
+  async function check(trx, { owner, fields }) {
+    const { enabled, ric, watchlistId, companyId, topics } = fields;
+    if (!enabled) return;
+    if (ric && !market.instruments.get(ric)) throw invalid(`There is no instrument ${ric}.`);
+    if (watchlistId && !(await sync.get('watchlists', owner, watchlistId, trx))) {
+      throw invalid('That watchlist no longer exists.');
+    }
+    if (companyId && market.instruments.ofCompany(companyId).length === 0) {
+      throw invalid('That company has no instruments for stories to mention.');
+    }
+    const unknown = topics.find((topic) => !TOPICS.includes(topic));
+    if (unknown) throw invalid(`“${unknown}” is not a topic. Use ${TOPICS.join(', ')}.`);
+  }
+
+  sync.register({
+    ...ALERT_RULES,
+    check,
+    onWrite: (trx, _announce, write) => trackRule(trx, write),
+    async decorate(db, owner, rules) {
+      const states = await readStates(db, owner);
+      return rules.map((rule) => ({
+        ...rule,
+        lastFiredAt: toInstant(states.get(rule.id)?.lastFiredAt),
+      }));
+    },
+  });
+  followActions(platform, deps);
+
+  return {
+    /** Resolves once every event so far has been judged and its fires committed. */
+    async settle() {
+      await platform.bus.settle();
+      await engine?.settle();
+    },
+    routes(app) {
+      alertRoutes(app, platform, deps);
+      deviceRoutes(app, platform);
+    },
+    start: () =>
+      platform.duties.hold('alerts', async () => {
+        engine = await startEngine(platform, deps);
+        return engine.stop;
+      }),
+  };
 }

@@ -1,0 +1,61 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { MINUTE } from '@fmd/core/time.js';
+import { startAlertDesk } from '../testing/alerts.js';
+import { startMailServer } from '../testing/mail.js';
+import { startEngine } from './engine.js';
+import { createRecorder } from './fires.js';
+
+test('mail refused twice across a restart gives one entry, one mail and a status (case 33)', async (t) => {
+  const smtp = await startMailServer(t);
+  const desk = await startAlertDesk(t, { smtpUrl: smtp.url, durable: true });
+  const emails = async () => (await desk.fires()).map((fire) => fire.delivery.email);
+  smtp.refuse(451, 451);
+  await desk.save({ channels: ['email'] });
+  desk.tick('106');
+  await desk.server.alerts.settle();
+  await desk.server.mail.flush();
+  assert.deepEqual(await emails(), ['retrying']);
+  await desk.server.restart();
+  await desk.server.clock.advance(MINUTE);
+  assert.deepEqual(await emails(), ['sent']);
+  assert.equal(smtp.received.length, 1);
+  assert.match(smtp.received[0].subject, /AAA above 105/);
+});
+
+test('each device collects a fire once, and read marks are shared but private', async (t) => {
+  const { server, user, save, tick, fires } = await startAlertDesk(t);
+  const [second, stranger] = [await server.signIn('analyst'), await server.signIn('other')];
+  const waiting = async (device) => (await device.get('/devices/current/fires')).body.fires.length;
+  for (const device of [user, second, stranger]) await device.post('/devices', { platform: 'web' });
+  await save({});
+  tick('106');
+  const [{ seq }] = await fires();
+  await user.post('/devices/current/delivered', { seq, shown: true });
+  assert.deepEqual(await Promise.all([user, second, stranger].map(waiting)), [0, 1, 0]);
+  assert.equal((await fires())[0].delivery.push, 'shown');
+
+  await stranger.post('/alerts/fires/read', { from: 0, to: seq });
+  assert.equal((await second.get('/alerts/status')).body.unread, 1);
+  await user.post('/alerts/fires/read', { from: seq, to: seq });
+  assert.equal((await second.get('/alerts/status')).body.unread, 0);
+
+  await second.post('/auth/sign-out', {});
+  assert.equal((await server.store.db.selectFrom('devices').selectAll().execute()).length, 2);
+});
+
+test('two engines that overlap in a takeover fire a rule once', async (t) => {
+  const { server, save, tick, fires } = await startAlertDesk(t);
+  await save({});
+  const second = await startEngine(server, { ...server, record: createRecorder(server) });
+  tick('106');
+  await second.stop();
+  assert.equal((await fires()).length, 1);
+});
+
+test('a test alert says that email is unavailable, and cannot be repeated at once', async (t) => {
+  const { user, fires } = await startAlertDesk(t);
+  assert.equal((await user.post('/alerts/test', {})).status, 204);
+  assert.equal((await user.post('/alerts/test', {})).body.reason, 'too_soon');
+  assert.deepEqual((await fires())[0].delivery, { push: 'waiting', email: 'unavailable' });
+});

@@ -1,0 +1,86 @@
+import { notFound } from '@fmd/core/errors.js';
+import { toInstant } from '@fmd/core/time.js';
+import { firesOf, lastFireSeq, nudge, toFire } from './fires.js';
+
+const PAGE = 50;
+const posted = (summary, properties) => ({
+  schema: {
+    summary,
+    tags: ['Alerts'],
+    body: { type: 'object', properties, required: Object.keys(properties) },
+  },
+});
+
+/** Each device has its own place in its user's fires, so that it shows each of them once. */
+export function deviceRoutes(app, { store, clock }) {
+  async function deviceOf(db, { sessionId }) {
+    const query = db.selectFrom('devices').selectAll().where('id', '=', sessionId);
+    const device = await query.executeTakeFirst();
+    if (!device) throw notFound('This device is not registered.');
+    return device;
+  }
+
+  app.post(
+    '/devices',
+    posted('Register this session for push', { platform: { enum: ['ios', 'android', 'web'] } }),
+    (request) =>
+      store.write(async (trx) => {
+        const { platform } = request.body;
+        const id = request.sessionId;
+        await trx
+          .insertInto('devices')
+          .values({ id, platform, registeredAt: clock.now(), deliveredSeq: await lastFireSeq(trx) })
+          .onConflict((conflict) => conflict.column('id').doUpdateSet({ platform }))
+          .execute();
+        const { registeredAt } = await deviceOf(trx, request);
+        return { id, platform, registeredAt: toInstant(registeredAt) };
+      }),
+  );
+
+  app.get(
+    '/devices/current/fires',
+    { schema: { summary: 'Unread push alerts that this device has not shown', tags: ['Alerts'] } },
+    async (request) => {
+      const { deliveredSeq } = await deviceOf(store.db, request);
+      const rows = await firesOf(store.db, request.user.id)
+        .where('seq', '>', deliveredSeq)
+        .where('push', 'in', ['waiting', 'shown'])
+        .where('read', '=', 0)
+        .orderBy('seq')
+        .limit(PAGE + 1)
+        .execute();
+      return {
+        owner: request.user.id,
+        fires: rows.slice(0, PAGE).map(toFire),
+        hasMore: rows.length > PAGE,
+      };
+    },
+  );
+
+  app.post(
+    '/devices/current/delivered',
+    posted('Confirm the alerts up to a sequence, and whether they could be shown', {
+      seq: { type: 'integer', minimum: 0, maximum: Number.MAX_SAFE_INTEGER },
+      shown: { type: 'boolean' },
+    }),
+    async (request, reply) => {
+      await store.write(async (trx, announce) => {
+        const { id, deliveredSeq } = await deviceOf(trx, request);
+        const seq = Math.min(request.body.seq, await lastFireSeq(trx));
+        if (seq <= deliveredSeq) return;
+        await trx.updateTable('devices').set({ deliveredSeq: seq }).where('id', '=', id).execute();
+        if (!request.body.shown) return;
+        await trx
+          .updateTable('fires')
+          .set({ push: 'shown' })
+          .where('owner', '=', request.user.id)
+          .where('push', '=', 'waiting')
+          .where('seq', '>', deliveredSeq)
+          .where('seq', '<=', seq)
+          .execute();
+        await nudge(announce, request.user.id);
+      });
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import { toInstant } from '@fmd/core/time.js';
+import { readMeta, writeMeta } from '../platform/database/meta.js';
+
+export const lastFireSeq = async (db) => (await readMeta(db, 'fireSeq')) ?? 0;
+
+/** Tells a user's devices to read their fires again. */
+export const nudge = (announce, owner) =>
+  announce('stream.user', { owner, message: { type: 'alerts' } });
+
+export const toFire = (row) => ({
+  id: row.id,
+  seq: row.seq,
+  ruleId: row.ruleId,
+  firedAt: toInstant(row.firedAt),
+  payload: JSON.parse(row.payload),
+  read: row.read === 1,
+  delivery: { push: row.push, email: row.mailStatus ?? row.email },
+});
+
+export const firesOf = (db, owner) =>
+  db
+    .selectFrom('fires')
+    .leftJoin('outbox', 'outbox.id', 'fires.mailId')
+    .selectAll('fires')
+    .select('outbox.status as mailStatus')
+    .where('owner', '=', owner);
+
+/**
+ * Gives `record(trx, announce, fires)`, which commits fires with their deliveries. A fire is
+ * `{ user, ruleId, channels, firedAt, payload }`.
+ */
+export function createRecorder({ sync, mail }) {
+  async function sendEmail(trx, announce, { user, channels, firedAt, payload }, settings) {
+    if (!channels.includes('email')) return { email: null, mailId: null };
+    if (!settings.notifyEmail) return { email: 'muted', mailId: null };
+    if (!mail.available || !user.email) return { email: 'unavailable', mailId: null };
+    const text = `${payload.title}\n${payload.body}\n\nFired at ${toInstant(firedAt)}.`;
+    const message = { to: user.email, subject: `Alert: ${payload.title}`, text };
+    return { email: 'queued', mailId: await mail.queue(trx, announce, message) };
+  }
+
+  return async function record(trx, announce, fires) {
+    if (fires.length === 0) return;
+    let seq = await lastFireSeq(trx);
+    const settingsOf = new Map();
+    const rows = [];
+    for (const fire of fires) {
+      const owner = fire.user.id;
+      if (!settingsOf.has(owner)) settingsOf.set(owner, await sync.settings(owner, trx));
+      const settings = settingsOf.get(owner);
+      const push = settings.notifyPush ? 'waiting' : 'muted';
+      rows.push({
+        seq: ++seq,
+        id: randomUUID(),
+        owner,
+        ruleId: fire.ruleId,
+        firedAt: fire.firedAt,
+        payload: JSON.stringify(fire.payload),
+        read: 0,
+        push: fire.channels.includes('push') ? push : null,
+        ...(await sendEmail(trx, announce, fire, settings)),
+      });
+    }
+    await trx.insertInto('fires').values(rows).execute();
+    await writeMeta(trx, 'fireSeq', seq);
+    for (const owner of settingsOf.keys()) await nudge(announce, owner);
+  };
+}

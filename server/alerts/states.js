@@ -1,0 +1,64 @@
+import { ALERT_RULES } from '@fmd/core/alerts/rules.js';
+import { ricsOf } from '@fmd/core/watchlists.js';
+import { getUser } from '../accounts/users.js';
+import { liveRows, toRecord } from '../sync/records.js';
+
+const keyOf = (owner, id) => `${owner} ${id}`;
+
+/** A save arms a rule afresh. Its cooldown, and what it has gathered, carry over. */
+function toState({ state, armedVersion }) {
+  const kept = JSON.parse(state);
+  if (kept.armedVersion === armedVersion) return kept;
+  const { lastFiredAt, gathered, stories } = kept;
+  return { armedVersion, fresh: true, lastFiredAt, gathered, stories };
+}
+
+/** The states of a user's rules, by rule id. */
+export async function readStates(db, owner) {
+  const rows = await db.selectFrom('alertStates').selectAll().where('owner', '=', owner).execute();
+  return new Map(rows.map((row) => [row.ruleId, toState(row)]));
+}
+
+/** Runs within a rule's write, so that the engine can tell a fire of an outdated rule. */
+export async function trackRule(trx, { owner, record, byServer }) {
+  const key = keyOf(owner, record.id);
+  if (record.deletedAt) {
+    await trx.deleteFrom('alertStates').where('key', '=', key).execute();
+    return;
+  }
+  const { version } = record;
+  const change = byServer ? { version } : { version, armedVersion: version };
+  if (!record.enabled) {
+    const { lastFiredAt } = (await readStates(trx, owner)).get(record.id) ?? {};
+    change.state = JSON.stringify({ lastFiredAt });
+  }
+  await trx
+    .insertInto('alertStates')
+    .values({ key, owner, ruleId: record.id, version, armedVersion: version, state: '{}' })
+    .onConflict((conflict) => conflict.column('key').doUpdateSet(change))
+    .execute();
+}
+
+/** A user's rules that are in force, as the rulebook holds them. */
+export async function readEntries(db, { market, sync }, owner) {
+  const user = await getUser(db, owner);
+  if (user?.subscriptionStatus !== 'active') return [];
+  const rules = (await liveRows(db, ALERT_RULES, owner)).map(toRecord);
+  const states = await readStates(db, owner);
+  const delayed = market.bookFor(user) !== market.live;
+  const entries = [];
+  for (const rule of rules.filter(({ id, enabled }) => enabled && states.has(id))) {
+    const list = rule.watchlistId && (await sync.watchlist(owner, rule.watchlistId));
+    entries.push({
+      key: keyOf(owner, rule.id),
+      user,
+      rule,
+      state: states.get(rule.id),
+      rics: list ? ricsOf(list) : [rule.ric].filter(Boolean),
+      listName: list?.name ?? 'a watchlist',
+      delayed,
+      fires: [],
+    });
+  }
+  return entries;
+}

@@ -1,0 +1,59 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { MINUTE } from '@fmd/core/time.js';
+import { startAlertDesk } from '../testing/alerts.js';
+
+async function startNewsDesk(t, rule, options) {
+  const desk = await startAlertDesk(t, options);
+  await desk.save({ kind: 'news', ...rule });
+  let count = 0;
+  async function publish(headline, fields) {
+    const story = { id: `s${++count}`, source: 'Wire', sourceType: 'newswire', headline };
+    await desk.server.news.ingest([{ ...story, ...fields }]);
+    await desk.server.alerts.settle();
+  }
+  return { ...desk, publish };
+}
+
+test('keywords match whole phrases without case or accents, along with the other fields', async (t) => {
+  const rule = { keywords: ['societe generale', 'oil'], topics: ['deals'] };
+  const { publish, titles } = await startNewsDesk(t, rule);
+  await publish('Turmoil in bonds', { topics: ['deals'] });
+  await publish('Oil climbs', { topics: ['economy'] });
+  await publish('SOCIÉTÉ Générale sells a unit', { topics: ['deals'] });
+  assert.deepEqual(await titles(), ['SOCIÉTÉ Générale sells a unit']);
+});
+
+test('matches during the cooldown arrive as one digest, also across a restart', async (t) => {
+  const desk = await startNewsDesk(t, { keywords: ['oil'] }, { durable: true });
+  for (const headline of ['Oil climbs', 'Oil output is cut', 'Tankers queue for oil']) {
+    await desk.publish(headline);
+  }
+  await desk.server.restart();
+  await desk.wait(15 * MINUTE);
+  assert.deepEqual(await desk.titles(), ['Oil climbs', '2 stories']);
+});
+
+test('an edited headline alerts once (case 36)', async (t) => {
+  const { publish, wait, titles } = await startNewsDesk(t, { keywords: ['oil'] });
+  const body = 'Crude rose for a third day as producers agreed to extend their cuts. '.repeat(8);
+  await publish('Oil climbs', { body });
+  await publish('Oil climbs for a third day', { body });
+  await wait(15 * MINUTE);
+  assert.deepEqual(await titles(), ['Oil climbs']);
+});
+
+test('text that the user may not read is not matched', async (t) => {
+  const options = { user: { entitlements: [] } };
+  const { publish, titles } = await startNewsDesk(t, { keywords: ['merger'] }, options);
+  await publish('Talks go on', { body: 'A merger is near.', premium: true });
+  assert.deepEqual(await titles(), []);
+});
+
+test('the preview lists the recent stories that would have matched', async (t) => {
+  const { publish, user } = await startNewsDesk(t, { keywords: ['gold'] });
+  await publish('Oil climbs');
+  await publish('Turmoil in bonds');
+  const { body } = await user.post('/alerts/preview', { keywords: ['oil'] });
+  assert.deepEqual([body.matched, body.searched, body.stories[0].headline], [1, 2, 'Oil climbs']);
+});
