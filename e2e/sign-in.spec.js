@@ -1,3 +1,4 @@
+import { DEMO_PASSWORD } from '../server/demo/accounts.js';
 import { button, enterCredentials, expect, signIn, tab, test } from './support/fixtures.js';
 
 test('check 2: an account with no subscription sees No-access and asks for no data', async ({
@@ -57,4 +58,12 @@ test('signing on as someone else is refused', async ({ page, demo }) => {
   await expect(
     page.getByText('You signed in as someone other than the User ID entered.'),
   ).toBeVisible();
+});
+
+test("a tab never acts with another user's cookie", async ({ page, demo }) => {
+  await signIn(page, demo);
+  const data = { userId: 'fresh', password: DEMO_PASSWORD, cookie: true };
+  await page.request.post(`${demo.url}/auth/token`, { data });
+  await page.reload();
+  await expect(page.getByLabel('User ID')).toHaveValue('analyst');
 });

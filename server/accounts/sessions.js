@@ -19,12 +19,13 @@ export async function endSessions(trx, announce, column, value) {
 }
 
 export function createSessions({ store, clock }, signer) {
-  function tokens(sessionId, secret) {
+  function tokens({ id: sessionId, owner }, secret) {
     const expiresAt = clock.now() + ACCESS_LIFE;
     return {
       accessToken: signer.sign('access', { sessionId, expiresAt }),
       refreshToken: `${sessionId}.${secret}`,
       expiresAt: toInstant(expiresAt),
+      owner,
       expiresIn: ACCESS_LIFE / SECOND,
     };
   }
@@ -34,7 +35,7 @@ export function createSessions({ store, clock }, signer) {
     const [id, secret = ''] = refreshToken.split('.');
     const row = await db.selectFrom('sessions').selectAll().where('id', '=', id).executeTakeFirst();
     const known = row && [row.refreshHash, row.previousHash].includes(digest(secret));
-    return known && row.expiresAt > clock.now() ? { id, secret } : null;
+    return known && row.expiresAt > clock.now() ? { id, owner: row.owner, secret } : null;
   }
 
   return {
@@ -43,7 +44,7 @@ export function createSessions({ store, clock }, signer) {
       const secret = randomSecret();
       const row = { id, owner, refreshHash: digest(secret), expiresAt: clock.now() + SESSION_LIFE };
       await store.write((trx) => trx.insertInto('sessions').values(row).execute());
-      return tokens(id, secret);
+      return tokens(row, secret);
     },
 
     // The next secret follows from the one presented, so a retry, or a second browser tab, gets
@@ -62,7 +63,7 @@ export function createSessions({ store, clock }, signer) {
           })
           .where('id', '=', session.id)
           .execute();
-        return tokens(session.id, next);
+        return tokens(session, next);
       }),
 
     end: ({ accessToken, refreshToken }) =>

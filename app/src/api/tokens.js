@@ -10,7 +10,7 @@ let refreshing = null;
 // Counts sign-ins and sign-outs, so that a late refresh cannot revive an ended session.
 let generation = 0;
 
-export const tokenEvents = { onRefused: () => {}, onRenewed: () => {} };
+export const tokenEvents = { onRefused: () => {}, onRenewed: () => {}, belongs: () => true };
 
 /** The fields that tell the server where this platform keeps its refresh token. */
 export const refreshProof = () =>
@@ -40,6 +40,11 @@ export function refreshTokens() {
     .then(
       async (next) => {
         if (started !== generation) throw new ApiError();
+        // Browser tabs share one cookie, and another tab may have signed in as someone else.
+        if (!tokenEvents.belongs(next.owner)) {
+          tokenEvents.onRefused();
+          throw new ApiError();
+        }
         await keep(next);
         tokenEvents.onRenewed(next.accessToken);
         return next.accessToken;

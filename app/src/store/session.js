@@ -56,10 +56,7 @@ function loseAccess() {
 
 export async function checkAccount() {
   const user = await api.get('/me');
-  const known = useSession.getState().user;
-  // Another tab of this browser may have signed in as someone else.
-  if (known?.id === user.id) await adopt(user);
-  else await end('expired');
+  if (useSession.getState().user?.id === user.id) await adopt(user);
 }
 
 /** Opens as the last user at once, so that a start needs no network, then asks the server. */
@@ -88,6 +85,7 @@ export async function signOut() {
   await Promise.all([end('signed_out'), telling.catch(() => {})]);
 }
 
+tokenEvents.belongs = (owner) => (useSession.getState().user?.id ?? owner) === owner;
 tokenEvents.onRefused = () => end('expired');
 tokenEvents.onRenewed = (token) => stream.send({ type: 'auth', token });
 clientEvents.onNoAccess = loseAccess;
