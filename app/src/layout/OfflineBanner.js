@@ -24,11 +24,11 @@ export function OfflineBanner() {
     <>
       {online ? null : (
         <View role="status" aria-live="polite" style={[styles.banner, styles.offline]}>
-          <Text variant="badge" tone="page" style={styles.message}>
+          <Text variant="pill" tone="page" style={styles.message}>
             {lastUpdated(lastContact)}
           </Text>
           {unsent > 0 ? (
-            <Text variant="badge" tone="page">
+            <Text variant="pill" tone="page">
               {unsent === 1 ? '1 edit to send' : `${unsent} edits to send`}
             </Text>
           ) : null}
@@ -36,9 +36,9 @@ export function OfflineBanner() {
       )}
       {dropped ? (
         <View role="alert" style={[styles.banner, styles.dropped]}>
-          <Text style={styles.message}>{dropped}</Text>
+          <Text variant="note" style={styles.message}>{dropped}</Text>
           <Touchable role="button" onPress={dismiss} style={styles.dismiss}>
-            <Text variant="badge">Dismiss</Text>
+            <Text variant="pill">Dismiss</Text>
           </Touchable>
         </View>
       ) : null}

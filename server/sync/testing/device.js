@@ -1,0 +1,30 @@
+import { randomUUID } from 'node:crypto';
+import { createRecordActions, createSetSetting, createWatchlistActions } from '@fmd/core/sync/actions.js';
+import { createSyncEngine } from '@fmd/core/sync/engine.js';
+import { USER_SETTINGS, WATCHLISTS } from '@fmd/core/sync/kinds.js';
+import { memoryStorage } from '@fmd/core/sync/testing/storage.js';
+
+export const KINDS = [WATCHLISTS, USER_SETTINGS];
+
+/** Makes an engine's request with a test client, and fails as the app's HTTP client does. */
+export async function callServer(client, { method, url, body, key }) {
+  const reply = await client[method](url, body, key && { 'idempotency-key': key });
+  if (reply.status < 300) return reply.body;
+  throw Object.assign(new Error(reply.body.message), { status: reply.status, details: reply.body });
+}
+
+/** The app's own engine and actions, on storage in memory. */
+export async function openDevice(transport, options = {}) {
+  const { storage = memoryStorage(), newId = randomUUID, now = Date.now, ...rest } = options;
+  const engine = createSyncEngine({ kinds: KINDS, owner: 'user', storage, transport, now, newId, ...rest });
+  await engine.open();
+  return {
+    ...engine,
+    ...createWatchlistActions(engine.edit, newId),
+    actionsFor: (kind) => createRecordActions(engine.edit, newId, kind),
+    setSetting: createSetSetting(engine.edit),
+    storage,
+    lists: () => engine.state().records.watchlists.filter((list) => !list.deletedAt),
+    reports: () => engine.state().dropped.map(({ message }) => message),
+  };
+}
