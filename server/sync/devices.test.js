@@ -29,7 +29,8 @@ async function twoDevices(t) {
     await device.sync();
     return (await user.get('/watchlists')).body.watchlists;
   }
-  const open = (storage = phone.storage, options = {}) => openDevice(transport, { storage, ...options });
+  const open = (storage = phone.storage, options = {}) =>
+    openDevice(transport, { storage, ...options });
   return { user, phone, desk, link, open, reconnect };
 }
 
@@ -82,9 +83,12 @@ test('a limit reached meanwhile refuses one edit and not those behind it', async
   const { user, phone, reconnect } = await twoDevices(t);
   await phone.create('Late');
   await phone.rename('banks', 'Lenders');
-  for (let n = 1; n < 50; n++) await user.put(`/watchlists/l${n}`, { name: 'L', items: [], version: 0 });
+  for (let n = 1; n < 50; n++)
+    await user.put(`/watchlists/l${n}`, { name: 'L', items: [], version: 0 });
   assert.equal((await reconnect())[0].name, 'Lenders');
-  assert.deepEqual(phone.reports(), ['Creating “Late” was not saved. You can have up to 50 watchlists.']);
+  assert.deepEqual(phone.reports(), [
+    'Creating “Late” was not saved. You can have up to 50 watchlists.',
+  ]);
   await assert.rejects(phone.create('More'), /up to 50 watchlists/);
 });
 
@@ -129,7 +133,8 @@ test('settings changed on two devices merge by key', async (t) => {
 test('no stored value is large at 50 lists of 200 (case 27)', async (t) => {
   const { user, phone, reconnect } = await twoDevices(t);
   const items = toItems(Array.from({ length: 200 }, (_, n) => `${n}`.padEnd(32, 'X')));
-  for (let n = 1; n < 50; n++) await user.put(`/watchlists/l${n}`, { name: 'L', items, version: 0 });
+  for (let n = 1; n < 50; n++)
+    await user.put(`/watchlists/l${n}`, { name: 'L', items, version: 0 });
   await reconnect();
   assert.equal(phone.lists().length, 50);
   for (const text of phone.storage.values.values()) assert.ok(text.length < 20_000);

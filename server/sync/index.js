@@ -40,7 +40,7 @@ export function createSync(platform, { market }) {
     return row && row.deletedAt == null ? toRecord(row) : null;
   }
 
-  market.onAction?.(async (trx, announce, action) => {
+  market.onAction(async (trx, announce, action) => {
     if (action.type !== 'symbol_change') return;
     await rewrite(trx, announce, WATCHLISTS.name, (list) => followSymbol(list, action));
   });

@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY } from '@fmd/core/time.js';
 import { ricsOf, toItems } from '@fmd/core/watchlists.js';
+import { addInstruments } from '../testing/market.js';
 import { startServer } from '../testing/server.js';
+import { openStream } from '../testing/stream.js';
 
 const list = (fields) => ({ name: 'Banks', items: [], viewMode: 'compact', version: 0, ...fields });
 
@@ -77,4 +79,16 @@ test('settings are saved by key, and only known ones', async (t) => {
   assert.equal((await server.sync.settings(user.user.id)).theme, 'dark');
   assert.equal((await user.put('/settings/theme', { value: 'pink', version: 1 })).status, 400);
   assert.equal((await user.put('/settings/font', { value: 'big', version: 0 })).status, 404);
+});
+
+test('rows follow a change of symbol, and other devices hear of it', async (t) => {
+  const { server, user } = await signedIn(t);
+  await addInstruments(server, 'OLD.N');
+  await user.put('/watchlists/a', list({ items: toItems(['A', 'OLD.N', 'Z']) }));
+  const stream = await openStream(server, user);
+  const feed = await server.feed();
+  const actions = [{ type: 'symbol_change', ric: 'OLD.N', newRic: 'NEW.N' }];
+  await feed.post('/ingest/actions', { actions });
+  const { record } = await stream.next('record');
+  assert.deepEqual([record.version, ricsOf(record)], [2, ['A', 'NEW.N', 'Z']]);
 });

@@ -36,7 +36,9 @@ export function OfflineBanner() {
       )}
       {dropped ? (
         <View role="alert" style={[styles.banner, styles.dropped]}>
-          <Text variant="note" style={styles.message}>{dropped}</Text>
+          <Text variant="note" style={styles.message}>
+            {dropped}
+          </Text>
           <Touchable role="button" onPress={dismiss} style={styles.dismiss}>
             <Text variant="pill">Dismiss</Text>
           </Touchable>

@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { createRecordActions, createSetSetting, createWatchlistActions } from '@fmd/core/sync/actions.js';
+import {
+  createRecordActions,
+  createSetSetting,
+  createWatchlistActions,
+} from '@fmd/core/sync/actions.js';
 import { createSyncEngine } from '@fmd/core/sync/engine.js';
 import { USER_SETTINGS, WATCHLISTS } from '@fmd/core/sync/kinds.js';
 import { memoryStorage } from '@fmd/core/sync/testing/storage.js';
@@ -16,7 +20,15 @@ export async function callServer(client, { method, url, body, key }) {
 /** The app's own engine and actions, on storage in memory. */
 export async function openDevice(transport, options = {}) {
   const { storage = memoryStorage(), newId = randomUUID, now = Date.now, ...rest } = options;
-  const engine = createSyncEngine({ kinds: KINDS, owner: 'user', storage, transport, now, newId, ...rest });
+  const engine = createSyncEngine({
+    kinds: KINDS,
+    owner: 'user',
+    storage,
+    transport,
+    now,
+    newId,
+    ...rest,
+  });
   await engine.open();
   return {
     ...engine,
