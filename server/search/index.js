@@ -51,7 +51,7 @@ export function createSearch({ store, bus }, { market, news }) {
         return {
           instruments: instruments(text),
           companies: await companies(text),
-          news: (await news.search?.(user, text, LIMITS.news)) ?? [],
+          news: await news.search(user, text, LIMITS.news),
         };
       });
     },
