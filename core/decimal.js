@@ -16,6 +16,9 @@ export const isDecimal = (value) => typeof value === 'string' && PATTERN.test(va
 /** -1, 0 or 1. Rounding to a float keeps order, so only a tie needs the exact, slower comparison. */
 export function compareDecimals(a, b) {
   if (a === b) return 0;
+  // Two prices of one instrument nearly always have one shape, and then order as text does.
+  const alike = typeof a === 'string' && a.length === b.length && a.indexOf('.') === b.indexOf('.');
+  if (alike && a[0] !== '-' && b[0] !== '-') return a < b ? -1 : 1;
   const gap = Number(a) - Number(b);
   if (gap === 0) return new Decimal(a).comparedTo(b);
   return gap < 0 ? -1 : 1;

@@ -35,7 +35,7 @@ test('a typed decimal may have a comma, and nothing else odd (case 16)', () => {
 test('order and mids are exact, also where floats cannot tell two prices apart', () => {
   const decimal = fc.stringMatching(/^-?\d{1,18}\.\d{1,16}$/);
   const exact = fc.property(decimal, decimal, fc.nat(9), (a, other, digit) => {
-    for (const b of [other, a + digit]) {
+    for (const b of [other, a + digit, a.slice(0, -1) + digit]) {
       assert.equal(compareDecimals(a, b), new Decimal(a).comparedTo(b));
       assert.ok(isDecimal(mid(a, b)));
       assert.ok(new Decimal(mid(a, b)).times(2).minus(a).equals(b));

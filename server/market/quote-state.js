@@ -63,10 +63,15 @@ export function applyLateSplit(state, split) {
 /** Whether an equity or fund has jumped as only a wrong unit or a missed split would make it. */
 export function isSuspect(state, tick, { assetClass }) {
   if (tick.confirmed || (assetClass !== 'equity' && assetClass !== 'fund')) return false;
-  const known = Number(state.last ?? state.previousClose);
-  const offered = Number(tick.last ?? tick.bid ?? tick.ask);
-  if (!known || !offered) return false;
-  return offered >= known * SUSPECT_JUMP || known >= offered * SUSPECT_JUMP;
+  const known = state.last ?? state.previousClose;
+  const offered = tick.last ?? tick.bid ?? tick.ask;
+  if (known === null || offered === null) return false;
+  // With as many whole digits as each other, two prices are under ten-fold apart.
+  const point = known.indexOf('.');
+  if (point > 0 && point === offered.indexOf('.') && known[0] > '0' && offered[0] > '0')
+    return false;
+  const ratio = offered / known;
+  return Number.isFinite(ratio) && (ratio >= SUSPECT_JUMP || ratio <= 1 / SUSPECT_JUMP);
 }
 
 /** Takes a tick that is in order and not suspect. Gives its price, or null if it has none. */

@@ -16,9 +16,12 @@ function figure(tick, field) {
   return value;
 }
 
+// Most prices show their sign in their first character, which spares parsing them.
+const isPositive = (value) => value[0] > '0' || Number(value) > 0;
+
 function price(tick, field, instrument) {
   const value = figure(tick, field);
-  if (value !== null && Number(value) <= 0 && ALWAYS_POSITIVE.has(instrument.assetClass)) {
+  if (value !== null && !isPositive(value) && ALWAYS_POSITIVE.has(instrument.assetClass)) {
     throw invalid(`${field} must be above 0.`);
   }
   return value;
@@ -61,7 +64,7 @@ export function createTickReader(instruments) {
       confirmed: tick.confirmed === true,
     };
     if (read.volume?.startsWith('-')) throw invalid('volume must not be negative.');
-    if (Number(read.previousClose) < 0) price(tick, 'previousClose', instrument);
+    if (read.previousClose?.startsWith('-')) price(tick, 'previousClose', instrument);
     if (!(read.last ?? read.bid ?? read.ask ?? read.yield ?? read.volume ?? read.previousClose)) {
       throw invalid('A tick needs last, bid, ask, yield, volume or previousClose.');
     }
