@@ -45,3 +45,9 @@ export function stepAside(index, from, to) {
   if (index > from && index <= to) return -1;
   return index < from && index >= to ? 1 : 0;
 }
+
+/** Where a removed symbol goes back: after the nearest row above it that is still in the list. */
+export function placeToRestore(ric, before, now) {
+  const above = before.slice(0, before.indexOf(ric)).reverse();
+  return now.indexOf(above.find((other) => now.includes(other))) + 1;
+}

@@ -14,6 +14,7 @@ import { NewsScreen } from '../screens/NewsScreen';
 
 import { SearchScreen } from '../screens/SearchScreen';
 
+import { WatchlistEditScreen } from '../screens/WatchlistEditScreen';
 import { WatchlistsScreen } from '../screens/WatchlistsScreen';
 import { useTheme } from '../theme';
 import { followLinks } from './links';
@@ -54,6 +55,7 @@ export function Navigator() {
     >
       <Stack.Navigator screenOptions={OWN_HEADERS}>
         <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="WatchlistEdit" component={WatchlistEditScreen} />
         <Stack.Screen name="AddInstruments" component={AddInstrumentsScreen} />
       </Stack.Navigator>
     </NavigationContainer>

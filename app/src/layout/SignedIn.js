@@ -1,3 +1,4 @@
+import { useQuoteFeed } from '../hooks/useQuoteFeed';
 import { useStream } from '../hooks/useStream';
 import { useSyncEngine } from '../hooks/useSyncEngine';
 import { Navigator } from './Navigator';
@@ -5,6 +6,7 @@ import { Navigator } from './Navigator';
 /** Runs for as long as a subscriber is signed in. Apart, so that it never redraws the screens. */
 function Services() {
   useStream();
+  useQuoteFeed();
   useSyncEngine();
   return null;
 }

@@ -1,0 +1,2 @@
+export const feelLift = () => {};
+export const feelStep = () => {};
