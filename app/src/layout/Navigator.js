@@ -15,6 +15,7 @@ import { NewsScreen } from '../screens/NewsScreen';
 import { SearchScreen } from '../screens/SearchScreen';
 
 import { WatchlistEditScreen } from '../screens/WatchlistEditScreen';
+import { WatchlistImportScreen } from '../screens/WatchlistImportScreen';
 import { WatchlistsScreen } from '../screens/WatchlistsScreen';
 import { useTheme } from '../theme';
 import { followLinks } from './links';
@@ -56,6 +57,7 @@ export function Navigator() {
       <Stack.Navigator screenOptions={OWN_HEADERS}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="WatchlistEdit" component={WatchlistEditScreen} />
+        <Stack.Screen name="WatchlistImport" component={WatchlistImportScreen} />
         <Stack.Screen name="AddInstruments" component={AddInstrumentsScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -42,7 +42,7 @@ export function QuoteList({ rics, instruments, viewMode, actions }) {
       onMove: actions.move,
       onRemove: actions.remove,
     });
-  });
+  }, [gestures, rics, rowHeight, actions]);
   useEffect(() => blockTouchScroll(gestures.isActive), [gestures]);
   useEffect(() => gestures.stop, [gestures]);
 

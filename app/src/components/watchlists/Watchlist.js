@@ -39,7 +39,8 @@ export function Watchlist({ list, onAdd, onOpen, onRefresh }) {
     instrument: instruments[ric],
     quote: quotes.get(ric) ?? heldQuote(ric).quote,
   }));
-  const joined = frozen ?? arrange(rows, order).join(',');
+  // As text, so that an unchanged order redraws no row.
+  const joined = frozen ?? String(arrange(rows, order));
   const shown = useMemo(() => joined.split(',').filter(Boolean), [joined]);
   const manual = order.sort === 'manual' && !order.assetClass;
 

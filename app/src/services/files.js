@@ -1,0 +1,16 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+export async function shareText({ name, mimeType, text }) {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(text);
+  await shareAsync(file.uri, { mimeType });
+}
+
+/** `{ size, text() }` of the file that the user picks, or null. */
+export async function pickTextFile() {
+  const { assets } = await getDocumentAsync();
+  return assets ? new File(assets[0].uri) : null;
+}
