@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
+import { parseTypedDecimal } from '@fmd/core/decimal.js';
 import { Refusal, invalid, validate } from '@fmd/core/errors.js';
 import { instrumentSchema, usTicker } from '@fmd/core/instruments.js';
 import { readDay } from '../importing/dates.js';
-import { readNumber } from '../importing/numbers.js';
 import { readTable } from '../importing/table.js';
 import { saveCompanies, saveInstruments } from './reference.js';
 
@@ -53,7 +53,7 @@ function fromOwnTable(values) {
   row.assetClass &&= row.assetClass.replace(/[ -]/, '_');
   row.maturity &&= readDay(row.maturity) ?? row.maturity;
   for (const field of ['pipSize', 'coupon']) {
-    row[field] &&= readNumber(row[field]) ?? readNumber(row[field], ',') ?? row[field];
+    row[field] &&= parseTypedDecimal(row[field].replace('%', '')) ?? row[field];
   }
   return { instrument: validate(instrumentSchema, row) };
 }

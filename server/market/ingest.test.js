@@ -12,6 +12,7 @@ import { needsSamples, sample, temporaryFolder } from '../testing/files.js';
 import { addInstruments } from '../testing/market.js';
 import { startServer } from '../testing/server.js';
 import { importInstruments } from './import-instruments.js';
+import { replayTicks } from './replay.js';
 
 function fileOf(name, text) {
   const file = join(temporaryFolder(), name);
@@ -148,4 +149,27 @@ test('replaying real ticks ends at the last mid', needsSamples, async (t) => {
   );
   assert.equal(server.market.live.quote('USD/JPY').last, '86.845');
   assert.match((await fmd([...args, '--ric', 'NOPE'], { env })).stderr, /no instrument NOPE/);
+});
+
+test('a decimal comma is never read as thousands', async (t) => {
+  const server = await startServer(t, { clock: null });
+  await load(
+    server,
+    fileOf(
+      'bond.csv',
+      'ric;name;assetClass;currency;exchange;coupon\nB;Bond;Fixed income;EUR;XETR;4,125%\n',
+    ),
+  );
+  assert.equal(server.market.instruments.get('B').coupon, '4.125');
+
+  const file = fileOf('ticks.csv', 'time;last\n2027-01-05 10:00:00;86,655\n');
+  const options = {
+    ric: 'B',
+    speed: Infinity,
+    url: await server.listen(),
+    key: (await server.feed()).key,
+  };
+  await assert.rejects(replayTicks(file, options), /--decimal/);
+  await replayTicks(file, { ...options, decimal: 'comma' });
+  assert.equal(server.market.live.quote('B').last, '86.655');
 });

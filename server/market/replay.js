@@ -20,17 +20,17 @@ const TABLE = {
   required: ['time'],
 };
 
-async function findDecimalMark(file) {
+/** `86.655` is a price with a point, but `86,655` needs other cells or `decimal` to explain it. */
+async function findDecimalMark(file, decimal) {
   const conventions = createConventions();
+  let commas = false;
   for await (const { values } of readTable(file, TABLE)) {
-    for (const field of Object.keys(FIGURES)) conventions.seeNumber(values[field]);
+    for (const field of Object.keys(FIGURES)) {
+      conventions.seeNumber(values[field]);
+      commas ||= values[field]?.includes(',');
+    }
   }
-  // Only the gaps between times matter here, and 86.655 is a price unless the file shows otherwise.
-  try {
-    return conventions.settle({ dateOrder: 'mdy' }).decimalMark;
-  } catch {
-    return '.';
-  }
+  return conventions.settle({ decimal: decimal ?? (commas ? undefined : 'point') }).decimalMark;
 }
 
 async function postTicks({ url, key }, ticks) {
@@ -49,7 +49,7 @@ async function postTicks({ url, key }, ticks) {
 /** Sends a file's ticks at `speed` times their own pace, with heartbeats through quiet spells. */
 export async function replayTicks(file, options) {
   const { ric, speed, skip } = options;
-  const decimalMark = await findDecimalMark(file);
+  const decimalMark = await findDecimalMark(file, options.decimal);
   const total = { accepted: 0, skipped: 0 };
   const batch = [];
   let origin;

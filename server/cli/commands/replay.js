@@ -1,4 +1,4 @@
-import { InvalidArgumentError } from 'commander';
+import { InvalidArgumentError, Option } from 'commander';
 
 const HELP = `
 The file is CSV with a time column (timestamp, time or asOf) and last, or bid and ask; volume and
@@ -30,6 +30,12 @@ export function register(program) {
     .requiredOption('--ric <symbol>', 'the instrument that the ticks are for')
     .option('--url <address>', "the server's address", 'http://127.0.0.1:8080')
     .option('--speed <n|max>', "how many times faster than the file's own pace", readSpeed, 1)
+    .addOption(
+      new Option('--decimal <mark>', 'for a file that leaves it in doubt').choices([
+        'point',
+        'comma',
+      ]),
+    )
     .addHelpText('after', HELP)
     .action(replay);
 }
