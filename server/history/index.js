@@ -71,10 +71,9 @@ export function createHistory(platform, { market, companies }) {
 
       app.get('/history/stats', route('52-week range, market value and P/E'), async (request) => {
         const { instrument, reader } = await open(request);
-        const sources = { db: platform.store.db, market, companies };
         return {
           ...(await yearRange(reader)),
-          ...(await valuation(sources, instrument, reader.quote?.last)),
+          ...(await valuation(companies, instrument, reader.quote?.last)),
         };
       });
     },

@@ -12,28 +12,17 @@ export async function yearRange(reader) {
 }
 
 /** Market value and P/E, or nulls wherever shares, price and earnings are not on one footing. */
-export async function valuation({ db, market, companies }, instrument, last) {
-  const { ric, assetClass, companyId, currency } = instrument;
+export async function valuation(companies, instrument, last) {
+  const { assetClass, companyId, currency } = instrument;
   if (assetClass !== 'equity' || !companyId || last == null) return UNKNOWN;
-  const classes = market.instruments.ofCompany(companyId).filter((i) => i.assetClass === 'equity');
   const facts = await companies.fundamentals(companyId);
   const pence = currency === 'GBX';
   const valueCurrency = pence ? 'GBP' : currency;
-  if (classes.length > 1 || !facts?.sharesOutstanding || facts.currency !== valueCurrency) {
+  if (!facts?.sharesOutstanding || facts.currency !== valueCurrency) {
     return UNKNOWN;
   }
 
-  const splits = await db
-    .selectFrom('splits')
-    .selectAll()
-    .where('ric', '=', ric)
-    .where('day', '>', facts.sharesAsOf)
-    .execute();
-  const shares = splits.reduce(
-    (count, { sharesBefore, sharesAfter }) => count.times(sharesAfter).div(sharesBefore),
-    new Decimal(facts.sharesOutstanding),
-  );
-  const value = shares.times(last).div(pence ? 100 : 1);
+  const value = new Decimal(facts.sharesOutstanding).times(last).div(pence ? 100 : 1);
   const earns = Number(facts.trailingNetIncome) > 0;
   return {
     marketValue: value.toFixed(0),
