@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AddInstrumentsScreen } from '../screens/AddInstrumentsScreen';
 import { AlertsScreen } from '../screens/AlertsScreen';
 
+import { InstrumentScreen } from '../screens/InstrumentScreen';
 import { MoreScreen } from '../screens/MoreScreen';
 
 import { NewsScreen } from '../screens/NewsScreen';
@@ -58,6 +59,7 @@ export function Navigator() {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="WatchlistEdit" component={WatchlistEditScreen} />
         <Stack.Screen name="WatchlistImport" component={WatchlistImportScreen} />
+        <Stack.Screen name="Instrument" component={InstrumentScreen} />
         <Stack.Screen name="AddInstruments" component={AddInstrumentsScreen} />
       </Stack.Navigator>
     </NavigationContainer>

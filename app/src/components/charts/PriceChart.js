@@ -10,7 +10,10 @@ import { compareInPercent, followQuote } from './points';
 
 const AXIS_TIMES = { '1D': 'HH:mm', '1W': 'd MMM', '1M': 'd MMM', '1Y': 'MMM yy', '5Y': 'MMM yy' };
 
-const moveOf = (close, base) => ({ change: change(close, base), pctChange: pctChange(close, base) });
+const moveOf = (close, base) => ({
+  change: change(close, base),
+  pctChange: pctChange(close, base),
+});
 const toneOf = (value) => ['down', 'muted', 'up'][signOf(value) + 1];
 const show = (time, pattern) => format(parseISO(time), pattern);
 
