@@ -7,6 +7,18 @@ const LOCK_WAIT_MS = 30_000;
 
 // A deferred transaction that reads and then writes fails beside another process's writer.
 class ImmediateDriver extends SqliteDriver {
+  #database;
+
+  constructor(config) {
+    super(config);
+    this.#database = config.database;
+  }
+
+  // SQLite may roll back by itself, as on a full disk. A second rollback would hide that error.
+  async rollbackTransaction(connection) {
+    if (this.#database.inTransaction) await super.rollbackTransaction(connection);
+  }
+
   async beginTransaction(connection) {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
   }
