@@ -13,17 +13,12 @@ export function createFanout(book) {
   let timer = null;
   let flushedAt = -Infinity;
 
-  function read(ric) {
-    const quote = book.quote(ric);
-    return quote ? { ...quote } : null;
-  }
-
   function flush() {
     timer = null;
     flushedAt = performance.now();
     const due = [];
     for (const channel of changed) {
-      const quote = read(channel.ric);
+      const quote = book.quote(channel.ric);
       const row = quote && encodeDelta(channel.sent, quote);
       channel.sent = quote;
       if (!row) continue;
@@ -44,7 +39,7 @@ export function createFanout(book) {
 
   return {
     join(ric, outlet) {
-      if (!channels.has(ric)) channels.set(ric, { ric, sent: read(ric), outlets: new Set() });
+      if (!channels.has(ric)) channels.set(ric, { ric, sent: book.quote(ric), outlets: new Set() });
       channels.get(ric).outlets.add(outlet);
     },
     leave(ric, outlet) {

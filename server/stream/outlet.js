@@ -2,7 +2,11 @@ const BEHIND_BYTES = 64 * 1024;
 const HOPELESS_BYTES = 1024 * 1024;
 
 /** JSON as its UTF-8 bytes, one to a character: encoded once, then joined and written as it is. */
-export const toBytes = (value) => Buffer.from(JSON.stringify(value)).toString('latin1');
+export function toBytes(value) {
+  const text = JSON.stringify(value);
+  const ascii = Buffer.byteLength(text) === text.length;
+  return ascii ? text : Buffer.from(text).toString('latin1');
+}
 
 /** The start of an unmasked text frame (RFC 6455, 5.2). */
 function frameHeader(length) {
