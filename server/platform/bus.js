@@ -7,11 +7,11 @@ const NUDGE = 'bus.announced';
 /**
  * Carries two kinds of message to `subscribe`rs on every server.
  *
- * - `publish` is for ticks and the like: at once, and lost to other servers if the link is down.
+ * - `publish` is for ticks and the like: at once, and never stored.
  * - An event announced in `store.write` is read back from the database, in commit order. So it
  *   also arrives from a CLI command, and after a lost link.
  *
- * `link` joins several servers: `{ send(topic, message), receive(handler) }`.
+ * `link` joins several servers: `{ send(topic, message), receive(handler), isConnected() }`.
  */
 export async function createBus({ store, clock, log, link }) {
   const handlers = new Map();
@@ -83,10 +83,9 @@ export async function createBus({ store, clock, log, link }) {
     prunable = seen;
   }
 
-  link?.receive((topic, message) => (topic === NUDGE ? settle() : deliver(topic, message)));
-
   return {
     settle,
+    isLinked: () => link?.isConnected() ?? true,
     subscribe(topic, handler) {
       if (!handlers.has(topic)) handlers.set(topic, new Set());
       handlers.get(topic).add(handler);
@@ -97,6 +96,7 @@ export async function createBus({ store, clock, log, link }) {
       link?.send(topic, message);
     },
     start() {
+      link?.receive((topic, message) => (topic === NUDGE ? settle() : deliver(topic, message)));
       stops = [
         clock.every(POLL_MS, settle),
         clock.every(30 * MINUTE, prune),

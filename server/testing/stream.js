@@ -5,9 +5,8 @@ import WebSocket from 'ws';
 const WAIT_MS = 20_000;
 
 /** A client of /stream that has sent nothing yet. The server closes it when it stops. */
-export async function connectStream(server) {
-  if (!server.app.server.listening) await server.listen();
-  const ws = new WebSocket(`ws://127.0.0.1:${server.app.server.address().port}/stream`);
+export async function connectTo(url) {
+  const ws = new WebSocket(`${url}/stream`);
   const decoder = createQuoteDecoder();
   const arrivals = new EventEmitter();
   const messages = [];
@@ -62,6 +61,12 @@ export async function connectStream(server) {
       return (await next('quotes')).quotes;
     },
   };
+}
+
+/** The same, for a server from `startServer`. */
+export async function connectStream(server) {
+  if (!server.app.server.listening) await server.listen();
+  return connectTo(`http://127.0.0.1:${server.app.server.address().port}`);
 }
 
 /** A signed-in client, for a `session` from `server.signIn()`. It closes when its token expires. */
