@@ -15,7 +15,11 @@ test(`no acknowledged write is lost over ${KILLS} kills of the server`, async (t
   t.after(() => server.stop('SIGKILL'));
   const headers = { 'content-type': 'application/json' };
   async function call(method, path, body) {
-    const response = await fetch(server.url + path, { method, headers, body: JSON.stringify(body) });
+    const response = await fetch(server.url + path, {
+      method,
+      headers,
+      body: JSON.stringify(body),
+    });
     assert.equal(response.status, 200);
     return response.json();
   }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { ALERT_RULES } from '@fmd/core/alerts/rules.js';
 import {
   createRecordActions,
   createSetSetting,
@@ -8,7 +9,7 @@ import { createSyncEngine } from '@fmd/core/sync/engine.js';
 import { USER_SETTINGS, WATCHLISTS } from '@fmd/core/sync/kinds.js';
 import { memoryStorage } from '@fmd/core/sync/testing/storage.js';
 
-export const KINDS = [WATCHLISTS, USER_SETTINGS];
+export const KINDS = [WATCHLISTS, USER_SETTINGS, ALERT_RULES];
 
 /** Makes an engine's request with a test client, and fails as the app's HTTP client does. */
 export async function callServer(client, { method, url, body, key }) {
@@ -33,7 +34,7 @@ export async function openDevice(transport, options = {}) {
   return {
     ...engine,
     ...createWatchlistActions(engine.edit, newId),
-    actionsFor: (kind) => createRecordActions(engine.edit, newId, kind),
+    rules: createRecordActions(engine.edit, newId, ALERT_RULES),
     setSetting: createSetSetting(engine.edit),
     storage,
     lists: () => engine.state().records.watchlists.filter((list) => !list.deletedAt),
