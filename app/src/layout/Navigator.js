@@ -9,10 +9,12 @@ import { AddInstrumentsScreen } from '../screens/AddInstrumentsScreen';
 import { AlertsScreen } from '../screens/AlertsScreen';
 
 import { InstrumentScreen } from '../screens/InstrumentScreen';
+import { CompanyScreen } from '../screens/CompanyScreen';
 import { MoreScreen } from '../screens/MoreScreen';
 
 import { NewsScreen } from '../screens/NewsScreen';
 
+import { ReportScreen } from '../screens/ReportScreen';
 import { SearchScreen } from '../screens/SearchScreen';
 
 import { WatchlistEditScreen } from '../screens/WatchlistEditScreen';
@@ -60,6 +62,8 @@ export function Navigator() {
         <Stack.Screen name="WatchlistEdit" component={WatchlistEditScreen} />
         <Stack.Screen name="WatchlistImport" component={WatchlistImportScreen} />
         <Stack.Screen name="Instrument" component={InstrumentScreen} />
+        <Stack.Screen name="Company" component={CompanyScreen} />
+        <Stack.Screen name="Report" component={ReportScreen} />
         <Stack.Screen name="AddInstruments" component={AddInstrumentsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
