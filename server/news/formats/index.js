@@ -36,7 +36,9 @@ function readItems(bytes, charset, now) {
   // The parsers forgive a missing end, which would store half a story.
   if (!new RegExp(`</(?:\\w+:)?${start[1]}\\s*>`).test(text))
     throw invalid('The feed is cut short.');
-  return /^news(Item|Message)$/.test(start[1]) ? readNewsMl(text, now) : readSyndication(text);
+  return /^news(Item|Message)$/.test(start[1])
+    ? readNewsMl(text, now)
+    : readSyndication(text, start[1] === 'RDF');
 }
 
 /** Reads a feed of any supported format: `{ stories (oldest first), read, rejected }`. */

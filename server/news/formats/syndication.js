@@ -41,9 +41,16 @@ const fromJsonFeed = (item) => ({
 
 const READERS = { rss: fromRss, rdf: fromRss, atom: fromAtom, json: fromJsonFeed };
 
+/** The parser drops the items that an RSS 1 channel's list leaves out, so the list is cut. */
+function withoutItemList(xml) {
+  const start = xml.indexOf('<items>');
+  const end = xml.indexOf('</items>', start);
+  return start < 0 || end < 0 ? xml : xml.slice(0, start) + xml.slice(end + '</items>'.length);
+}
+
 /** The items of RSS 1 or 2, Atom or JSON Feed. */
-export function readSyndication(document) {
-  const { format, feed } = parseFeed(document);
+export function readSyndication(document, isRdf) {
+  const { format, feed } = parseFeed(isRdf ? withoutItemList(document) : document);
   return (feed.items ?? feed.entries ?? [])
     .map(READERS[format])
     .map((item) => ({ ...item, id: item.id ?? `${item.published} ${item.headline}` }));
