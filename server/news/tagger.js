@@ -5,7 +5,7 @@ const READ_CHARACTERS = 2000;
 const MAX_NAME_WORDS = 6;
 const WORD = /[\p{L}\p{N}&]+/gu;
 const LEGAL_FORM =
-  /^(inc|incorporated|corp|corporation|co|company|ltd|limited|plc|llc|lp|sa|ag|nv|se|group|holdings?|&)$/;
+  /^(com|inc|incorporated|corp|corporation|co|company|ltd|limited|plc|llc|lp|sa|ag|nv|se|group|holdings?|&)$/;
 const CODE =
   /\$([A-Z][A-Z.-]{0,6}\b)|\((?:NYSE|NASDAQ|Nasdaq|AMEX|LSE|TSX|X[A-Z]{3}): ?([A-Z][A-Z.-]{0,6})\)|(?<![\w./])([A-Z\d]{1,8}[./][A-Z]{1,3})(?![\w/])/g;
 // What a headline says of a company, and seldom of the ordinary word that is also its name.
@@ -45,7 +45,16 @@ export function createTagger(instruments) {
   function* named(line) {
     const tokens = line.match(WORD) ?? [];
     const words = tokens.map(fold);
-    const capital = (index) => /^[\p{Lu}\d]/u.test(tokens[index]);
+    const capital = (index) => /^[\p{Lu}\d]/u.test(tokens[index] ?? '');
+    const inSentenceCase = tokens.filter((_, index) => capital(index)).length < tokens.length / 2;
+    // "McCormick", or a lone capital within a sentence, which no ordinary word has.
+    const isProperNoun = (index) =>
+      /\p{Ll}\p{Lu}/u.test(tokens[index]) ||
+      (inSentenceCase &&
+        index > 0 &&
+        /\p{Ll}/u.test(tokens[index]) &&
+        !capital(index - 1) &&
+        !capital(index + 1));
     for (let start = 0; start < words.length; start += 1) {
       if (!capital(start)) continue;
       for (let end = Math.min(start + MAX_NAME_WORDS, words.length); end > start; end -= 1) {
@@ -53,7 +62,7 @@ export function createTagger(instruments) {
         if (!found) continue;
         const next = words[end] ?? '';
         const cued = (LEGAL_FORM.test(next) && capital(end)) || COMPANY_CUE.test(next);
-        if (end - start === 1 && !cued) continue;
+        if (end - start === 1 && !cued && !isProperNoun(start)) continue;
         yield found.ric;
         start = end - 1;
         break;

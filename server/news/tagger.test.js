@@ -15,6 +15,7 @@ for (const [headline, rics] of [
   ['ALL eyes on IT spending NOW', []],
   ['Inflation Nears Target as Rates Hold', []],
   ['Target shares fall', ['TGT.N']],
+  ['Shoppers return to Target for the holidays', ['TGT.N']],
   ["Bank of America's chief steps down", ['BAC.N']],
   ['Insurer (NYSE: ALL) and $NOW rise with TGT.N', ['ALL.N', 'NOW.N', 'TGT.N']],
 ]) {

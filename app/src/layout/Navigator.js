@@ -16,6 +16,7 @@ import { NewsScreen } from '../screens/NewsScreen';
 
 import { ReportScreen } from '../screens/ReportScreen';
 import { SearchScreen } from '../screens/SearchScreen';
+import { StoryScreen } from '../screens/StoryScreen';
 
 import { WatchlistEditScreen } from '../screens/WatchlistEditScreen';
 import { WatchlistImportScreen } from '../screens/WatchlistImportScreen';
@@ -64,6 +65,7 @@ export function Navigator() {
         <Stack.Screen name="Instrument" component={InstrumentScreen} />
         <Stack.Screen name="Company" component={CompanyScreen} />
         <Stack.Screen name="Report" component={ReportScreen} />
+        <Stack.Screen name="Story" component={StoryScreen} />
         <Stack.Screen name="AddInstruments" component={AddInstrumentsScreen} />
       </Stack.Navigator>
     </NavigationContainer>

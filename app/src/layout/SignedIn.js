@@ -1,4 +1,5 @@
 import { useQuoteFeed } from '../hooks/useQuoteFeed';
+import { useNewsStream, useUnreadNews } from '../hooks/useNews';
 import { useStream } from '../hooks/useStream';
 import { useSyncEngine } from '../hooks/useSyncEngine';
 import { Navigator } from './Navigator';
@@ -7,6 +8,8 @@ import { Navigator } from './Navigator';
 function Services() {
   useStream();
   useQuoteFeed();
+  useNewsStream();
+  useUnreadNews();
   useSyncEngine();
   return null;
 }
