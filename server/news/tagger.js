@@ -11,6 +11,7 @@ const CODE =
 // What a headline says of a company, and seldom of the ordinary word that is also its name.
 const COMPANY_CUE =
   /^(shares|stock|ceo|cfo|earnings|profit|revenue|says|reports|posts|announces|agrees|acquires|buys)$/;
+const CALENDAR_WORD = /^((mon|tues|wednes|thurs|fri|satur|sun)day|march|april|may|june|august)$/;
 
 function nameWords(name) {
   const words = fold(name.replace(/\s[/\\].*$/, '')).match(WORD) ?? [];
@@ -37,7 +38,8 @@ export function createTagger(instruments) {
     rics.add(instrument.ric);
     if (instrument.assetClass !== 'equity') continue;
     claim(byTicker, instrument.ric.replace(/\.[A-Z]+$/, ''), instrument);
-    claim(byName, nameWords(instrument.name).join(' '), instrument);
+    const name = nameWords(instrument.name).join(' ');
+    if (!CALENDAR_WORD.test(name)) claim(byName, name, instrument);
   }
 
   const resolve = (code) => (rics.has(code) ? code : byTicker.get(code)?.ric);
@@ -53,7 +55,7 @@ export function createTagger(instruments) {
       (inSentenceCase &&
         index > 0 &&
         /\p{Ll}/u.test(tokens[index]) &&
-        !capital(index - 1) &&
+        !/\p{Lu}/u.test(tokens[index - 1]) &&
         !capital(index + 1));
     for (let start = 0; start < words.length; start += 1) {
       if (!capital(start)) continue;

@@ -7,6 +7,7 @@ const tag = createTagger(
     'ALL.N': 'ALLSTATE CORP',
     'NOW.N': 'ServiceNow, Inc.',
     'TGT.N': 'TARGET CORP',
+    'MNDY.O': 'monday.com Ltd.',
     'BAC.N': 'BANK OF AMERICA CORP /DE/',
   }).map(([ric, name]) => ({ ric, name, assetClass: 'equity' })),
 );
@@ -14,6 +15,7 @@ const tag = createTagger(
 for (const [headline, rics] of [
   ['ALL eyes on IT spending NOW', []],
   ['Inflation Nears Target as Rates Hold', []],
+  ['The minister resigned on Monday', []],
   ['Target shares fall', ['TGT.N']],
   ['Shoppers return to Target for the holidays', ['TGT.N']],
   ["Bank of America's chief steps down", ['BAC.N']],
