@@ -27,7 +27,7 @@ export function useNews(filter, scope = '') {
     refetchInterval: POLL_MS,
     meta: { persist: true },
   });
-  return { query, older: useMutation({ mutationFn: () => loadOlder(key, filter) }) };
+  return { query, older: useMutation({ mutationFn: () => loadOlder(key, filter), gcTime: 0 }) };
 }
 
 /** A story, shown at once from any cached feed that holds it. */
