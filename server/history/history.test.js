@@ -121,3 +121,12 @@ test('an instrument with no bars has an empty chart, and a bad query is refused'
     assert.equal((await get(query)).status, 400, query);
   }
 });
+
+test('history follows a change of symbol', async (t) => {
+  const { server, storeCloses } = await setUp(t);
+  await storeCloses({ '2027-03-08': '800' });
+  const actions = [{ type: 'symbol_change', ric: 'ACME', newRic: 'APEX' }];
+  await (await server.feed()).post('/ingest/actions', { actions });
+  const { body } = await (await server.signIn()).get('/history?ric=APEX&range=1Y');
+  assert.equal(body.bars[0].close, '800');
+});
