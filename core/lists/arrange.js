@@ -51,3 +51,12 @@ export function placeToRestore(ric, before, now) {
   const above = before.slice(0, before.indexOf(ric)).reverse();
   return now.indexOf(above.find((other) => now.includes(other))) + 1;
 }
+
+/** `now` with the symbols removed since `before` put back, so that undos can come in any order. */
+export function withRemoved(now, before) {
+  const all = [...now];
+  for (const ric of before) {
+    if (!all.includes(ric)) all.splice(placeToRestore(ric, before, all), 0, ric);
+  }
+  return all;
+}

@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { arrange, countMovers, MANUAL_ORDER, stepAside } from './arrange.js';
+import {
+  arrange,
+  countMovers,
+  MANUAL_ORDER,
+  placeToRestore,
+  stepAside,
+  withRemoved,
+} from './arrange.js';
 
 const row = (ric, pctChange, assetClass = 'equity') => ({
   ric,
@@ -36,5 +43,24 @@ test('the gap shown during any drag is where the row lands', () => {
       });
     }),
     { seed: 4 },
+  );
+});
+
+test('several removals, undone in any order, give the list back', () => {
+  const list = [...'ABCDEFG'];
+  const everyRow = fc.shuffledSubarray(list, { minLength: list.length });
+  fc.assert(
+    fc.property(fc.shuffledSubarray(list), everyRow, (removals, undos) => {
+      let [now, remembered] = [[...list], []];
+      for (const ric of removals) {
+        remembered = withRemoved(now, remembered);
+        now = now.filter((other) => other !== ric);
+      }
+      for (const ric of undos.filter((one) => removals.includes(one))) {
+        now.splice(placeToRestore(ric, remembered, now), 0, ric);
+      }
+      assert.deepEqual(now, list);
+    }),
+    { seed: 5 },
   );
 });

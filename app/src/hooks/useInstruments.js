@@ -1,7 +1,8 @@
-import { MINUTE } from '@fmd/core/time.js';
+import { MINUTE, SECOND } from '@fmd/core/time.js';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { api } from '../api/client';
-import { joinRics } from './useQuotes';
+import { joinRics, savedReplies } from './useQuotes';
 
 const NONE = {};
 const byRic = ({ instruments }) => Object.fromEntries(instruments.map((one) => [one.ric, one]));
@@ -12,27 +13,36 @@ function useRicsQuery(subject, rics, options) {
     queryKey: [subject, joined],
     queryFn: ({ signal }) => api.get(`/${subject}`, { params: { rics: joined }, signal }),
     enabled: joined !== '',
-    placeholderData: keepPreviousData,
     ...options,
   });
-  return query.data ?? NONE;
+  return query.data;
+}
+
+function savedInstruments(joined) {
+  const wanted = new Set(joined.split(','));
+  const saved = savedReplies('instruments').flatMap(({ instruments }) => instruments);
+  return byRic({ instruments: saved.filter(({ ric }) => wanted.has(ric)).reverse() });
 }
 
 /** An object of instruments by symbol. One that is unknown, or not loaded yet, is absent. */
-export const useInstruments = (rics) =>
-  useRicsQuery('instruments', rics, {
+export function useInstruments(rics) {
+  const joined = joinRics(rics);
+  const loaded = useRicsQuery('instruments', rics, {
     select: byRic,
     staleTime: 10 * MINUTE,
     // Prices cannot be put in their units without these, so a failure is tried again soon.
-    refetchInterval: ({ state }) => state.status === 'error' && MINUTE / 12,
+    refetchInterval: ({ state }) => state.status === 'error' && 5 * SECOND,
     meta: { persist: true },
   });
+  return useMemo(() => loaded ?? savedInstruments(joined), [loaded, joined]);
+}
 
 export const useInstrument = (ric) => useInstruments(ric ? [ric] : [])[ric];
 
 /** An object of the day's prices by symbol, in one request. */
 export const useSparklines = (rics) =>
-  useRicsQuery('sparklines', rics, { refetchInterval: MINUTE }).sparklines ?? NONE;
+  useRicsQuery('sparklines', rics, { refetchInterval: MINUTE, placeholderData: keepPreviousData })
+    ?.sparklines ?? NONE;
 
 export const matchSymbols = async (symbols) =>
   (await api.post('/instruments/match', { symbols })).matches;

@@ -1,4 +1,4 @@
-import { placeToRestore } from '@fmd/core/lists/arrange.js';
+import { placeToRestore, withRemoved } from '@fmd/core/lists/arrange.js';
 import { ricsOf } from '@fmd/core/watchlists.js';
 import { useEffect, useMemo, useRef } from 'react';
 import { showToast } from '../store/toasts';
@@ -10,15 +10,16 @@ export const report = (refusal) => showToast(refusal.message);
 export function useListEdits(list) {
   const { id } = list;
   const current = useRef([]);
+  const remembered = useRef([]);
   useEffect(() => {
     current.current = ricsOf(list);
   }, [list]);
 
   return useMemo(() => {
     function remove(ric) {
-      const before = current.current;
+      remembered.current = withRemoved(current.current, remembered.current);
       const undo = () => {
-        const index = placeToRestore(ric, before, current.current);
+        const index = placeToRestore(ric, remembered.current, current.current);
         watchlistActions.addItems(id, [ric], { index }).catch(report);
       };
       const offerUndo = () =>

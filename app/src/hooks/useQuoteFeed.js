@@ -13,7 +13,7 @@ import { stream, useConnection } from '../ws/stream';
 import { useForeground } from './useForeground';
 import { useOnline } from './useOnline';
 
-const pollNow = () => queryClient.invalidateQueries({ queryKey: ['quotes'] });
+export const pollNow = () => queryClient.invalidateQueries({ queryKey: ['quotes'] });
 
 /** Feeds the quote store from the socket, and ages it whenever updates may have been missed. */
 export function useQuoteFeed() {

@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import { api } from '../api/client';
+import { queryClient } from '../api/queryClient';
 import { agePolledQuotes, heldQuote, markUnknown, onQuote, receiveQuotes } from '../store/quotes';
 import { claimQuotes } from '../ws/quotes';
 import { useForeground } from './useForeground';
@@ -10,6 +11,16 @@ import { useOnline } from './useOnline';
 
 /** The same text for the same symbols in any order, fit for a query's key and its `rics`. */
 export const joinRics = (rics) => [...new Set(rics)].sort().join(',');
+
+/** Every cached reply, newest first: a list edited offline has none under its own key. */
+export const savedReplies = (subject) =>
+  queryClient
+    .getQueryCache()
+    .findAll({ queryKey: [subject] })
+    .map(({ state }) => state)
+    .filter(({ data }) => data)
+    .sort((a, b) => b.dataUpdatedAt - a.dataUpdatedAt)
+    .map(({ data }) => data);
 
 async function pollQuotes(rics, signal) {
   const askedAt = Date.now();
@@ -45,8 +56,10 @@ export function usePolledQuotes(rics) {
     refetchInterval: (focused ? 5 : 30) * SECOND,
     meta: { persist: true },
   });
-  const saved = query.data;
-  useEffect(() => receiveQuotes(saved ?? [], 'old'), [saved]);
+  const answered = query.data !== undefined;
+  useEffect(() => {
+    for (const quotes of savedReplies('quotes')) receiveQuotes(quotes, 'old');
+  }, [joined, answered]);
   return query;
 }
 

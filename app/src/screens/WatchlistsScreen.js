@@ -2,23 +2,36 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import List from 'lucide-react-native/icons/list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { EmptyState, ErrorState, IconButton, Loading, Pills } from '../components/primitives';
+import { useWindowDimensions, View } from 'react-native';
+import { InstrumentPanel } from '../components/instrument/InstrumentPanel';
+import { EmptyState, ErrorState, IconButton, Loading, Pills, Text } from '../components/primitives';
 import { ListMenu } from '../components/watchlists/ListMenu';
 import { NameSheet } from '../components/watchlists/ManageLists';
 import { Watchlist } from '../components/watchlists/Watchlist';
 import { usePreference } from '../hooks/usePreference';
+import { pollNow } from '../hooks/useQuoteFeed';
 import { useWatchlists } from '../hooks/useWatchlists';
 import { TabScreen } from '../layout/TabScreen';
+import { createStyles, space } from '../theme';
+
+const WIDE = 900;
 
 export function WatchlistsScreen({ navigation }) {
+  const styles = useStyles();
+  const wide = useWindowDimensions().width >= WIDE;
+  const [beside, setBeside] = useState(null);
   const { lists, isLoading, error, refetch } = useWatchlists();
   const [chosenId, choose] = usePreference('watchlist');
   const [menuOpen, setMenuOpen] = useState(false);
   const [naming, setNaming] = useState(null);
   const list = lists.find(({ id }) => id === chosenId) ?? lists[0];
+  const shown = list?.items.find(({ ric }) => ric === beside) ?? list?.items[0];
   const add = () => navigation.navigate('AddInstruments', { listId: list.id });
-  const open = useCallback((ric) => navigation.navigate('Instrument', { ric }), [navigation]);
+  const open = useCallback(
+    (ric) => (wide ? setBeside(ric) : navigation.navigate('Instrument', { ric })),
+    [navigation, wide],
+  );
+  const refresh = useCallback(() => Promise.allSettled([refetch(), pollNow()]), [refetch]);
 
   function withoutLists() {
     if (error) return <ErrorState error={error} onRetry={refetch} />;
@@ -36,30 +49,41 @@ export function WatchlistsScreen({ navigation }) {
   return (
     <TabScreen>
       {list ? (
-        <>
-          <View style={styles.picker}>
-            <Pills
-              label="Lists"
-              options={lists.map(({ id, name }) => ({ value: id, label: name }))}
-              value={list.id}
-              onChange={choose}
-              style={styles.pills}
-            />
-            <IconButton label="Add instruments" icon={Plus} onPress={add} />
-            <IconButton
-              label="List menu"
-              icon={EllipsisVertical}
-              onPress={() => setMenuOpen(true)}
+        <View style={styles.panes}>
+          <View style={styles.list}>
+            <View style={styles.picker}>
+              <Pills
+                label="Lists"
+                options={lists.map(({ id, name }) => ({ value: id, label: name }))}
+                value={list.id}
+                onChange={choose}
+                style={styles.pills}
+              />
+              <IconButton label="Add instruments" icon={Plus} onPress={add} />
+              <IconButton
+                label="List menu"
+                icon={EllipsisVertical}
+                onPress={() => setMenuOpen(true)}
+              />
+            </View>
+            <Watchlist key={list.id} list={list} onAdd={add} onOpen={open} onRefresh={refresh} />
+            <ListMenu
+              list={list}
+              visible={menuOpen}
+              onClose={() => setMenuOpen(false)}
+              onName={setNaming}
+              onRefresh={refresh}
             />
           </View>
-          <Watchlist key={list.id} list={list} onAdd={add} onOpen={open} onRefresh={refetch} />
-          <ListMenu
-            list={list}
-            visible={menuOpen}
-            onClose={() => setMenuOpen(false)}
-            onName={setNaming}
-          />
-        </>
+          {wide && shown && (
+            <View style={styles.detail}>
+              <Text role="heading" variant="title" tone="title" style={styles.symbol}>
+                {shown.ric}
+              </Text>
+              <InstrumentPanel key={shown.ric} ric={shown.ric} />
+            </View>
+          )}
+        </View>
       ) : (
         withoutLists()
       )}
@@ -68,7 +92,11 @@ export function WatchlistsScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  list: { flex: 2, minWidth: 0 },
+  detail: { flex: 3, borderLeftWidth: 1, borderColor: colors.line },
+  symbol: { paddingTop: space.md, textAlign: 'center' },
   picker: { flexDirection: 'row', alignItems: 'center' },
   pills: { flexGrow: 1, flexShrink: 1 },
-});
+}));

@@ -13,7 +13,7 @@ const exportList = (list, instruments) =>
     text: toCsv(ricsOf(list), instruments),
   });
 
-export function ListMenu({ list, visible, onClose, onName }) {
+export function ListMenu({ list, visible, onClose, onName, onRefresh }) {
   const { navigate } = useNavigation();
   const instruments = useInstruments(ricsOf(list));
   const entries = [
@@ -21,6 +21,7 @@ export function ListMenu({ list, visible, onClose, onName }) {
     ['Rename', () => onName(list)],
     ['Import symbols', () => navigate('WatchlistImport', { listId: list.id })],
     ['Export as CSV', () => exportList(list, instruments).catch(report)],
+    ['Refresh', onRefresh],
     ['Manage lists', () => navigate('WatchlistEdit')],
   ];
   return (

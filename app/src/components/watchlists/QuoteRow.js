@@ -20,6 +20,11 @@ const ACTIONS = [
   { name: 'remove', label: 'Remove from list' },
 ];
 
+// Browsers have no custom screen-reader actions, so the keyboard offers the same ones.
+function actionOfKey({ key, altKey }) {
+  return altKey ? { ArrowUp: 'up', ArrowDown: 'down' }[key] : { Delete: 'remove' }[key];
+}
+
 function Compact(row) {
   const styles = useStyles();
   return (
@@ -49,13 +54,15 @@ function Card({ row, middle, children }) {
       </View>
       <View style={[styles.line, styles.spread]}>{children}</View>
       <View style={styles.line}>
-        <RangeTrack
-          low={quote?.low}
-          high={quote?.high}
-          value={quote?.last}
-          instrument={instrument}
-          style={styles.range}
-        />
+        {!quote?.dated && (
+          <RangeTrack
+            low={quote?.low}
+            high={quote?.high}
+            value={quote?.last}
+            instrument={instrument}
+            style={styles.range}
+          />
+        )}
         <Stamp {...row} style={styles.stamp} />
       </View>
     </View>
@@ -64,6 +71,14 @@ function Card({ row, middle, children }) {
 
 function Detailed(row) {
   const { quote, instrument, sparkline, tone } = row;
+  if (quote?.dated) {
+    return (
+      <Card row={row}>
+        <Figure label="Previous" value={formatPrice(quote.previousClose, instrument)} />
+        <Figure label="Currency" value={instrument.currency} />
+      </Card>
+    );
+  }
   return (
     <Card row={row} middle={<Sparkline prices={sparkline} tone={tone} />}>
       <Figure label="Bid" value={formatPrice(quote?.bid, instrument)} />
@@ -107,6 +122,7 @@ export const QuoteRow = memo(function QuoteRow(props) {
         .join(', ')}
       accessibilityActions={ACTIONS}
       onAccessibilityAction={({ nativeEvent }) => onAction(nativeEvent.actionName, ric, index)}
+      onKeyDown={({ nativeEvent }) => onAction(actionOfKey(nativeEvent), ric, index)}
       onPress={() => onAction('activate', ric, index)}
       style={styles.row}
     >
@@ -122,7 +138,7 @@ const useStyles = createStyles(({ colors }) => ({
   spread: { justifyContent: 'space-between' },
   figures: { alignItems: 'flex-end' },
   range: { flex: 1 },
-  stamp: { minWidth: 84, textAlign: 'right' },
+  stamp: { minWidth: 84, marginLeft: 'auto', textAlign: 'right' },
   card: {
     flex: 1,
     justifyContent: 'space-between',

@@ -27,7 +27,7 @@ export function Watchlist({ list, onAdd, onOpen, onRefresh }) {
   const { colors } = useTheme();
   const rics = ricsOf(list);
   const instruments = useInstruments(rics);
-  const { data: polled, isError, refetch } = usePolledQuotes(rics);
+  const { data: polled, isError } = usePolledQuotes(rics);
   const [order, setOrder] = usePreference(`order:${list.id}`, MANUAL_ORDER);
   const [sorting, setSorting] = useState(false);
   const [frozen, setFrozen] = useState(null);
@@ -49,14 +49,14 @@ export function Watchlist({ list, onAdd, onOpen, onRefresh }) {
       ...edits,
       open: onOpen,
       hold: (held) => setFrozen(held ? joined : null),
-      refresh: () => Promise.allSettled([refetch(), onRefresh()]),
+      refresh: onRefresh,
       mayReorder() {
         const action = { label: 'Use my order', onPress: () => setOrder(MANUAL_ORDER) };
         if (!manual) showToast('A sorted or filtered list cannot be rearranged.', { action });
         return manual;
       },
     }),
-    [edits, onOpen, joined, refetch, onRefresh, manual, setOrder],
+    [edits, onOpen, joined, onRefresh, manual, setOrder],
   );
 
   if (!rics.length) {

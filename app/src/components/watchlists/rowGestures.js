@@ -8,6 +8,9 @@ const REMOVE_AT = 110;
 const CLICK_ECHO_MS = 250;
 const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
 
+// Callbacks chained straight onto Gesture.Pan() are compiled to worklets, which copy their closure.
+const pan = () => Gesture.Pan().runOnJS(true);
+
 /**
  * Drag and swipe for a list of equal rows. The gestures belong to the list and find their row by
  * its position, so a drag outlives the recycling of the row where it began.
@@ -47,8 +50,7 @@ export function createRowGestures() {
     frame = requestAnimationFrame(() => scrollAtEdges(now));
   }
 
-  const drag = Gesture.Pan()
-    .runOnJS(true)
+  const drag = pan()
     .activateAfterLongPress(300)
     .onBegin(({ y }) => {
       pressedAt = y;
@@ -83,8 +85,7 @@ export function createRowGestures() {
     })
     .onFinalize(() => list.onHold(false));
 
-  const swipe = Gesture.Pan()
-    .runOnJS(true)
+  const swipe = pan()
     .activeOffsetX(-10)
     .failOffsetY([-12, 12])
     .onBegin(({ y }) => {
