@@ -19,6 +19,7 @@ module.exports = {
   web: { output: 'single', favicon: './assets/icon.png', themeColor: '#E6E0E9' },
   experiments: { baseUrl: '/app' },
   plugins: [
+    'expo-background-task',
     ['expo-splash-screen', { image: './assets/icon.png', backgroundColor: '#210F47' }],
     ['expo-secure-store', { faceIDPermission: false }],
     [

@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AddInstrumentsScreen } from '../screens/AddInstrumentsScreen';
+import { AlertEditorScreen } from '../screens/AlertEditorScreen';
 import { AlertsScreen } from '../screens/AlertsScreen';
 
 import { InstrumentScreen } from '../screens/InstrumentScreen';
@@ -66,6 +67,7 @@ export function Navigator() {
         <Stack.Screen name="Company" component={CompanyScreen} />
         <Stack.Screen name="Report" component={ReportScreen} />
         <Stack.Screen name="Story" component={StoryScreen} />
+        <Stack.Screen name="AlertEditor" component={AlertEditorScreen} />
         <Stack.Screen name="AddInstruments" component={AddInstrumentsScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,11 +1,13 @@
 import { useQuoteFeed } from '../hooks/useQuoteFeed';
 import { useNewsStream, useUnreadNews } from '../hooks/useNews';
+import { useAlertDelivery } from '../hooks/useAlertDelivery';
 import { useStream } from '../hooks/useStream';
 import { useSyncEngine } from '../hooks/useSyncEngine';
 import { Navigator } from './Navigator';
 
 /** Runs for as long as a subscriber is signed in. Apart, so that it never redraws the screens. */
 function Services() {
+  useAlertDelivery();
   useStream();
   useQuoteFeed();
   useNewsStream();

@@ -1,5 +1,6 @@
 import { hasEntitlement } from '@fmd/core/accounts.js';
 import { StyleSheet } from 'react-native';
+import { NotificationSettings } from '../components/alerts/NotificationSettings';
 import { Button, Panel, Pills, RuledRow, Text } from '../components/primitives';
 import { setSetting, useSettings } from '../hooks/useSettings';
 import { useUnsentCount } from '../hooks/useRecords';
@@ -60,6 +61,7 @@ export function MoreScreen() {
           <RuledRow label="Research" value={included('research')} />
           <RuledRow label="Premium news" value={included('news_premium')} last />
         </Panel>
+        <NotificationSettings />
         <Choice title="Theme" name="theme" options={THEMES} />
         <Choice title="Add events to" name="calendarTarget" options={CALENDARS} />
         <Panel title="Data delay">

@@ -1,3 +1,4 @@
+import { ALERT_RULES } from '@fmd/core/alerts/rules.js';
 import { MESSAGES, Refusal } from '@fmd/core/errors.js';
 import { createSyncEngine } from '@fmd/core/sync/engine.js';
 import { USER_SETTINGS, WATCHLISTS } from '@fmd/core/sync/kinds.js';
@@ -11,7 +12,7 @@ import { keepQueries } from './queryCache';
 import { onSessionEnd } from './session';
 import { showToast } from './toasts';
 
-const KINDS = [WATCHLISTS, USER_SETTINGS];
+const KINDS = [WATCHLISTS, USER_SETTINGS, ALERT_RULES];
 
 const WIPED = {
   signed_out: ['edits', 'records', 'queries', 'preferences'],

@@ -1,0 +1,71 @@
+import { SECOND } from '@fmd/core/time.js';
+import { useEffect } from 'react';
+import { navigationRef } from '../layout/Navigator';
+import { notifier } from '../services/notifier';
+import { PushGateway } from '../services/push';
+import { readPushPermission } from '../store/pushPermission';
+import { showToast } from '../store/toasts';
+import { useUnread } from '../store/unread';
+import { stream } from '../ws/stream';
+import { openFire, refreshAlerts, useAlertStatus } from './useAlerts';
+import { useForeground } from './useForeground';
+
+const open = (fire) => openFire(navigationRef.navigate, fire);
+
+function useTaps() {
+  useEffect(() => {
+    let stop;
+    const listen = () => (stop ??= PushGateway.onOpen(open));
+    const stopWaiting = navigationRef.addListener('ready', listen);
+    if (navigationRef.isReady()) listen();
+    return () => {
+      stopWaiting();
+      stop?.();
+    };
+  }, []);
+}
+
+function useCollection() {
+  useEffect(() => {
+    let registered = false;
+    async function collect() {
+      try {
+        if (!registered) await PushGateway.register({ platform: notifier.platform });
+        registered = true;
+        await PushGateway.collect();
+      } catch {
+        // The server keeps this device's place, so the next try loses nothing.
+        registered = false;
+      }
+    }
+    function catchUp() {
+      collect();
+      refreshAlerts();
+    }
+
+    collect();
+    const timer = setInterval(collect, 30 * SECOND);
+    const stops = [
+      () => clearInterval(timer),
+      stream.on('ready', catchUp),
+      stream.on('alerts', catchUp),
+      PushGateway.onMessage((fire, shown) => {
+        const action = { label: 'Open', onPress: () => open(fire) };
+        if (!shown) showToast(fire.payload.title, { action });
+      }),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, []);
+}
+
+/** Shows fires as they happen, opens tapped ones, and keeps the bell's count. */
+export function useAlertDelivery() {
+  const foreground = useForeground();
+  const unread = useAlertStatus().data?.unread ?? 0;
+  useCollection();
+  useTaps();
+  useEffect(() => useUnread.setState({ Alerts: unread }), [unread]);
+  useEffect(() => {
+    if (foreground) readPushPermission();
+  }, [foreground]);
+}

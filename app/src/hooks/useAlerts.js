@@ -1,0 +1,73 @@
+import { ALERT_RULES, ruleSchema } from '@fmd/core/alerts/rules.js';
+import { SECOND } from '@fmd/core/time.js';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { api } from '../api/client';
+import { queryClient } from '../api/queryClient';
+import { recordActions, useRecords } from './useRecords';
+
+const TYPING_PAUSE = 300;
+
+export const useRules = () => useRecords(ALERT_RULES);
+export const ruleActions = recordActions(ALERT_RULES);
+
+export const refreshAlerts = () => queryClient.invalidateQueries({ queryKey: ['alerts'] });
+
+/** `{ unread, emailAvailable, states }` */
+export const useAlertStatus = () =>
+  useQuery({
+    queryKey: ['alerts', 'status'],
+    queryFn: ({ signal }) => api.get('/alerts/status', { signal }),
+    refetchInterval: 15 * SECOND,
+    meta: { persist: true },
+  });
+
+export const useFires = () =>
+  useInfiniteQuery({
+    queryKey: ['alerts', 'fires'],
+    queryFn: ({ pageParam, signal }) =>
+      api.get('/alerts/fires', { params: { before: pageParam ?? undefined }, signal }),
+    initialPageParam: null,
+    getNextPageParam: ({ fires, hasMore }) => (hasMore ? fires.at(-1).seq : null),
+    select: ({ pages }) => pages.flatMap((page) => page.fires),
+    meta: { persist: true },
+  });
+
+export async function markRead(from, to = from) {
+  await api.post('/alerts/fires/read', { from, to });
+  await refreshAlerts();
+}
+
+export const sendTestAlert = () => api.post('/alerts/test', {});
+
+/** Opens what a fire is about, and marks it read. Offline it stays unread. */
+export function openFire(navigate, { seq, payload: { ric, storyId } }) {
+  markRead(seq).catch(() => {});
+  if (storyId) navigate('Story', { id: storyId });
+  else if (ric) navigate('Instrument', { ric });
+}
+
+export const useCompanyName = (id) =>
+  useQuery({
+    queryKey: ['companyName', id],
+    queryFn: async () => (await api.get(`/companies/${encodeURIComponent(id)}`)).name,
+    enabled: Boolean(id),
+    staleTime: Infinity,
+    meta: { persist: true },
+  }).data;
+
+/** The recent stories that a news rule would have matched. */
+export function useStoryPreview({ keywords, companyId, topics, watchlistId }) {
+  const rule = { kind: 'news', keywords, companyId, topics, watchlistId };
+  const enabled = ruleSchema.isValidSync(rule);
+  const { data } = useQuery({
+    queryKey: ['storyPreview', rule],
+    async queryFn({ signal }) {
+      // The next keystroke cancels this query during the pause.
+      await new Promise((resolve) => setTimeout(resolve, TYPING_PAUSE));
+      return api.post('/alerts/preview', rule, { signal });
+    },
+    placeholderData: keepPreviousData,
+    enabled,
+  });
+  return enabled ? data : null;
+}

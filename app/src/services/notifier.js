@@ -1,0 +1,62 @@
+import * as BackgroundTask from 'expo-background-task';
+import * as TaskManager from 'expo-task-manager';
+import { Linking, Platform } from 'react-native';
+import notifee, {
+  AndroidImportance,
+  AuthorizationStatus,
+  EventType,
+} from 'react-native-notify-kit';
+
+const TASK = 'collect-alerts';
+const CHANNEL = { id: 'alerts', name: 'Alerts', importance: AndroidImportance.HIGH };
+
+function toPermission({ authorizationStatus }) {
+  if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undetermined';
+  return authorizationStatus === AuthorizationStatus.DENIED ? 'denied' : 'granted';
+}
+
+/** The system's local notifications. */
+export const notifier = {
+  platform: Platform.OS,
+  closedNote:
+    'While the app is closed, push arrives only when the phone allows a background check. Email does not wait.',
+  permission: async () => toPermission(await notifee.getNotificationSettings()),
+  ask: async () => toPermission(await notifee.requestPermission()),
+  openSettings: () => Linking.openSettings(),
+
+  async show({ id, title, body, at, data }) {
+    const channelId = await notifee.createChannel(CHANNEL);
+    await notifee.displayNotification({
+      id,
+      title,
+      body,
+      data: { target: JSON.stringify(data) },
+      android: { channelId, timestamp: at, showTimestamp: true, pressAction: { id: 'default' } },
+      ios: { sound: 'default' },
+    });
+  },
+
+  /** Called once, as the bundle loads: the system may start the app only to tap or to check. */
+  listen({ onTap, onCheck }) {
+    function tapped(notification) {
+      const target = notification?.data?.target;
+      return target && onTap(JSON.parse(target));
+    }
+    const onEvent = async ({ type, detail }) =>
+      type === EventType.PRESS && tapped(detail.notification);
+    notifee.onForegroundEvent(onEvent);
+    notifee.onBackgroundEvent(onEvent);
+    notifee.getInitialNotification().then((initial) => tapped(initial?.notification));
+
+    const { Success, Failed } = BackgroundTask.BackgroundTaskResult;
+    TaskManager.defineTask(TASK, () =>
+      onCheck().then(
+        () => Success,
+        () => Failed,
+      ),
+    );
+  },
+
+  startChecks: () => BackgroundTask.registerTaskAsync(TASK, { minimumInterval: 15 }),
+  stopChecks: () => BackgroundTask.unregisterTaskAsync(TASK),
+};
