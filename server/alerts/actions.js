@@ -2,6 +2,7 @@ import { ALERT_RULES } from '@fmd/core/alerts/rules.js';
 import { describeRule, formatLevel } from '@fmd/core/alerts/wording.js';
 import { afterSplit } from '@fmd/core/quotes/arithmetic.js';
 import { getUser } from '../accounts/users.js';
+import { markSplit } from './states.js';
 
 /** Makes rules follow a symbol change, and rescales their levels after a split. */
 export function followActions({ clock }, { market, sync, record }) {
@@ -16,6 +17,7 @@ export function followActions({ clock }, { market, sync, record }) {
     });
 
     for (const { owner, rule, threshold } of rescaled) {
+      await markSplit(trx, owner, rule.id, split.day);
       const user = await getUser(trx, owner);
       const sending = rule.enabled && user.subscriptionStatus === 'active';
       const payload = {

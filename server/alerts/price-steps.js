@@ -5,8 +5,11 @@ import { isCooling, isPastLevel, moveLevels, reachesMove } from '@fmd/core/alert
  * the rule need not be stepped again while prices stay strictly between `low` and `high`.
  */
 
+const UNAFFECTED = { changed: false, hits: [], low: -Infinity, high: Infinity };
+
 /** `state.crossed`: waiting to cross back. `state.fresh`: saved since it last fired. */
 function stepLevel(rule, state, price, cooling) {
+  if (price.tradingDay < state.splitDay) return UNAFFECTED;
   const rising = rule.condition === 'above';
   const extreme = rising ? price.tickHigh : price.tickLow;
   const before = Boolean(state.crossed);
@@ -30,7 +33,7 @@ function stepLevel(rule, state, price, cooling) {
 /** `state.moves[ric]` is `{ day, up, down }`: the directions already reported on that day. */
 function stepMove(rule, state, price, cooling) {
   const levels = moveLevels(rule.threshold, price.previousClose);
-  if (!levels) return { changed: false, hits: [], low: -Infinity, high: Infinity };
+  if (!levels) return UNAFFECTED;
 
   const kept = state.moves?.[price.ric];
   const done = kept?.day === price.tradingDay ? kept : { day: price.tradingDay };

@@ -150,3 +150,15 @@ test('a split rescales the level and says so; a new symbol is followed (cases 10
   tick({ ric: 'CCC', last: '22', previousClose: '25' });
   assert.equal((await titles()).length, 2);
 });
+
+test('prices from before the day of a split are not held against the rescaled level', async (t) => {
+  const { server, save, tick, wait, titles } = await startAlertDesk(t);
+  await save({});
+  const split = { type: 'split', sharesBefore: '1', sharesAfter: '4', day: '2027-01-07' };
+  await (await server.feed()).post('/ingest/actions', { actions: [{ ric: 'AAA', ...split }] });
+  tick('100');
+  assert.deepEqual(await titles(), ['AAA split 4 for 1']);
+  await wait(DAY);
+  tick({ last: '27', previousClose: '25' });
+  assert.equal((await titles()).at(-1), 'AAA above 26.25');
+});

@@ -9,8 +9,8 @@ const keyOf = (owner, id) => `${owner} ${id}`;
 function toState({ state, armedVersion }) {
   const kept = JSON.parse(state);
   if (kept.armedVersion === armedVersion) return kept;
-  const { lastFiredAt, gathered, stories } = kept;
-  return { armedVersion, fresh: true, lastFiredAt, gathered, stories };
+  const { lastFiredAt, gathered, stories, splitDay } = kept;
+  return { armedVersion, fresh: true, lastFiredAt, gathered, stories, splitDay };
 }
 
 /** The states of a user's rules, by rule id. */
@@ -37,6 +37,12 @@ export async function trackRule(trx, { owner, record, byServer }) {
     .values({ key, owner, ruleId: record.id, version, armedVersion: version, state: '{}' })
     .onConflict((conflict) => conflict.column('key').doUpdateSet(change))
     .execute();
+}
+
+/** A rescaled level must not be compared with prices from before its split's day. */
+export async function markSplit(trx, owner, id, splitDay) {
+  const state = JSON.stringify({ ...(await readStates(trx, owner)).get(id), splitDay });
+  await trx.updateTable('alertStates').set({ state }).where('key', '=', keyOf(owner, id)).execute();
 }
 
 /** A user's rules that are in force, as the rulebook holds them. */

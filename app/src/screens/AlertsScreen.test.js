@@ -45,7 +45,7 @@ test('rules say where they stand, history says how each was delivered, and denia
   await open(AlertsScreen);
   expect(await screen.findByText('Waiting to cross back', {}, SLOW)).toBeTruthy();
   expect(screen.getByText(/Notifications are off/)).toBeTruthy();
-  fireEvent.press(screen.getByText('History · 1 new'));
+  fireEvent.press(await screen.findByText('History · 1 new', {}, SLOW));
   expect(await screen.findByText('Push not shown · Email retrying', {}, SLOW)).toBeTruthy();
 });
 
