@@ -19,7 +19,7 @@ function open(fields, chart) {
     'GET /quotes': { quotes: [{ ...quote, marketState: 'open' }], errors: [] },
     'GET /history': ({ params }) => chart(params.range),
     'GET /history/stats': { marketValue: '2500000000', valueCurrency: 'USD' },
-    'GET /news': { stories: [] },
+    'GET /news': { stories: [], cursor: 0 },
   });
   return renderScreen(InstrumentScreen, { params: { ric: 'ACME' } });
 }

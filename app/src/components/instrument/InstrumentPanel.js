@@ -5,6 +5,7 @@ import { useInstrument } from '../../hooks/useInstruments';
 import { useWatchQuotes } from '../../hooks/useQuotes';
 import { Page } from '../../layout/StackScreen';
 import { space } from '../../theme';
+import { RelatedNews } from '../news/RelatedNews';
 import { Button, EmptyState, Loading, QueryState } from '../primitives';
 import { AddToListSheet } from '../watchlists/AddToListSheet';
 import { ChartSection } from './ChartSection';
@@ -52,6 +53,7 @@ export function InstrumentPanel({ ric }) {
       <ChartSection instrument={instrument} />
       <Actions instrument={instrument} />
       <KeyStatistics instrument={instrument} />
+      <RelatedNews ric={ric} />
     </Page>
   );
 }
