@@ -27,7 +27,7 @@ export function createNews(platform, { market, sync }) {
     return answer;
   }
 
-  market.onAction?.(async (trx, _announce, { type, ric, newRic }) => {
+  market.onAction(async (trx, _announce, { type, ric, newRic }) => {
     if (type === 'symbol_change') await followSymbol(trx, ric, newRic);
   });
 
