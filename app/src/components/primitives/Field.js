@@ -2,6 +2,13 @@ import { TextInput, View } from 'react-native';
 import { createStyles, radius, space, useTheme } from '../../theme';
 import { Text } from './Text';
 
+export const FieldError = ({ message }) =>
+  message ? (
+    <Text role="alert" variant="note" tone="danger">
+      {message}
+    </Text>
+  ) : null;
+
 /** A labelled input with its error beneath. `accessory` sits inside, at the right. */
 export function Field({ label, error, accessory, style, ...input }) {
   const styles = useStyles();
@@ -20,11 +27,7 @@ export function Field({ label, error, accessory, style, ...input }) {
         />
         {accessory}
       </View>
-      {error ? (
-        <Text role="alert" variant="note" tone="danger">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError message={error} />
     </View>
   );
 }

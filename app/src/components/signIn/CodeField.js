@@ -1,7 +1,7 @@
 import { CODE_LENGTH } from '@fmd/core/accounts.js';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { createStyles, radius, space } from '../../theme';
-import { Text } from '../primitives';
+import { FieldError, Text } from '../primitives';
 
 /** A box per digit, under one unseen input, so that pasting and autofill work. */
 export function CodeField({ label, error, value, onChangeText, ...input }) {
@@ -28,11 +28,7 @@ export function CodeField({ label, error, value, onChangeText, ...input }) {
           {...input}
         />
       </View>
-      {error ? (
-        <Text role="alert" variant="note" tone="danger">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError message={error} />
     </>
   );
 }
