@@ -21,4 +21,9 @@ const project = (platform) => ({
   },
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };
+// A timer outlives some screen tests, and would keep a single-process run from ending.
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  testTimeout: 120_000,
+  forceExit: true,
+};
