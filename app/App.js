@@ -4,9 +4,9 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './src/api/queryClient';
+import { Notices } from './src/components/notices/Notices';
+import { CrashGuard } from './src/guards/CrashGuard';
 import { SessionGate } from './src/guards/SessionGate';
-import { DialogHost } from './src/layout/DialogHost';
-import { ToastHost } from './src/layout/ToastHost';
 import { restoreSession } from './src/store/session';
 import { useTheme } from './src/theme';
 
@@ -21,9 +21,10 @@ export function App() {
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <StatusBar style={dark ? 'light' : 'dark'} />
-          <SessionGate />
-          <ToastHost />
-          <DialogHost />
+          <CrashGuard>
+            <SessionGate />
+          </CrashGuard>
+          <Notices />
         </QueryClientProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -5,20 +5,17 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { CrashGuard } from '../guards/CrashGuard';
 import { AddInstrumentsScreen } from '../screens/AddInstrumentsScreen';
 import { AlertEditorScreen } from '../screens/AlertEditorScreen';
 import { AlertsScreen } from '../screens/AlertsScreen';
-
-import { InstrumentScreen } from '../screens/InstrumentScreen';
 import { CompanyScreen } from '../screens/CompanyScreen';
+import { InstrumentScreen } from '../screens/InstrumentScreen';
 import { MoreScreen } from '../screens/MoreScreen';
-
 import { NewsScreen } from '../screens/NewsScreen';
-
 import { ReportScreen } from '../screens/ReportScreen';
 import { SearchScreen } from '../screens/SearchScreen';
 import { StoryScreen } from '../screens/StoryScreen';
-
 import { WatchlistEditScreen } from '../screens/WatchlistEditScreen';
 import { WatchlistImportScreen } from '../screens/WatchlistImportScreen';
 import { WatchlistsScreen } from '../screens/WatchlistsScreen';
@@ -33,9 +30,19 @@ const Stack = createNativeStackNavigator();
 const OWN_HEADERS = { headerShown: false };
 const DOCUMENT_TITLE = { formatter: () => 'Financial Market Data' };
 
+const guarded = ({ navigation, children }) => (
+  <CrashGuard onLeave={navigation.canGoBack() ? () => navigation.goBack() : undefined}>
+    {children}
+  </CrashGuard>
+);
+
 function Tabs() {
   return (
-    <Tab.Navigator screenOptions={OWN_HEADERS} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={OWN_HEADERS}
+      screenLayout={guarded}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tab.Screen name="Watchlists" component={WatchlistsScreen} />
       <Tab.Screen name="News" component={NewsScreen} />
       <Tab.Screen name="Search" component={SearchScreen} />
@@ -59,7 +66,7 @@ export function Navigator() {
       theme={theme}
       documentTitle={DOCUMENT_TITLE}
     >
-      <Stack.Navigator screenOptions={OWN_HEADERS}>
+      <Stack.Navigator screenOptions={OWN_HEADERS} screenLayout={guarded}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="WatchlistEdit" component={WatchlistEditScreen} />
         <Stack.Screen name="WatchlistImport" component={WatchlistImportScreen} />

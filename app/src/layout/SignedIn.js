@@ -1,8 +1,10 @@
+import { useEffect } from 'react';
 import { useQuoteFeed } from '../hooks/useQuoteFeed';
 import { useNewsStream, useUnreadNews } from '../hooks/useNews';
 import { useAlertDelivery } from '../hooks/useAlertDelivery';
 import { useStream } from '../hooks/useStream';
 import { useSyncEngine } from '../hooks/useSyncEngine';
+import { clearToasts } from '../store/toasts';
 import { Navigator } from './Navigator';
 
 /** Runs for as long as a subscriber is signed in. Apart, so that it never redraws the screens. */
@@ -13,6 +15,8 @@ function Services() {
   useNewsStream();
   useUnreadNews();
   useSyncEngine();
+  // What one user was told is not for the next.
+  useEffect(() => clearToasts, []);
   return null;
 }
 

@@ -24,7 +24,7 @@ export function TabScreen({ centre, children }) {
       <HeaderBar>
         <Touchable aria-label="Profile" onPress={() => navigate('More')} style={styles.target}>
           <View style={[styles.disc, styles.avatar]}>
-            <Text variant="pill" tone="title">
+            <Text variant="pill" tone="title" maxFontSizeMultiplier={1.2}>
               {initials.toUpperCase()}
             </Text>
           </View>

@@ -6,7 +6,13 @@ export function UnreadCount({ tab }) {
   const count = useUnread((counts) => counts[tab]);
   if (!count) return null;
   return (
-    <Tag label={count > 99 ? '99+' : count} fill="danger" tone="onDanger" style={styles.count} />
+    <Tag
+      label={count > 99 ? '99+' : count}
+      fill="danger"
+      tone="onDanger"
+      maxFontSizeMultiplier={1.1}
+      style={styles.count}
+    />
   );
 }
 

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 export const useDialog = create(() => ({ dialog: null }));
 
-/** Asks `{ title, message, confirmLabel, destructive }` and resolves to the answer. */
+/** Asks `{ title, message, confirmLabel, cancelLabel, destructive }` and resolves to the answer. */
 export function confirm(question) {
   useDialog.getState().dialog?.answer(false);
   return new Promise((resolve) => {

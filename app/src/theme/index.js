@@ -2,7 +2,8 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import { create } from 'zustand';
 import { themes } from './tokens';
 
-export { radius, READING_WIDTH, space, TOUCH, type } from './tokens';
+export { atUserSize, useTextScale } from './textScale';
+export { MAX_TEXT_SCALE, radius, READING_WIDTH, space, TOUCH, type } from './tokens';
 
 const useChoice = create(() => ({ choice: 'system' }));
 

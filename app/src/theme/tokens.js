@@ -56,6 +56,7 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 };
 export const radius = { field: 10, row: 14, panel: 16, dialog: 20, pill: 999 };
 export const TOUCH = 44;
 export const READING_WIDTH = 720;
+export const MAX_TEXT_SCALE = 1.6;
 
 export const type = {
   title: { fontSize: 20, fontWeight: '700' },

@@ -1,10 +1,10 @@
 import { TextInput, View } from 'react-native';
-import { createStyles, radius, space, useTheme } from '../../theme';
+import { atUserSize, createStyles, MAX_TEXT_SCALE, radius, space, useTheme } from '../../theme';
 import { Text } from './Text';
 
 export const FieldError = ({ message }) =>
   message ? (
-    <Text role="alert" variant="note" tone="danger">
+    <Text role="alert" aria-live="polite" variant="note" tone="danger">
       {message}
     </Text>
   ) : null;
@@ -22,7 +22,9 @@ export function Field({ label, error, accessory, style, ...input }) {
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.muted}
-          style={styles.input}
+          aria-invalid={Boolean(error)}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          style={atUserSize(styles.input, MAX_TEXT_SCALE)}
           {...input}
         />
         {accessory}

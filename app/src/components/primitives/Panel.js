@@ -43,11 +43,11 @@ export function RuledRow({ label, note, value, last, onPress, style, children, .
   );
 }
 
-export function Tag({ label, tone = 'onAction', fill = 'action', style }) {
+export function Tag({ label, tone = 'onAction', fill = 'action', style, ...text }) {
   const styles = useStyles();
   return (
     <View style={[styles.tag, styles[fill], style]}>
-      <Text variant="badge" tone={tone}>
+      <Text variant="badge" tone={tone} {...text}>
         {label}
       </Text>
     </View>

@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, radius, READING_WIDTH, space } from '../../theme';
+import { Notices } from '../notices/Notices';
 import { IconButton } from './Button';
 import { Text } from './Text';
 
@@ -29,6 +30,7 @@ export function Sheet({ visible, title, onClose, tall, children }) {
           {children}
         </View>
       </KeyboardAvoidingView>
+      <Notices inSheet />
     </Modal>
   );
 }

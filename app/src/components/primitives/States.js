@@ -48,8 +48,16 @@ export function Loading() {
 /** Shows `children(data)` once a query has data, and until then its progress or its failure. */
 export function QueryState({ query, children }) {
   if (query.data !== undefined) return children(query.data);
-  if (query.isError || query.isPaused)
-    return <ErrorState error={query.error} onRetry={query.refetch} />;
+  if (query.isPaused) {
+    return (
+      <EmptyState
+        icon={CloudOff}
+        title="Not available offline"
+        note="This loads as soon as you are connected."
+      />
+    );
+  }
+  if (query.isError) return <ErrorState error={query.error} onRetry={query.refetch} />;
   return <Loading />;
 }
 

@@ -1,13 +1,21 @@
 import { Modal, View } from 'react-native';
-import { Button, Text } from '../components/primitives';
-import { useDialog } from '../store/dialogs';
-import { createStyles, radius, space } from '../theme';
+import { useDialog } from '../../store/dialogs';
+import { createStyles, radius, space } from '../../theme';
+import { Button } from '../primitives/Button';
+import { Text } from '../primitives/Text';
 
-export function DialogHost() {
+export function Dialog() {
   const styles = useStyles();
   const dialog = useDialog((state) => state.dialog);
   if (!dialog) return null;
-  const { title, message, confirmLabel = 'OK', destructive, answer } = dialog;
+  const {
+    title,
+    message,
+    confirmLabel = 'OK',
+    cancelLabel = 'Cancel',
+    destructive,
+    answer,
+  } = dialog;
 
   return (
     <Modal transparent aria-label={title} onRequestClose={() => answer(false)}>
@@ -18,7 +26,7 @@ export function DialogHost() {
           </Text>
           {message ? <Text>{message}</Text> : null}
           <View style={styles.buttons}>
-            <Button kind="secondary" label="Cancel" onPress={() => answer(false)} />
+            <Button kind="secondary" label={cancelLabel} onPress={() => answer(false)} />
             <Button
               kind={destructive ? 'danger' : 'main'}
               label={confirmLabel}
