@@ -21,9 +21,7 @@ const project = (platform) => ({
   },
 });
 
-// A timer outlives some screen tests, and would keep a single-process run from ending.
 module.exports = {
   projects: ['ios', 'android'].map(project),
   testTimeout: 120_000,
-  forceExit: true,
 };
