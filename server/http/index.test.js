@@ -60,7 +60,7 @@ test('an oversized body is refused', async (t) => {
 });
 
 test('a full disk gives a clear error and leaves the database whole', async (t) => {
-  const server = await startServer(t, { durable: true, logLevel: 'silent' });
+  const server = await startServer(t, { durable: true, sqlite: true, logLevel: 'silent' });
   await server.signIn();
   const signIn = () =>
     server.anonymous.post('/auth/token', { userId: 'analyst', password: PASSWORD });

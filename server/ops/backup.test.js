@@ -8,7 +8,7 @@ import { startServer } from '../testing/server.js';
 import { backUp, restore } from './backup.js';
 
 test('a backup of a running server restores its users and their sessions', async (t) => {
-  const server = await startServer(t, { durable: true });
+  const server = await startServer(t, { durable: true, sqlite: true });
   const session = await server.signIn();
   const file = join(temporaryFolder(), 'backup.sqlite');
   const dataDir = join(temporaryFolder(), 'restored');
@@ -22,7 +22,7 @@ test('a backup of a running server restores its users and their sessions', async
 });
 
 test('nothing is overwritten, and a damaged backup is refused', async (t) => {
-  const { dataDir } = (await startServer(t, { durable: true })).config;
+  const { dataDir } = (await startServer(t, { durable: true, sqlite: true })).config;
   const file = join(temporaryFolder(), 'backup.sqlite');
   const empty = temporaryFolder();
   await backUp(dataDir, file);

@@ -6,10 +6,13 @@ import { createLoneDuties } from './duties.js';
 
 export const createLog = (level) => pino({ level }, process.stderr);
 
-async function openLink({ natsUrl, databaseUrl }, log) {
+async function openLink({ natsUrl, databaseUrl }, store, log) {
   if (!natsUrl) return undefined;
   if (!databaseUrl) throw new Error('NATS_URL needs DATABASE_URL: servers must share a database.');
-  return (await import('./nats-link.js')).openNatsLink(natsUrl, log);
+  const { identify } = await import('./database/postgres.js');
+  const { openNatsLink } = await import('./nats-link.js');
+  // Only servers of one database hear each other, so a staging system may share the NATS.
+  return openNatsLink(natsUrl, `fmd.${await identify(store.db)}`, log);
 }
 
 async function openDuties({ databaseUrl }, log) {
@@ -22,7 +25,7 @@ export async function openPlatform(config, overrides = {}) {
   const log = overrides.log ?? createLog(config.logLevel);
   const clock = overrides.clock ?? createClock(log);
   const store = await openStore({ ...config, log });
-  const link = await openLink(config, log);
+  const link = await openLink(config, store, log);
   const bus = await createBus({ store, clock, log, link });
   const duties = await openDuties(config, log);
   const close = () => Promise.all([link?.close(), store.close()]);

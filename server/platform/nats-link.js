@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { SECOND } from '@fmd/core/time.js';
 import { connect } from '@nats-io/transport-node';
 
-const SUBJECT = 'fmd.bus';
 const KEPT_CHARACTERS = 32 * 2 ** 20;
 const PART_CHARACTERS = 100_000;
 const RESEND_WAIT_MS = 2 * SECOND;
@@ -30,7 +29,7 @@ function createBacklog() {
  * would leave a wrong price on a quiet symbol. So packets are numbered, and a server that sees a
  * gap, or has just started, asks their sender for them again.
  */
-export async function openNatsLink(url, log) {
+export async function openNatsLink(url, SUBJECT, log) {
   const origin = randomUUID();
   const backlog = createBacklog();
   const peers = new Map();

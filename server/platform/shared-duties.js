@@ -39,6 +39,7 @@ export function createSharedDuties(url, log) {
         log.error({ err: error, duty: name }, 'A duty did not end cleanly');
       }
     }
+    await connection?.query('select pg_advisory_unlock_all()').catch(() => {});
     await connection?.end();
     connection = null;
   }

@@ -3,17 +3,24 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
+import { backendFor } from './backend.js';
 
 const FMD = fileURLToPath(new URL('../cli/fmd.js', import.meta.url));
 
-const spawnFmd = (args, env) =>
-  spawn(process.execPath, [FMD, ...args], {
-    env: { ...process.env, FMD_LOG_LEVEL: 'error', ...env },
-  });
+const SQLITE_COMMANDS = ['demo', 'backup', 'restore', 'move-to-postgres'];
+
+async function spawnFmd(args, env) {
+  const dataDir = args.includes('--data') && args[args.indexOf('--data') + 1];
+  const chooses = !dataDir || env?.DATABASE_URL || SQLITE_COMMANDS.includes(args[0]);
+  const { databaseUrl, natsUrl } = chooses ? {} : await backendFor(dataDir);
+  // Never the developer's own DATABASE_URL.
+  const settings = { FMD_LOG_LEVEL: 'error', DATABASE_URL: databaseUrl, NATS_URL: natsUrl };
+  return spawn(process.execPath, [FMD, ...args], { env: { ...process.env, ...settings, ...env } });
+}
 
 /** Runs an `fmd` command to its end: `{ code, stdout, stderr }`. */
 export async function fmd(args, { input = '', env } = {}) {
-  const child = spawnFmd(args, env);
+  const child = await spawnFmd(args, env);
   child.stdin.end(input);
   const [stdout, stderr, [code]] = await Promise.all([
     text(child.stdout),
@@ -25,7 +32,7 @@ export async function fmd(args, { input = '', env } = {}) {
 
 /** Starts `fmd serve` or `fmd demo`, on a free port unless `args` names one. */
 export async function launch(args, { env } = {}) {
-  const child = spawnFmd(args.includes('--port') ? args : [...args, '--port', '0'], env);
+  const child = await spawnFmd(args.includes('--port') ? args : [...args, '--port', '0'], env);
   child.stderr.pipe(process.stderr);
   const exited = once(child, 'exit');
   let output = '';

@@ -4,6 +4,7 @@ import { addUser, findUserRow } from '../accounts/users.js';
 import { buildServer } from '../build.js';
 import { readConfig } from '../platform/config.js';
 import { openPlatform } from '../platform/index.js';
+import { backendFor, dropBackend } from './backend.js';
 import { createTestClock } from './clock.js';
 import { temporaryFolder } from './files.js';
 
@@ -12,13 +13,16 @@ export const PASSWORD = 'correct horse battery';
 /**
  * The real server on a test clock (or the system's, with `clock: null`), stopped when test `t`
  * ends. `durable` keeps its data on disk, for `restart()` and for commands run beside it.
+ * `sqlite` is for a test of SQLite itself, which `npm run test:cluster` must not put on PostgreSQL.
  */
 export async function startServer(t, options = {}) {
-  const { now, clock = createTestClock(now), durable, log, ...settings } = options;
+  const { now, clock = createTestClock(now), durable, sqlite, log, ...settings } = options;
+  const { dataDir = durable ? temporaryFolder() : null } = settings;
+  const backend = sqlite || settings.databaseUrl ? {} : await backendFor(dataDir);
   const config = readConfig(
     // Tests and benchmarks squeeze hours of requests into seconds.
     { FMD_RATE_LIMIT: '1000000' },
-    { logLevel: 'error', dataDir: durable ? temporaryFolder() : null, ...settings },
+    { logLevel: 'error', dataDir, ...backend, ...settings },
   );
   const server = {};
   let running;
@@ -54,7 +58,10 @@ export async function startServer(t, options = {}) {
   }
 
   await start();
-  t.after(stop);
+  t.after(async () => {
+    await stop();
+    if (!dataDir) await dropBackend(backend);
+  });
 
   return Object.assign(server, {
     client,
