@@ -5,7 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { addFeedKey } from '../server/accounts/feed-keys.js';
 import { addUser } from '../server/accounts/users.js';
 import { openStore } from '../server/platform/database/store.js';
-import { createLog } from '../server/platform/index.js';
+import { createLog } from '../server/platform/log.js';
 import { launch } from '../server/testing/cli.js';
 import { temporaryFolder } from '../server/testing/files.js';
 import { PASSWORD } from '../server/testing/server.js';

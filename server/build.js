@@ -17,7 +17,7 @@ import { createSync } from './sync/index.js';
 export async function buildServer(platform) {
   const mail = await createMail(platform);
   const accounts = await createAccounts(platform, { mail });
-  const market = await createMarket(platform, { accounts });
+  const market = await createMarket(platform);
   const companies = await createCompanies(platform, { accounts, market, mail });
   const history = await createHistory(platform, { market, companies });
   const sync = await createSync(platform, { market });
@@ -51,10 +51,17 @@ export async function buildServer(platform) {
     },
     async stop() {
       await app.close();
-      await platform.duties.stop();
-      await platform.bus.stop();
-      for (const subject of Object.values(subjects).reverse()) await subject.stop?.();
+      // One that cannot save, as on a full disk, must not keep the others from stopping.
+      const failures = [];
+      for (const part of [platform.duties, platform.bus, ...Object.values(subjects).reverse()]) {
+        try {
+          await part.stop?.();
+        } catch (error) {
+          failures.push(error);
+        }
+      }
       await platform.close();
+      if (failures.length > 0) throw failures[0];
     },
   };
 }

@@ -22,11 +22,13 @@ export async function listen(server, { host, port }) {
 }
 
 /** Says that the server is ready, and calls `stop` on the first SIGINT or SIGTERM. */
-export async function runUntilSignal(url, stop) {
+export async function runUntilSignal(url, stop, bus) {
   const signalled = new Promise((resolve) => {
     for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, resolve);
   });
   console.log(`Ready at ${url}/app/`);
-  await signalled;
+  // Its users, instruments and rules in memory are wrong by then, and only a start reads them anew.
+  const outrun = await Promise.race([signalled.then(() => false), bus.outrun.then(() => true)]);
   await stop();
+  if (outrun) throw new Error('This server was cut off for too long to catch up. Start it again.');
 }

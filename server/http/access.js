@@ -9,7 +9,7 @@ export const bearerToken = (request) =>
  */
 export const accessOf = (route) => route.config?.access ?? 'subscriber';
 
-export function guardRoutes(app, accounts, countRequest) {
+export function guardRoutes(app, { accounts, bus, countRequest }) {
   app.decorateRequest('user', null);
   app.decorateRequest('sessionId', null);
   app.decorateRequest('feed', null);
@@ -17,6 +17,8 @@ export function guardRoutes(app, accounts, countRequest) {
   async function admit(request, access) {
     if (access === 'feed') {
       request.feed = await accounts.authenticateFeed(bearerToken(request));
+      // The feed may have added these ticks' instruments through another server just now.
+      await bus.catchUp();
       return;
     }
     const { user, sessionId } = await accounts.authenticate(bearerToken(request));
@@ -29,14 +31,16 @@ export function guardRoutes(app, accounts, countRequest) {
 
   app.addHook('onRequest', async (request, reply) => {
     const access = accessOf(request.routeOptions);
-    if (access === 'open' || request.is404) return countRequest(request);
+    // Each open route has its own allowance: a flood of handshakes must not keep an office from
+    // signing in, nor fail the load balancer's health check.
+    if (access === 'open' || request.is404) return countRequest(request, request.routeOptions.url);
     // No cache may replay an old price, or one user's data to the next.
     reply.header('cache-control', 'no-store');
     try {
       await admit(request, access);
     } finally {
       // A feed is the operator's own, and a refused tick is worse than a busy server.
-      if (!request.feed) await countRequest(request);
+      if (!request.feed) await countRequest(request, 'refused');
     }
   });
 }

@@ -3,20 +3,46 @@ import cookie from '@fastify/cookie';
 import Fastify, { LogController } from 'fastify';
 import { healthRoutes } from '../ops/health.js';
 import { guardRoutes } from './access.js';
-import { answerErrors } from './errors.js';
+import { drainOnClose } from './drain.js';
+import { answerError, answerNotFound } from './errors.js';
 import { secureHeaders } from './headers.js';
 import { describeRoutes } from './openapi.js';
 import { createRateLimit } from './rate-limit.js';
+import { WebSocketOrPlainRequest, routeUpgrades } from './upgrades.js';
 import { serveWebApp } from './web-app.js';
 
+/** Many clients send the JSON type with every call, also with a DELETE that has no body. */
+function allowEmptyJson(app) {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) =>
+    text === '' ? done(null) : parse(request, text, done),
+  );
+}
+
+function logRequests(app) {
+  app.addHook('onResponse', async ({ log, method, routeOptions, ip, user }, reply) => {
+    const answer = { status: reply.statusCode, ms: Math.round(reply.elapsedTime) };
+    log.debug({ method, route: routeOptions.url, ip, user: user?.userId, ...answer }, 'Answered');
+  });
+}
+
 export async function createHttp(platform, subjects) {
-  const { config, log } = platform;
+  const { config, log, bus } = platform;
   const app = Fastify({
     loggerInstance: log,
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     requestTimeout: 60_000,
+    http: { IncomingMessage: WebSocketOrPlainRequest },
+    frameworkErrors: answerError,
+    // A request that reaches a draining server is answered, as its subjects stop only afterwards.
+    return503OnClosing: false,
   });
+  app.setErrorHandler(answerError).setNotFoundHandler(answerNotFound);
+  allowEmptyJson(app);
+  routeUpgrades(app);
+  drainOnClose(app);
+  if (log.isLevelEnabled('debug')) logRequests(app);
   await app.register(cookie);
   await secureHeaders(app, config);
   await app.register(compress, {
@@ -25,8 +51,8 @@ export async function createHttp(platform, subjects) {
     zlibOptions: { level: 1 },
     globalDecompression: false,
   });
-  answerErrors(app);
-  guardRoutes(app, subjects.accounts, await createRateLimit(app, config.rateLimit));
+  const countRequest = await createRateLimit(app, config.rateLimit);
+  guardRoutes(app, { accounts: subjects.accounts, bus, countRequest });
   await describeRoutes(app);
   if (config.metricsToken) {
     (await import('../ops/metrics.js')).serveMetrics(app, platform, subjects);

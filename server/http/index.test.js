@@ -1,34 +1,14 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { connect } from 'node:net';
+import { json, text } from 'node:stream/consumers';
 import { test } from 'node:test';
-import { sql } from 'kysely';
-import pino from 'pino';
-import { PASSWORD, startServer } from '../testing/server.js';
+import { startServer } from '../testing/server.js';
+import { openStream } from '../testing/stream.js';
+import { handshake } from './testing/handshake.js';
 
-async function statuses(count, call) {
-  const seen = [];
-  for (let index = 0; index < count; index += 1) seen.push((await call(index)).status);
-  return seen;
-}
-const from = (address) => ({ 'x-forwarded-for': address });
-
-test('colleagues on one address each have their own allowance', async (t) => {
-  const server = await startServer(t, { rateLimit: 3 });
-  const [busy, colleague] = [await server.signIn('busy'), await server.signIn('colleague')];
-  assert.deepEqual(await statuses(3, () => busy.get('/me')), [200, 200, 429]);
-  assert.ok((await busy.get('/me')).headers['retry-after'] > 0);
-  assert.deepEqual(await statuses(2, () => server.anonymous.get('/me')), [401, 429]);
-  assert.equal((await colleague.get('/me')).status, 200);
-});
-
-test('a forwarded address counts only when a trusted proxy gives it', async (t) => {
-  const direct = await startServer(t, { rateLimit: 1 });
-  const proxied = await startServer(t, { rateLimit: 1, trustedProxies: ['127.0.0.1'] });
-  const health = (server, address) => server.anonymous.get('/health', undefined, from(address));
-
-  assert.deepEqual(await statuses(2, (n) => health(direct, `192.0.2.${n}`)), [200, 429]);
-  assert.deepEqual(await statuses(2, (n) => health(proxied, `192.0.2.${n}`)), [200, 200]);
-  assert.equal((await health(proxied, '192.0.2.9, 192.0.2.1')).status, 429);
-});
+const JSON_TYPE = { 'content-type': 'application/json' };
 
 test('answers carry a content security policy, and user data is never cached', async (t) => {
   const server = await startServer(t);
@@ -36,6 +16,7 @@ test('answers carry a content security policy, and user data is never cached', a
   assert.match(headers['content-security-policy'], /script-src 'self'/);
   assert.doesNotMatch(headers['content-security-policy'], /upgrade-insecure-requests/);
   assert.equal(headers['x-content-type-options'], 'nosniff');
+  assert.equal(headers['referrer-policy'], 'no-referrer');
   assert.equal(headers['cross-origin-opener-policy'], undefined);
   assert.equal(headers['cache-control'], 'no-store');
 });
@@ -51,39 +32,72 @@ test('only a listed origin may call from another site', async (t) => {
   assert.equal(await allowed('http://other.example'), undefined);
 });
 
-test('an oversized body is refused', async (t) => {
+test('a body past its limit is refused', async (t) => {
   const server = await startServer(t);
-  const { status, body } = await server.anonymous.post('/auth/discover', {
-    userId: 'x'.repeat(1024 * 1024),
-  });
+  const feed = await server.feed();
+  const padded = (megabytes) => ({ ticks: [], userId: 'x'.repeat(megabytes * 2 ** 20) });
+  const { status, body } = await server.anonymous.post('/auth/discover', padded(1));
   assert.deepEqual([status, body.reason], [413, 'too_large']);
+  assert.equal((await feed.post('/ingest/ticks', padded(7))).status, 200);
+  assert.equal((await feed.post('/ingest/ticks', padded(8))).status, 413);
 });
 
-test('a full disk gives a clear error and leaves the database whole', async (t) => {
-  const server = await startServer(t, { durable: true, sqlite: true, logLevel: 'silent' });
-  await server.signIn();
-  const signIn = () =>
-    server.anonymous.post('/auth/token', { userId: 'analyst', password: PASSWORD });
-  const pragma = async (text) => (await sql.raw(`pragma ${text}`).execute(server.store.db)).rows;
-  await pragma('max_page_count = 1');
-
-  let answer;
-  for (let tries = 0; tries < 200 && answer?.status !== 507; tries += 1) answer = await signIn();
-  assert.equal(answer.body.reason, 'disk_full');
-  await pragma('max_page_count = 1000000');
-  assert.deepEqual(await pragma('integrity_check'), [{ integrity_check: 'ok' }]);
-  assert.equal((await signIn()).status, 200);
+test('a malformed request gets a reason and a message that helps', async (t) => {
+  const server = await startServer(t);
+  const user = await server.signIn();
+  const reasonOf = ({ status, body }) => `${status} ${body.reason}`;
+  assert.equal(reasonOf(await user.get('/news/%E0%A4%A')), '400 invalid');
+  assert.equal(reasonOf(await user.get(`/news/${'x'.repeat(2000)}`)), '414 too_large');
+  assert.equal(reasonOf(await user.put('/watchlists/a', '{"name', JSON_TYPE)), '400 invalid');
+  assert.equal(reasonOf(await user.put('/watchlists/a', '', JSON_TYPE)), '400 invalid');
+  assert.equal(reasonOf(await user.get('/stream')), '426 websocket_only');
+  assert.match((await user.get('/history?ric=A&range=2D')).body.message, /: 1D, 1W/);
+  assert.equal((await handshake(`${await server.listen()}/nothing`)).status, 404);
 });
 
-test('no token or password reaches the log', async (t) => {
-  let written = '';
-  const log = pino({ level: 'trace' }, { write: (line) => (written += line) });
-  const server = await startServer(t, { log });
-  const session = await server.signIn();
-  await sql`alter table users rename to gone`.execute(server.store.db);
-  const headers = { authorization: `Bearer ${await session.token()}` };
-  await server.anonymous.post('/auth/token', { userId: 'analyst', password: PASSWORD }, headers);
+test('a DELETE may name the JSON type though it has no body', async (t) => {
+  const user = await (await startServer(t)).signIn();
+  await user.put('/watchlists/banks', { name: 'Banks', items: [], version: 0 });
+  assert.equal((await user.delete('/watchlists/banks?version=1', '', JSON_TYPE)).status, 204);
+});
 
-  assert.match(written, /A request failed/);
-  assert.ok(!written.includes(PASSWORD) && !written.includes(await session.token()));
+test('a client that offers HTTP/2, as Java does, is answered over HTTP/1.1', async (t) => {
+  const server = await startServer(t);
+  const { key } = await server.feed();
+  const offer = { connection: 'Upgrade', upgrade: 'h2c' };
+  const headers = { ...JSON_TYPE, ...offer, authorization: `Bearer ${key}` };
+  const sent = request(`${await server.listen()}/ingest/ticks`, { method: 'POST', headers });
+  const [response] = await once(sent.end('{"ticks":[]}'), 'response');
+  assert.deepEqual(await json(response), { accepted: 0, rejected: [] });
+});
+
+test('a handshake sent behind an unanswered request ends only that connection', async (t) => {
+  const server = await startServer(t);
+  const { port } = new URL(await server.listen());
+  const upgrade = 'Connection: Upgrade\r\nUpgrade: websocket\r\n';
+  const socket = connect(port, '127.0.0.1');
+  socket.write(
+    'GET /ready HTTP/1.1\r\nHost: a\r\n\r\n' + `GET /stream HTTP/1.1\r\nHost: a\r\n${upgrade}\r\n`,
+  );
+  await text(socket);
+  assert.equal((await server.anonymous.get('/health')).status, 200);
+});
+
+test('a stopping server finishes the edit in hand and tells its sockets', async (t) => {
+  const server = await startServer(t, { durable: true });
+  const user = await server.signIn();
+  const stream = await openStream(server, user);
+  const url = `http://127.0.0.1:${server.app.server.address().port}/watchlists/banks`;
+  const headers = { ...JSON_TYPE, authorization: `Bearer ${await user.token()}` };
+  const sent = request(url, { method: 'PUT', headers });
+  sent.write('{"name":"Banks",');
+  await once(server.app.server, 'request');
+
+  const stopping = server.stop();
+  assert.equal(await stream.closed, 1001);
+  const [response] = await once(sent.end('"items":[],"version":0}'), 'response');
+  assert.deepEqual([response.resume().statusCode, response.headers.connection], [200, 'close']);
+  await stopping;
+  await server.start();
+  assert.equal((await user.get('/watchlists')).body.watchlists[0].name, 'Banks');
 });

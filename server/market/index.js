@@ -23,7 +23,7 @@ function createSequence(clock) {
   return () => (seq = Math.max(seq + 1, clock.now() * 1000));
 }
 
-export async function createMarket(platform, { accounts }) {
+export async function createMarket(platform) {
   const { config, store, bus, clock, duties } = platform;
   const basics = {
     ...platform,
@@ -70,7 +70,7 @@ export async function createMarket(platform, { accounts }) {
 
     routes(app) {
       marketRoutes(app, platform, market);
-      acceptFeeds(app, { bus, accounts, ingestTicks: market.ingestTicks });
+      acceptFeeds(app, { bus, ingestTicks: market.ingestTicks });
     },
 
     async start() {

@@ -1,12 +1,11 @@
 import { CLOSE } from '@fmd/core/stream/wire.js';
-import { bearerToken } from '../http/access.js';
 import { acceptSockets } from '../stream/upgrade.js';
 import { MAX_BATCH, MAX_BYTES } from './batch.js';
 
 const refusal = (message) => ({ reason: 'invalid', message });
 
 /** `/ingest/stream`: each message is the body of POST /ingest/ticks, and is answered in order. */
-export function acceptFeeds(app, { bus, accounts, ingestTicks }) {
+export function acceptFeeds(app, { bus, ingestTicks }) {
   const feedOf = new Map();
 
   function answer(feed, data) {
@@ -31,7 +30,8 @@ export function acceptFeeds(app, { bus, accounts, ingestTicks }) {
   acceptSockets(app, {
     path: '/ingest/stream',
     maxPayload: MAX_BYTES,
-    admit: (request) => accounts.authenticateFeed(bearerToken(request)),
+    access: 'feed',
+    summary: 'batches of ticks',
     onSocket(ws, _request, { name }) {
       feedOf.set(ws, name);
       ws.on('close', () => feedOf.delete(ws));

@@ -4,13 +4,15 @@
  * async. A lone server holds every duty.
  */
 export function createLoneDuties() {
-  const ends = [];
+  const duties = [];
   return {
-    async hold(_name, begin) {
-      ends.push(await begin());
+    async hold(name, begin) {
+      duties.push({ name, end: await begin() });
     },
+    /** Whether this server holds each duty, by name. */
+    held: () => Object.fromEntries(duties.map(({ name }) => [name, true])),
     async stop() {
-      for (const end of ends.splice(0).reverse()) await end();
+      for (const { end } of duties.splice(0).reverse()) await end();
     },
   };
 }

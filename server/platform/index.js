@@ -1,10 +1,8 @@
-import pino from 'pino';
 import { createBus } from './bus.js';
 import { createClock } from './clock.js';
 import { openStore } from './database/store.js';
 import { createLoneDuties } from './duties.js';
-
-export const createLog = (level) => pino({ level }, process.stderr);
+import { createLog } from './log.js';
 
 async function openLink({ natsUrl, databaseUrl }, store, log) {
   if (!natsUrl) return undefined;

@@ -1,121 +1,96 @@
 import { randomUUID } from 'node:crypto';
 import { SECOND } from '@fmd/core/time.js';
-import { connect } from '@nats-io/transport-node';
+import { createBacklog } from './backlog.js';
+import { connectNats } from './nats.js';
 
-const KEPT_CHARACTERS = 32 * 2 ** 20;
-const PART_CHARACTERS = 100_000;
+// Half of what NATS queues for one subscriber by default, so that a resend fits.
+const KEPT_BYTES = 32 * 2 ** 20;
+// NATS takes at most 1 MB at a time by default.
+const PART_BYTES = 512 * 1024;
 const RESEND_WAIT_MS = 2 * SECOND;
+// What came before a server's start it reads from the database, which is a few seconds behind.
+const START_OVERLAP_MS = 10 * SECOND;
 
-/** The newest packets that a server has sent, numbered from 1. */
-function createBacklog() {
-  const packets = new Map();
-  let size = 0;
-  const backlog = {
-    oldest: 1,
-    newest: 0,
-    get: (seq) => packets.get(seq),
-    add(text) {
-      packets.set(++backlog.newest, text);
-      for (size += text.length; size > KEPT_CHARACTERS; packets.delete(backlog.oldest++)) {
-        size -= packets.get(backlog.oldest).length;
-      }
-    },
-  };
-  return backlog;
+const pack = (header, ...body) =>
+  Buffer.concat([Buffer.from(`${JSON.stringify(header)}\n`), ...body]);
+
+function unpack(bytes) {
+  const end = bytes.indexOf('\n');
+  return { header: JSON.parse(bytes.subarray(0, end)), part: bytes.subarray(end + 1) };
 }
 
 /**
  * Joins the buses of several servers. NATS drops what is sent while it is down, and a lost tick
  * would leave a wrong price on a quiet symbol. So packets are numbered, and a server that sees a
  * gap, or has just started, asks their sender for them again.
+ *
+ * A packet is a line of JSON and a part of a message. One with no part is a beat.
  */
-export async function openNatsLink(url, SUBJECT, log) {
+export async function openNatsLink(urls, subject, log, { keptBytes = KEPT_BYTES } = {}) {
   const origin = randomUUID();
-  const backlog = createBacklog();
+  const openedAt = performance.now();
+  const backlog = createBacklog(keptBytes);
   const peers = new Map();
-  const { host, username, password } = new URL(url);
-  const credentials = password
-    ? { user: decodeURIComponent(username), pass: decodeURIComponent(password) }
-    : username && { token: decodeURIComponent(username) };
-  const nats = await connect({
-    servers: host,
-    ...credentials,
-    noEcho: true,
-    maxReconnectAttempts: -1,
-    reconnectTimeWait: 250,
-    pingInterval: 5 * SECOND,
-  });
-  let connected = true;
-  (async () => {
-    for await (const { type } of nats.status()) {
-      if (type !== 'disconnect' && type !== 'reconnect') continue;
-      connected = type === 'reconnect';
-      log.warn({ connected }, 'The link to NATS changed');
-    }
-  })();
-
-  function post(subject, text) {
-    if (connected && !nats.isClosed()) nats.publish(subject, text);
-  }
-  const listen = (subject, handle) =>
-    nats.subscribe(subject, {
-      callback(error, message) {
-        try {
-          if (error) throw error;
-          handle(message.json());
-        } catch (failure) {
-          log.error({ err: failure }, 'A message from another server was lost');
-        }
-      },
-    });
+  const nats = await connectNats(urls, log);
+  let subscriptions = [];
 
   // The beat reveals a gap at the end, which no later packet would.
-  const beat = () => JSON.stringify({ origin, seq: backlog.newest + 1, oldest: backlog.oldest });
-  const beating = setInterval(() => post(SUBJECT, beat()), SECOND);
+  const beat = () => nats.post(subject, pack({ origin, seq: backlog.next }));
+  const beating = setInterval(beat, SECOND);
 
-  listen(`${SUBJECT}.resend.${origin}`, ({ from, to }) => {
-    post(`${SUBJECT}.${to}`, beat());
-    for (let seq = Math.max(from, backlog.oldest); seq <= backlog.newest; seq += 1) {
-      post(`${SUBJECT}.${to}`, backlog.get(seq));
+  nats.listen(`${subject}.resend.${origin}`, (bytes) => {
+    const { to, from, withinMs } = JSON.parse(bytes);
+    const packets = backlog.since(from, withinMs);
+    const seq = backlog.next - packets.length;
+    for (const packet of [pack({ origin, seq, resumes: true }), ...packets]) {
+      nats.post(`${subject}.${to}`, packet);
     }
   });
 
-  function take(packet, handler) {
-    if (!peers.has(packet.origin)) peers.set(packet.origin, { next: 1, askAt: 0, text: null });
-    const peer = peers.get(packet.origin);
-    if (packet.oldest > peer.next) {
+  function askAgain(sender, peer) {
+    const now = performance.now();
+    if (now < peer.askAt) return;
+    peer.askAt = now + RESEND_WAIT_MS;
+    const withinMs = peer.next === 1 ? now - openedAt + START_OVERLAP_MS : undefined;
+    const request = { to: origin, from: peer.next, withinMs };
+    nats.post(`${subject}.resend.${sender}`, JSON.stringify(request));
+  }
+
+  function take({ header, part }, handler) {
+    const { origin: sender, seq, resumes, first, last } = header;
+    if (!peers.has(sender)) peers.set(sender, { next: 1, askAt: 0, parts: null });
+    const peer = peers.get(sender);
+    if (resumes && seq > peer.next) {
       if (peer.next > 1) log.error('Ticks from another server were missed. Resend the quotes.');
-      Object.assign(peer, { next: packet.oldest, text: null });
+      Object.assign(peer, { next: seq, parts: null });
     }
-    if (packet.seq > peer.next && performance.now() >= peer.askAt) {
-      peer.askAt = performance.now() + RESEND_WAIT_MS;
-      post(`${SUBJECT}.resend.${packet.origin}`, JSON.stringify({ from: peer.next, to: origin }));
-    }
-    if (packet.seq !== peer.next || !packet.part) return;
+    if (seq > peer.next) askAgain(sender, peer);
+    if (seq !== peer.next || part.length === 0) return;
     peer.next += 1;
-    if (packet.first) peer.text = '';
-    if (peer.text === null) return;
-    peer.text += packet.part;
-    if (packet.last) handler(...JSON.parse(peer.text));
+    if (first) peer.parts = [];
+    peer.parts?.push(part);
+    if (last && peer.parts) handler(JSON.parse(Buffer.concat(peer.parts.splice(0))));
   }
 
   return {
-    isConnected: () => connected && !nats.isClosed(),
-    /** A large message goes in parts, as NATS takes at most 1 MB at a time. */
-    send(topic, message) {
-      const text = JSON.stringify([topic, message]);
-      for (let start = 0; start < text.length; start += PART_CHARACTERS) {
-        const end = start + PART_CHARACTERS;
-        const place = { seq: backlog.newest + 1, first: start === 0, last: end >= text.length };
-        const packet = JSON.stringify({ origin, ...place, part: text.slice(start, end) });
+    isConnected: nats.isConnected,
+    send(message) {
+      const bytes = Buffer.from(JSON.stringify(message));
+      for (let start = 0; start < bytes.length; start += PART_BYTES) {
+        const end = start + PART_BYTES;
+        const header = { origin, seq: backlog.next, first: start === 0, last: end >= bytes.length };
+        const packet = pack(header, bytes.subarray(start, end));
         backlog.add(packet);
-        post(SUBJECT, packet);
+        nats.post(subject, packet);
       }
     },
     receive(handler) {
-      for (const subject of [SUBJECT, `${SUBJECT}.${origin}`]) {
-        listen(subject, (packet) => take(packet, handler));
-      }
+      subscriptions = [subject, `${subject}.${origin}`].map((name) =>
+        nats.listen(name, (bytes) => take(unpack(bytes), handler)),
+      );
+    },
+    stopReceiving() {
+      for (const subscription of subscriptions.splice(0)) subscription.unsubscribe();
     },
     close() {
       clearInterval(beating);

@@ -1,36 +1,49 @@
 import { SECOND } from '@fmd/core/time.js';
 import pg from 'pg';
+import { SILENCE_MS } from './database/postgres.js';
 
-const DUTY_LOCK = 2;
+const DUTY_LOCKS = 2;
+const CHECK_MS = SECOND;
+// An owner that hears nothing gives up well before PostgreSQL gives its locks away.
+const ANSWER_MS = SILENCE_MS - 5 * SECOND;
+
+const TAKE = `select name from unnest($1::text[]) name
+  where pg_try_advisory_lock(${DUTY_LOCKS}, hashtext(name))`;
+const RELEASE = `select pg_advisory_unlock(${DUTY_LOCKS}, hashtext($1))`;
 
 /**
- * Duties, as in duties.js, among servers that share PostgreSQL. The server whose connection has
- * the advisory lock holds them all, and the others try for the lock every second.
+ * Duties, as in duties.js, among servers that share PostgreSQL. Each has an advisory lock, which
+ * the servers without it try for every second.
  */
 export function createSharedDuties(url, log) {
   const duties = [];
   let connection = null;
-  let leading = false;
-  let turn = Promise.resolve();
+  let checking = Promise.resolve();
   let timer;
   let stopped = false;
 
-  async function connect() {
-    connection = new pg.Client({
-      connectionString: url,
-      connectionTimeoutMillis: 3 * SECOND,
-      query_timeout: 3 * SECOND,
+  // Checks never wait for these turns: a slow beginning must not let the connection fall silent.
+  const inTurn = (duty, step) => (duty.turn = duty.turn.then(step));
+
+  function take(duty) {
+    const holder = connection;
+    duty.holder = holder;
+    inTurn(duty, async () => {
+      if (duty.holder !== holder) return;
+      try {
+        duty.end = await duty.begin();
+        log.info({ duty: duty.name }, 'This server takes a duty');
+      } catch (error) {
+        log.error({ err: error, duty: duty.name }, 'A duty could not begin');
+        await holder.query(RELEASE, [duty.name]).catch(() => {});
+        if (duty.holder === holder) duty.holder = null;
+      }
     });
-    // The next check finds the connection broken.
-    connection.on('error', () => {});
-    await connection.connect();
-    // A frozen or cut-off server loses the lock, though its connection never closes.
-    await connection.query("set idle_session_timeout = '15s'");
   }
 
-  async function resign() {
-    leading = false;
-    for (const duty of duties.toReversed()) {
+  function giveUp(duty) {
+    duty.holder = null;
+    return inTurn(duty, async () => {
       const { name, end } = duty;
       duty.end = null;
       try {
@@ -38,48 +51,65 @@ export function createSharedDuties(url, log) {
       } catch (error) {
         log.error({ err: error, duty: name }, 'A duty did not end cleanly');
       }
-    }
-    await connection?.query('select pg_advisory_unlock_all()').catch(() => {});
-    await connection?.end();
+    });
+  }
+
+  function lose(lost, error) {
+    if (connection !== lost) return;
+    log.warn({ err: error }, 'This server cannot hold duties');
     connection = null;
+    duties.forEach(giveUp);
+    lost.end();
   }
 
   async function check() {
+    const fresh = !connection;
+    const client = (connection ??= new pg.Client({
+      connectionString: url,
+      connectionTimeoutMillis: ANSWER_MS,
+      query_timeout: ANSWER_MS,
+    }));
     try {
-      if (!connection) await connect();
-      const { rows } = await connection.query(
-        leading ? 'select true as held' : `select pg_try_advisory_lock(${DUTY_LOCK}) as held`,
-      );
-      if (!rows[0].held) return;
-      if (!leading) log.info('This server takes the duties');
-      leading = true;
-      for (const duty of duties) duty.end ??= await duty.begin();
+      if (fresh) {
+        await client.on('error', (error) => lose(client, error)).connect();
+        await client.query(`set idle_session_timeout = ${SILENCE_MS}`);
+      }
+      const wanted = duties.filter(({ holder }) => !holder);
+      const { rows } = await client.query(TAKE, [wanted.map(({ name }) => name)]);
+      if (connection !== client) return;
+      for (const { name } of rows) take(wanted.find((duty) => duty.name === name));
     } catch (error) {
-      log.warn({ err: error }, 'This server cannot hold the duties');
-      await resign();
+      lose(client, error);
     }
   }
 
-  function checkInTurn() {
-    turn = turn.then(async () => {
-      if (stopped) return;
+  function checkSoon() {
+    checking = checking.then(async () => {
       clearTimeout(timer);
+      if (stopped) return;
       await check();
-      timer = setTimeout(checkInTurn, SECOND);
+      timer = setTimeout(checkSoon, CHECK_MS);
     });
-    return turn;
+    return checking;
   }
 
   return {
-    hold(name, begin) {
-      duties.push({ name, begin, end: null });
-      return checkInTurn();
+    async hold(name, begin) {
+      const duty = { name, begin, holder: null, end: null, turn: Promise.resolve() };
+      duties.push(duty);
+      await checkSoon();
+      await duty.turn;
     },
+    held: () => Object.fromEntries(duties.map(({ name, end }) => [name, Boolean(end)])),
     async stop() {
       stopped = true;
-      await turn;
-      clearTimeout(timer);
-      await resign();
+      await checkSoon();
+      for (const duty of duties.toReversed()) await giveUp(duty);
+      const client = connection;
+      connection = null;
+      // Released before the close, which PostgreSQL notices only a moment later.
+      await client?.query('select pg_advisory_unlock_all()').catch(() => {});
+      await client?.end();
     },
   };
 }

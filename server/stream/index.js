@@ -53,6 +53,8 @@ export function createStream({ bus, clock, log }, { accounts, market }) {
     routes: (app) =>
       acceptSockets(app, {
         path: '/stream',
+        access: 'open',
+        summary: 'live quotes and notices, after an auth message',
         maxPayload: MAX_MESSAGE_BYTES,
         onSocket: (ws, request) => serveConnection(ws, request.socket, services),
       }),

@@ -4,7 +4,7 @@ async function move({ data }) {
   const { DATABASE_URL } = process.env;
   if (!DATABASE_URL) throw new Error('Set DATABASE_URL to the PostgreSQL database to fill.');
   const { moveToPostgres } = await import('../../ops/move.js');
-  const { createLog } = await import('../../platform/index.js');
+  const { createLog } = await import('../../platform/log.js');
   const count = await moveToPostgres(data, DATABASE_URL, createLog('error'));
   console.log(`Copied ${count} rows to PostgreSQL. ${data} is kept as it was.`);
 }

@@ -13,7 +13,7 @@ async function serve(options) {
   }
   const server = await buildServer(platform);
   await server.start();
-  await runUntilSignal(await listen(server, options), server.stop);
+  await runUntilSignal(await listen(server, options), server.stop, server.bus);
 }
 
 export function register(program) {

@@ -1,6 +1,10 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { sql } from 'kysely';
 import { migrate } from './migrate.js';
+
+// Unlike a PostgreSQL sequence this leaves no gaps, so a reader can tell that it has missed one.
+const NEXT_EVENT = sql`(select coalesce(max(seq), 0) + 1 from events)`;
 
 export const sqliteFile = (dataDir) => join(dataDir, 'fmd.sqlite');
 
@@ -43,7 +47,7 @@ export async function openStore(options) {
           announced = true;
           await trx
             .insertInto('events')
-            .values({ topic, message: JSON.stringify(message) })
+            .values({ seq: NEXT_EVENT, topic, message: JSON.stringify(message) })
             .execute();
         }),
       );

@@ -1,6 +1,6 @@
 import { primary, required } from '../database/columns.js';
 
-export async function up(db, engine) {
+export async function up(db) {
   await db.schema
     .createTable('meta')
     .addColumn('key', 'text', primary)
@@ -9,7 +9,7 @@ export async function up(db, engine) {
 
   await db.schema
     .createTable('events')
-    .addColumn('seq', engine === 'sqlite' ? 'integer' : 'bigserial', primary)
+    .addColumn('seq', 'bigint', primary)
     .addColumn('topic', 'text', required)
     .addColumn('message', 'text', required)
     .execute();
