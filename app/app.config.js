@@ -12,6 +12,7 @@ module.exports = {
     adaptiveIcon: { foregroundImage: './assets/icon.png', backgroundColor: '#210F47' },
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
@@ -20,6 +21,14 @@ module.exports = {
   experiments: { baseUrl: '/app' },
   plugins: [
     'expo-background-task',
+    [
+      'react-native-notify-kit',
+      {
+        android: {
+          icons: [{ name: 'notification', path: './assets/notification.png', type: 'small' }],
+        },
+      },
+    ],
     ['expo-splash-screen', { image: './assets/icon.png', backgroundColor: '#210F47' }],
     ['expo-secure-store', { faceIDPermission: false }],
     [

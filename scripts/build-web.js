@@ -14,7 +14,12 @@ const scriptsIn = (folder) =>
 
 const hash = createHash('sha256');
 const sources = ['package-lock.json', 'app/index.js', 'app/App.js', 'app/app.config.js'];
-for (const file of [...sources, ...scriptsIn('app/src'), ...scriptsIn('core')].sort()) {
+for (const file of [
+  ...sources,
+  ...scriptsIn('app/src'),
+  ...scriptsIn('app/public'),
+  ...scriptsIn('core'),
+].sort()) {
   hash.update(file).update(readFileSync(file));
 }
 const stamp = hash.digest('hex');

@@ -18,6 +18,7 @@ export async function serveWebApp(app) {
   app.get('/app', OPEN, (_request, reply) => reply.redirect('/app/'));
   app.get('/app/*', OPEN, (request, reply) => {
     const path = request.params['*'];
+    if (path === 'notifications.js') return reply.sendFile(path, { maxAge: 0 });
     return BUILT_FILE.test(path)
       ? reply.sendFile(path, { immutable: path !== 'favicon.ico', maxAge: '30d' })
       : reply.sendFile('index.html', { maxAge: 0 });
