@@ -25,6 +25,8 @@ export function validate(schema, input) {
   try {
     return schema.validateSync(input, { stripUnknown: true });
   } catch (error) {
+    // yup's cast trips over JSON keys such as "toString" and "constructor".
+    if (error instanceof TypeError) throw invalid('A field has a name or value that is not read.');
     throw error.name === 'ValidationError' ? invalid(error.errors[0]) : error;
   }
 }

@@ -46,7 +46,7 @@ export const sourceSchema = object({
     .oneOf(SOURCE_TYPES, `sourceType is one of ${SOURCE_TYPES.join(', ')}.`)
     .default('newswire'),
   market: text('market', 40).nullable(),
-  premium: boolean().typeError('premium is true or false.').default(false),
+  premium: boolean().typeError('premium is true or false.').nullable(),
 });
 
 /** A story as its source sends it. `id` is the source's own. */
@@ -65,19 +65,23 @@ export const storySchema = sourceSchema
   .typeError('A story must be an object.')
   .nonNullable('A story must be an object.');
 
+/** Feed order, for `sort`. */
+export const newestFirst = (a, b) => b.position - a.position || b.seq - a.seq;
+
 /**
- * Folds changed stories into a list: the later revision wins, withdrawn stories leave, copies of
- * one story make one row, and the newest comes first.
+ * Folds changed stories into a list: the later revision wins, withdrawn stories and the `removed`
+ * ids leave, copies of one story make one row, and the newest comes first.
  */
-export function mergeStories(stories, changes) {
+export function mergeStories(stories, changes, removed = []) {
   const byId = new Map();
   for (const story of [...stories, ...changes]) {
     if (!(byId.get(story.id)?.revision > story.revision)) byId.set(story.id, story);
   }
+  for (const id of removed) byId.delete(id);
   const rows = new Map();
   for (const story of byId.values()) {
     if (story.withdrawn || rows.get(story.groupId)?.seq < story.seq) continue;
     rows.set(story.groupId, story);
   }
-  return [...rows.values()].sort((a, b) => b.position - a.position || b.seq - a.seq);
+  return [...rows.values()].sort(newestFirst);
 }

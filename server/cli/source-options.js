@@ -7,7 +7,7 @@ export const withSourceOptions = (command) =>
       new Option('--type <type>', 'the source type').choices(SOURCE_TYPES).default('press'),
     )
     .addOption(new Option('--market <market>', 'the market of its stories').choices(MARKETS))
-    .option('--premium', 'withhold bodies from users without news_premium', false);
+    .option('--premium', 'withhold bodies from users without news_premium');
 
 export const toSource = (source, { type, market, premium }) => ({
   source,

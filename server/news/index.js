@@ -4,21 +4,28 @@ import { createReader } from './read.js';
 import { addRoutes } from './routes.js';
 import { followSymbol, saveStories } from './save.js';
 import { readStory } from './story.js';
-import { loadTagger } from './tagger.js';
 
 export function createNews(platform, { market, sync }) {
   const { store, bus, duties } = platform;
   const reader = createReader(store);
 
+  // Loaded with the first story, as its dictionary would slow every start.
   let tagger = null;
-  bus.subscribe('instruments.changed', () => {
-    tagger = null;
+  async function loadOnce() {
+    tagger ??= import('./tagging/tagger.js').then(({ loadTagger }) => loadTagger(store.db));
+    return tagger.catch((error) => {
+      tagger = null;
+      throw error;
+    });
+  }
+  bus.subscribe('instruments.changed', async ({ rics }) => {
+    const loaded = await tagger;
+    for (const ric of rics) loaded?.set(ric, market.instruments.get(ric));
   });
 
   async function save(stories) {
     await bus.settle();
-    const tag = tagger ?? (tagger = await loadTagger(store.db));
-    return saveStories(platform, stories, tag);
+    return saveStories(platform, stories, (await loadOnce()).tag);
   }
 
   async function ingest(batch) {
@@ -27,14 +34,13 @@ export function createNews(platform, { market, sync }) {
     return answer;
   }
 
-  market.onAction(async (trx, _announce, { type, ric, newRic }) => {
-    if (type === 'symbol_change') await followSymbol(trx, ric, newRic);
+  market.onAction(async (trx, announce, action) => {
+    if (action.type === 'symbol_change') await followSymbol(trx, announce, action);
   });
 
   return {
     ingest,
     search: reader.search,
-    recent: reader.recent,
     after: reader.after,
     latestSeq: reader.latestSeq,
     routes: (app) => addRoutes(app, { reader, ingest, sync }),

@@ -9,99 +9,105 @@ function retryAfterMs(header, now) {
   return Math.min(wait || 0, DAY);
 }
 
-/** Polls each listed source on its own timer, and gives the function that stops them all. */
-export async function startPolling({ store, clock, bus }, save) {
-  const pollers = new Map();
+function describeFailure(error) {
+  const refusal = [error, error.cause].find((cause) => cause instanceof Refusal);
+  return refusal?.message ?? `Failed: ${error.cause?.code ?? error.message}.`;
+}
 
-  function follow(state) {
-    const { source, sourceType, market, premium, url } = state;
-    let cancel;
-    let request;
-    let running;
-    let stopped = false;
+/** Fetches and stores a source's feed once, and gives what its row should now say. */
+async function collect(state, { clock, save, signal }) {
+  // Only a server that polls pays for loading these.
+  const { fetchFeed } = await import('./download.js');
+  const { readFeed, readFeedBytes } = await import('./formats/index.js');
+  const { source, sourceType, market, premium, etag, lastModified } = state;
+  const { ok, status, headers, body, url } = await fetchFeed(state.url, {
+    signal,
+    headers: {
+      ...(etag && { 'if-none-match': etag }),
+      ...(lastModified && { 'if-modified-since': lastModified }),
+    },
+  });
+  if (status === 304) return { status: 'OK, unchanged' };
+  if (!ok) {
+    const wait = retryAfterMs(headers.get('retry-after'), clock.now());
+    throw Object.assign(invalid(`HTTP ${status}.`), { wait });
+  }
+  const charset = /charset="?([\w-]+)/i.exec(headers.get('content-type') ?? '')?.[1];
+  const { stories, read, rejected, hasEmbargo } = await readFeed(
+    await readFeedBytes(body ?? []),
+    { source, sourceType, market, premium: Boolean(premium) },
+    { charset, base: url, now: clock.now() },
+  );
+  const stored = await save(stories);
+  // An unchanged feed must be read again when its embargo lifts.
+  const validator = (name) => (hasEmbargo ? null : headers.get(name));
+  return {
+    status: `OK, read ${read}, stored ${stored}, skipped ${rejected.length}`,
+    etag: validator('etag'),
+    lastModified: validator('last-modified'),
+  };
+}
 
-    async function download() {
-      const { readFeed, readFeedBytes } = await import('./formats/index.js');
-      const { ok, status, headers, body } = await fetch(url, {
-        signal: request.signal,
-        // A source must not be able to send the server to an address that nobody listed.
-        redirect: 'manual',
-        headers: {
-          ...(state.etag && { 'if-none-match': state.etag }),
-          ...(state.lastModified && { 'if-modified-since': state.lastModified }),
-        },
-      });
-      if (status === 304) return { status: 'OK, unchanged' };
-      if (!ok) {
-        const moved = headers.has('location') ? ` Moved to ${headers.get('location')}` : '';
-        const wait = retryAfterMs(headers.get('retry-after'), clock.now());
-        throw Object.assign(invalid(`HTTP ${status}.${moved}`), { wait });
-      }
-      const charset = /charset="?([\w-]+)/i.exec(headers.get('content-type') ?? '')?.[1];
-      const { stories, read, rejected } = readFeed(
-        await readFeedBytes(body ?? []),
-        { source, sourceType, market, premium: Boolean(premium) },
-        { charset, now: clock.now() },
-      );
-      const stored = await save(stories);
-      // A skipped item may be under embargo, and has to be fetched again.
-      const validator = (name) => (rejected.length === 0 ? headers.get(name) : null);
-      return {
-        status: `OK, read ${read}, stored ${stored}, skipped ${rejected.length}`,
-        etag: validator('etag'),
-        lastModified: validator('last-modified'),
-      };
+/** Polls one source on a timer of its own, and gives the function that stops it. */
+function follow({ store, clock }, save, state) {
+  let cancel;
+  let request;
+  let running;
+  let stopped = false;
+
+  async function poll() {
+    request = new AbortController();
+    const endTimeout = clock.after(TIMEOUT_MS, () => request.abort(invalid('No answer in 8 s.')));
+    let wait = state.everySeconds * SECOND;
+    let health;
+    try {
+      const result = await collect(state, { clock, save, signal: request.signal });
+      health = { ...result, failures: 0, succeededAt: clock.now() };
+    } catch (error) {
+      health = { status: describeFailure(error), failures: state.failures + 1 };
+      wait = Math.max(BACK_OFF_MS[state.failures] ?? Math.max(wait, TIMEOUT_MS), error.wait ?? 0);
     }
-
-    async function poll() {
-      request = new AbortController();
-      const endTimeout = clock.after(TIMEOUT_MS, () => request.abort(invalid('No answer in 8 s.')));
-      let wait = state.everySeconds * SECOND;
-      let health;
-      try {
-        health = { ...(await download()), failures: 0, succeededAt: clock.now() };
-      } catch (error) {
-        const cause = error.cause?.code ?? error.message;
-        const status = error instanceof Refusal ? error.message : `Failed: ${cause}`;
-        health = { status, failures: state.failures + 1 };
-        wait = Math.max(BACK_OFF_MS[state.failures] ?? wait, error.wait ?? 0);
-      }
-      endTimeout();
-      request.abort();
-      if (stopped) return;
-      health.dueAt = clock.now() + wait;
-      Object.assign(state, health);
-      schedule();
-      await store.write((trx) =>
-        trx.updateTable('newsSources').set(health).where('source', '=', source).execute(),
-      );
-    }
-
-    function schedule() {
-      cancel = clock.after(Math.max(0, state.dueAt - clock.now()), () => (running = poll()));
-    }
-
+    endTimeout();
+    request.abort();
+    if (stopped) return;
+    health.dueAt = clock.now() + wait;
+    Object.assign(state, health);
     schedule();
-    return () => {
-      stopped = true;
-      cancel();
-      request?.abort();
-      return running?.catch(() => {});
-    };
+    await store.write((trx) =>
+      trx.updateTable('newsSources').set(health).where('source', '=', state.source).execute(),
+    );
   }
 
-  async function refresh({ source }) {
-    // Not awaited: a poll that is saving waits for the bus, which is waiting for this handler.
+  function schedule() {
+    cancel = clock.after(Math.max(0, state.dueAt - clock.now()), () => (running = poll()));
+  }
+
+  schedule();
+  return () => {
+    stopped = true;
+    cancel();
+    request?.abort();
+    return running?.catch(() => {});
+  };
+}
+
+/** Polls each listed source, and gives the function that stops them all. */
+export async function startPolling(platform, save) {
+  const { store, bus } = platform;
+  const pollers = new Map();
+  const sources = store.db.selectFrom('newsSources').selectAll();
+
+  function restart(source, row) {
+    // Not awaited: a poll that is saving waits for the bus, which may be waiting for this call.
     pollers.get(source)?.();
-    pollers.delete(source);
-    const rows = store.db.selectFrom('newsSources').selectAll().where('source', '=', source);
-    for (const row of await rows.execute()) pollers.set(source, follow(row));
+    if (row) pollers.set(source, follow(platform, save, row));
+    else pollers.delete(source);
   }
 
-  for (const row of await store.db.selectFrom('newsSources').selectAll().execute()) {
-    pollers.set(row.source, follow(row));
-  }
-  const unsubscribe = bus.subscribe('source.changed', refresh);
+  const unsubscribe = bus.subscribe('source.changed', async ({ source }) =>
+    restart(source, await sources.where('source', '=', source).executeTakeFirst()),
+  );
+  for (const row of await sources.execute()) restart(row.source, row);
   return async () => {
     unsubscribe();
     await Promise.all([...pollers.values()].map((stop) => stop()));

@@ -1,10 +1,19 @@
 import { hasEntitlement } from '@fmd/core/accounts.js';
 import { notFound } from '@fmd/core/errors.js';
+import { newestFirst } from '@fmd/core/news.js';
 import { toInstant } from '@fmd/core/time.js';
-import { searchWords } from './text.js';
+import { passes, tagsFor } from './filters.js';
+import { findStories } from './text-index.js';
 
-const QUERY_WORDS = 8;
-const SHORTEST_PREFIX = 3;
+// One call with `since` looks at this many changes, however few of them pass the filter.
+const CHANGES_READ = 2000;
+// More matches are read than shown, as copies of one story make one result.
+const MATCHES_PER_RESULT = 4;
+// What a filter needs, and what places a story among its copies.
+const OUTLINE = [
+  ...['seq', 'revision', 'id', 'groupId', 'premium', 'withdrawn'],
+  ...['source', 'sourceType', 'market', 'rics', 'topics'],
+];
 
 const toStory = (row) => ({
   id: row.id,
@@ -28,153 +37,139 @@ const toStory = (row) => ({
   withdrawn: Boolean(row.withdrawn),
 });
 
-/** A condition is `(eb, column) => expression` on a tag. A story must meet every condition. */
-export const anyTag = (tags) => (eb, column) =>
-  tags.length > 0 ? eb(column, 'in', tags) : eb.or([]);
+const readsPremium = (user) => hasEntitlement(user, 'news_premium');
+const seqsOf = (rows) => rows.map(({ seq }) => seq);
 
-const anyPrefix = (prefixes) => (eb, column) =>
-  eb.or(prefixes.map((from) => eb(column, '>=', from).and(column, '<', `${from}\u{10ffff}`)));
-
-const meets = (eb, seq, conditions) =>
-  eb.and(
-    conditions.map((condition) =>
-      eb.exists(
-        eb
-          .selectFrom('storyTags as other')
-          .select('other.seq')
-          .whereRef('other.seq', '=', seq)
-          .where((inner) => condition(inner, 'other.tag')),
-      ),
-    ),
-  );
-
-/** Of the copies of a story that pass the filter, the first to arrive stands for them all. */
-const isFirstCopy = (conditions) => (eb) =>
-  eb.not(
-    eb.exists(
-      eb
-        .selectFrom('stories as earlier')
-        .select('earlier.seq')
-        .whereRef('earlier.groupId', '=', 'stories.groupId')
-        .whereRef('earlier.seq', '<', 'stories.seq')
-        .where((inner) => meets(inner, 'earlier.seq', conditions)),
-    ),
-  );
-
-export function createReader({ db }) {
-  const EVERY_STORY = [anyTag(['all'])];
-  const orAll = (conditions) => (conditions.length > 0 ? conditions : EVERY_STORY);
+export function createReader(store) {
+  const { db } = store;
+  const stories = () => db.selectFrom('stories');
+  const load = async (seqs) =>
+    seqs.length > 0 ? stories().selectAll().where('seq', 'in', seqs).execute() : [];
 
   async function highest(column) {
-    const query = db.selectFrom('stories').select((eb) => eb.fn.max(column).as('value'));
+    const query = stories().select((eb) => eb.fn.max(column).as('value'));
     return (await query.executeTakeFirst()).value ?? 0;
   }
 
-  /** Stories as `user` may see them, each naming its other sources. */
-  async function present(user, rows) {
+  /** Gives each row its `copies`: the standing stories of its group, in order of arrival. */
+  async function withCopies(rows) {
     if (rows.length === 0) return [];
-    const copies = await db
-      .selectFrom('stories')
-      .select(['id', 'groupId', 'source'])
-      .where('groupId', 'in', [...new Set(rows.map((row) => row.groupId))])
-      .where('withdrawn', '=', 0)
-      .orderBy('seq')
-      .execute();
-    return rows.map((row) => {
-      const locked = Boolean(row.premium) && !hasEntitlement(user, 'news_premium');
-      const alsoFrom = copies
-        .filter(({ id, groupId }) => groupId === row.groupId && id !== row.id)
-        .map(({ id, source }) => ({ id, source }));
-      return { ...toStory(row), ...(locked && { body: null, url: null }), locked, alsoFrom };
-    });
+    const groups = new Map(rows.map(({ groupId }) => [groupId, []]));
+    const copies = stories()
+      .select(OUTLINE)
+      .where('groupId', 'in', [...groups.keys()])
+      .where('withdrawn', '=', 0);
+    for (const copy of await copies.orderBy('seq').execute()) groups.get(copy.groupId).push(copy);
+    return rows.map((row) => ({ ...row, copies: groups.get(row.groupId) }));
   }
 
-  /** Walks the index of the first condition in feed order, so put the narrowest first. */
-  async function newest(conditions, limit, before) {
-    const [first, ...others] = conditions;
-    let query = db
-      .selectFrom('storyTags')
-      .innerJoin('stories', 'stories.seq', 'storyTags.seq')
-      .select(['storyTags.position', 'storyTags.seq'])
-      .distinct()
-      .where((eb) => first(eb, 'storyTags.tag'))
-      .where((eb) => meets(eb, 'storyTags.seq', others))
-      .where(isFirstCopy(conditions))
-      .orderBy('storyTags.position', 'desc')
-      .orderBy('storyTags.seq', 'desc')
-      .limit(limit);
-    if (before != null) {
-      const last = db.selectFrom('stories').select('position').where('seq', '<=', before);
-      const edge = await last.orderBy('seq', 'desc').limit(1).executeTakeFirst();
-      if (!edge) return [];
+  /** Of the copies of a story that pass the filter, the first to arrive stands for them all. */
+  const isListed = (row, filter) =>
+    row.copies.find((copy) => passes(copy, filter))?.seq === row.seq;
+
+  /** The one place where a stored story becomes what `user` may see. */
+  function present(user, row) {
+    const isLocked = ({ premium }) => Boolean(premium) && !readsPremium(user);
+    const locked = isLocked(row);
+    const alsoFrom = row.copies
+      .filter(({ id }) => id !== row.id)
+      .map((copy) => ({ id: copy.id, source: copy.source, locked: isLocked(copy) }));
+    return { ...toStory(row), ...(locked && { body: null, url: null }), locked, alsoFrom };
+  }
+
+  function entriesBelow(edge, tags, limit) {
+    let query = db.selectFrom('storyTags').select(['position', 'seq']).where('tag', 'in', tags);
+    if (edge) {
       query = query.where(({ eb, refTuple, tuple }) =>
-        eb(refTuple('storyTags.position', 'storyTags.seq'), '<', tuple(edge.position, before)),
+        eb(refTuple('position', 'seq'), '<', tuple(edge.position, edge.seq)),
       );
     }
-    const seqs = (await query.execute()).map(({ seq }) => seq);
-    if (seqs.length === 0) return [];
-    const rows = db.selectFrom('stories').selectAll().where('seq', 'in', seqs);
-    return rows.orderBy('position', 'desc').orderBy('seq', 'desc').execute();
+    return query.orderBy('position', 'desc').orderBy('seq', 'desc').limit(limit).execute();
   }
 
-  const changed = (conditions, limit, since, until) =>
-    db
-      .selectFrom('stories')
-      .selectAll()
+  async function newest(filter, count, start) {
+    const tags = tagsFor(filter);
+    const found = [];
+    let edge = start;
+    while (tags.length > 0 && found.length < count) {
+      const entries = await entriesBelow(edge, tags, count);
+      const rows = await withCopies(await load(seqsOf(entries)));
+      found.push(...rows.filter((row) => isListed(row, filter)).sort(newestFirst));
+      if (entries.length < count) break;
+      edge = entries.at(-1);
+    }
+    return found.slice(0, count);
+  }
+
+  async function olderPage(filter, { before, limit }) {
+    let edge;
+    if (before != null) {
+      const last = stories().select('position').where('seq', '<=', before).orderBy('seq', 'desc');
+      const place = await last.limit(1).executeTakeFirst();
+      edge = { position: place?.position ?? 0, seq: before };
+    }
+    const found = await newest(filter, limit + 1, edge);
+    return { rows: found.slice(0, limit), hasMore: found.length > limit };
+  }
+
+  /** `removed` names the stories that a correction has taken out of this filter. */
+  async function changesPage(filter, { since, limit }, latest) {
+    const changes = await stories()
+      .select(OUTLINE)
       .where('revision', '>', since)
-      .where('revision', '<=', until)
-      .where((eb) =>
-        eb.or([
-          eb('withdrawn', '=', 1),
-          eb.and([meets(eb, 'stories.seq', conditions), isFirstCopy(conditions)(eb)]),
-        ]),
-      )
+      .where('revision', '<=', latest)
       .orderBy('revision')
-      .limit(limit)
+      .limit(CHANGES_READ)
       .execute();
+    const sent = [];
+    const removed = [];
+    let cursor = changes.length < CHANGES_READ ? latest : changes.at(-1).revision;
+    for (const change of await withCopies(changes)) {
+      if (!change.withdrawn && !isListed(change, filter)) {
+        if (change.revision > change.seq) removed.push(change.id);
+      } else if (sent.length < limit) {
+        sent.push(change);
+      } else {
+        cursor = change.revision - 1;
+        break;
+      }
+    }
+    const rows = await withCopies(await load(seqsOf(sent)));
+    return { rows: rows.sort(newestFirst), removed, cursor, hasMore: cursor < latest };
+  }
 
   return {
-    async page(user, conditions, { since, before, limit }) {
+    async page(user, filter, paging) {
       // Read first: what is stored meanwhile is then sent twice, and never missed.
       const latest = await highest('revision');
-      const found =
-        since == null
-          ? await newest(orAll(conditions), limit + 1, before)
-          : await changed(orAll(conditions), limit + 1, since, latest);
-      const hasMore = found.length > limit;
-      const rows = found.slice(0, limit);
-      const cursor = since != null && hasMore ? rows.at(-1).revision : latest;
-      rows.sort((a, b) => b.position - a.position || b.seq - a.seq);
-      return { stories: await present(user, rows), cursor, hasMore };
+      const readPage = paging.since == null ? olderPage : changesPage;
+      const { rows, ...place } = await readPage(filter, paging, latest);
+      return { stories: rows.map((row) => present(user, row)), cursor: latest, ...place };
     },
 
     async story(user, id) {
-      const rows = await db.selectFrom('stories').selectAll().where('id', '=', id).execute();
-      if (rows.length === 0) throw notFound('There is no such story.');
-      return (await present(user, rows))[0];
+      const [row] = await withCopies(await stories().selectAll().where('id', '=', id).execute());
+      if (!row) throw notFound('There is no such story.');
+      return present(user, row);
     },
 
-    recent: async (user, limit) => present(user, await newest(EVERY_STORY, limit)),
-
-    /** Stories that hold every word, the last as a prefix. A locked body never matches. */
-    async search(user, text, limit) {
-      const words = searchWords(text.slice(0, 200)).slice(0, QUERY_WORDS);
-      if (words.length === 0) return [];
-      const kinds = hasEntitlement(user, 'news_premium') ? ['word', 'premium'] : ['word'];
-      const conditions = words.map((word, index) => {
-        const open = index === words.length - 1 && word.length >= SHORTEST_PREFIX;
-        return (open ? anyPrefix : anyTag)(kinds.map((kind) => `${kind}:${word}`));
-      });
-      return present(user, await newest(conditions, limit));
+    /** The latest stories that hold the words of `text`, or are about the instrument `ric`. */
+    async search(user, text, limit, ric) {
+      const options = { withPremium: readsPremium(user), limit: limit * MATCHES_PER_RESULT };
+      const matches = await withCopies(await load(await findStories(store, text, options)));
+      const about = ric ? await newest({ rics: [ric] }, limit) : [];
+      const standing = [...matches, ...about].filter(({ withdrawn }) => !withdrawn);
+      const earliestCopies = new Map(standing.sort(newestFirst).map((row) => [row.groupId, row]));
+      const rows = [...earliestCopies.values()].sort(newestFirst).slice(0, limit);
+      return rows.map((row) => present(user, row));
     },
 
     latestSeq: () => highest('seq'),
 
     /** Arrivals after `seq`, oldest first, with no body withheld. An edit is no new arrival. */
     async after(seq, limit) {
-      const rows = db.selectFrom('stories').selectAll().where('seq', '>', seq);
-      const standing = rows.where('withdrawn', '=', 0).orderBy('seq').limit(limit);
-      return (await standing.execute()).map(toStory);
+      const rows = stories().selectAll().where('seq', '>', seq).where('withdrawn', '=', 0);
+      return (await rows.orderBy('seq').limit(limit).execute()).map(toStory);
     },
   };
 }

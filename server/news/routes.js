@@ -2,12 +2,10 @@ import { notFound } from '@fmd/core/errors.js';
 import { SOURCE_TYPES } from '@fmd/core/news.js';
 import { ricsOf } from '@fmd/core/watchlists.js';
 import { ingestRoute } from '../market/batch.js';
-import { anyTag } from './read.js';
 
-const name = { type: 'string', maxLength: 200, pattern: '^[^\\u0000]*$' };
+const name = { type: 'string', maxLength: 200, pattern: '^[^\\u0000-\\u001f]*$' };
 const sequence = { type: 'integer', minimum: 0, maximum: Number.MAX_SAFE_INTEGER };
 
-// Narrowest first, as the first filter's index is the one that is walked.
 const FILTERS = {
   ric: name,
   source: name,
@@ -32,14 +30,15 @@ const PAGE_SCHEMA = {
 };
 
 export function addRoutes(app, { reader, ingest, sync }) {
-  async function conditionsOf({ query, user }) {
-    const conditions = Object.keys(FILTERS)
-      .filter((filter) => query[filter])
-      .map((filter) => anyTag([`${filter}:${query[filter]}`]));
-    if (!query.watchlist) return conditions;
-    const list = await sync.watchlist(user.id, query.watchlist);
-    if (!list) throw notFound('There is no such watchlist.');
-    return [anyTag(ricsOf(list).map((ric) => `ric:${ric}`)), ...conditions];
+  async function filterOf({ query, user }) {
+    const { ric, source, topic, market, sourceType, watchlist } = query;
+    let rics = ric && [ric];
+    if (watchlist) {
+      const list = await sync.watchlist(user.id, watchlist);
+      if (!list) throw notFound('There is no such watchlist.');
+      rics = ricsOf(list).filter((listed) => !ric || listed === ric);
+    }
+    return { rics, source, topic, market: market?.toLowerCase(), sourceType };
   }
 
   // A client may send a filter that it does not use as an empty value.
@@ -48,7 +47,7 @@ export function addRoutes(app, { reader, ingest, sync }) {
   }
 
   app.get('/news', { schema: PAGE_SCHEMA, preValidation: dropEmpty }, async (request) =>
-    reader.page(request.user, await conditionsOf(request), request.query),
+    reader.page(request.user, await filterOf(request), request.query),
   );
 
   const params = { type: 'object', properties: { id: name } };

@@ -6,7 +6,7 @@ export const listSources = (db) =>
 
 /** Lists a feed to poll, in place of any that has the same name. */
 export async function addSource(store, { url, everySeconds = 60, ...fields }) {
-  const { source, sourceType, market = null, premium } = validate(sourceSchema, fields);
+  const { source, sourceType, market = null, premium = false } = validate(sourceSchema, fields);
   if (!/^https?:\/\//i.test(url) || !URL.canParse(url)) {
     throw invalid('The address must start with http:// or https://.');
   }

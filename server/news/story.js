@@ -4,16 +4,26 @@ import { storySchema } from '@fmd/core/news.js';
 import { toLine, toParagraphs } from './text.js';
 
 const LAST_INSTANT = Date.UTC(9999, 0);
+// The engine would also make a date of "Story 2024", and guess at "01/02/2024".
+const DATE = /^\d{4}[-/]\d\d?[-/]\d|\d[ -][a-z]{3,9}\.?,?[ -]\d\d|[a-z]{3} \d\d?,? .*\d{4}/i;
 const ZONE = /(?:z|gmt|utc?|[ecmp][sd]t|\d:\d\d(?:\.\d+)?\s*(?:gmt|utc)?[+-]\d\d:?\d\d)$/i;
-const NAMED_ZONES = { BST: '+0100', CET: '+0100', CEST: '+0200', JST: '+0900' };
+const NAMED_ZONES = {
+  ...{ BST: '+0100', CET: '+0100', CEST: '+0200', EET: '+0200', EEST: '+0300', MSK: '+0300' },
+  ...{ IST: '+0530', HKT: '+0800', SGT: '+0800', JST: '+0900', KST: '+0900' },
+  ...{ AEST: '+1000', AEDT: '+1100' },
+};
 
 export const hash = (...parts) =>
   createHash('sha256').update(JSON.stringify(parts)).digest('base64url').slice(0, 22);
 
 /** ISO 8601 or RFC 822. A time with no zone is UTC, never the server's own. */
 export function readTime(value) {
-  if (typeof value !== 'string' || value.length > 60 || !/\d{4}|\d:\d\d/.test(value)) return null;
-  const text = value.trim().replace(/[A-Z]+$/, (zone) => NAMED_ZONES[zone] ?? zone);
+  if (typeof value !== 'string' || value.length > 60 || !DATE.test(value.trim())) return null;
+  const text = value
+    .trim()
+    .replace(/ \(.*\)$/, '')
+    .replace(/(?<=:\d\d ?)[+-]\d\d$/, '$&:00')
+    .replace(/[A-Z]+$/, (zone) => NAMED_ZONES[zone] ?? zone);
   const time = Date.parse(ZONE.test(text) ? text : text + (/\dT\d/.test(text) ? 'Z' : ' UTC'));
   return time > 0 && time < LAST_INSTANT ? time : null;
 }
@@ -31,7 +41,7 @@ export function readStory(input) {
     source: story.source,
     sourceType: story.sourceType,
     market: toLine(story.market ?? '').toLowerCase() || null,
-    premium: story.premium,
+    premium: story.premium ?? null,
     withdrawn: story.withdrawn,
     headline,
     body: toParagraphs(story.body ?? '') || null,

@@ -9,6 +9,7 @@ async function tablesOf(db) {
   const { rows } = await sql`
     select name from sqlite_master
     where type = 'table' and name not like 'sqlite%' and name not in ('migrations', 'events')
+      and name not in (select name from pragma_table_list where type in ('virtual', 'shadow'))
     order by rowid`.execute(db);
   return rows.map((row) => row.name);
 }

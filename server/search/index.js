@@ -1,59 +1,72 @@
-import { createPrefixIndex } from './prefix-index.js';
+import { createCatalogue, findForgiving } from './catalogue.js';
+import { wordsOf } from './prefix-index.js';
 
 const LIMITS = { instruments: 20, companies: 8, news: 8 };
 
-export const indexInstruments = (instruments) =>
-  createPrefixIndex(instruments, ({ ric, name }) => ({ symbol: ric, name }));
+const SCHEMA = {
+  summary: 'Search instruments, companies and news',
+  tags: ['search'],
+  querystring: {
+    type: 'object',
+    properties: { q: { type: 'string', default: '' } },
+  },
+};
+const READ_CHARACTERS = 200;
+
+export const instrumentCatalogue = (instruments) =>
+  createCatalogue({
+    load: (rics) => rics?.map(instruments.get).filter(Boolean) ?? instruments.all(),
+    keyOf: ({ ric }) => ric,
+    describe: ({ ric, name }) => ({ symbol: ric, name }),
+  });
+
+/** Puts the `exact` record, if there is one, ahead of those `found`. */
+const leadWith = (exact, found, key, limit) =>
+  exact ? [exact, ...found.filter((record) => record[key] !== exact[key])].slice(0, limit) : found;
 
 export function createSearch({ store, bus }, { market, news }) {
-  // Each index is built by the first search after its records change.
-  let findInstruments;
-  let findCompanies;
-  bus.subscribe('instruments.changed', () => void (findInstruments = null));
-  bus.subscribe('companies.changed', () => void (findCompanies = null));
-
-  function instruments(text) {
-    findInstruments ??= indexInstruments(market.instruments.all());
-    const exact = market.instruments.get(text);
-    const found = findInstruments(text, LIMITS.instruments);
-    return exact ? [exact, ...found.filter(({ ric }) => ric !== exact.ric)] : found;
-  }
-
-  async function companies(text) {
-    findCompanies ??= store.db
+  function loadCompanies(ids) {
+    const rows = store.db
       .selectFrom('companies')
-      .select(['id', 'cik', 'name', 'sector', 'country'])
-      .execute()
-      .then(
-        (rows) => createPrefixIndex(rows, ({ name }) => ({ name })),
-        (error) => {
-          findCompanies = null;
-          throw error;
-        },
-      );
-    return (await findCompanies)(text, LIMITS.companies);
+      .select(['id', 'cik', 'name', 'sector', 'country']);
+    return (ids ? rows.where('id', 'in', ids) : rows).execute();
   }
 
-  const schema = {
-    summary: 'Search instruments, companies and news',
-    tags: ['search'],
-    querystring: {
-      type: 'object',
-      properties: { q: { type: 'string', maxLength: 200 } },
-      required: ['q'],
-    },
-  };
+  const instruments = instrumentCatalogue(market.instruments);
+  const companies = createCatalogue({
+    load: loadCompanies,
+    keyOf: ({ id }) => id,
+    describe: ({ name }) => ({ name }),
+  });
+  bus.subscribe('instruments.changed', ({ rics }) => instruments.noteChanges(rics));
+  bus.subscribe('companies.changed', ({ ids }) => companies.noteChanges(ids));
+
+  async function search(user, text) {
+    const words = wordsOf(text);
+    const indexes = [await instruments.current(), await companies.current()];
+    const found = findForgiving(indexes[0], words, LIMITS.instruments, indexes);
+    const named = findForgiving(indexes[1], words, LIMITS.companies, indexes);
+
+    // A typed symbol also brings its company and its news.
+    const spellsOut = ({ ric }) =>
+      [ric, ric.split('.')[0]].some((symbol) => wordsOf(symbol).join('') === words.join(''));
+    const exact =
+      market.instruments.get(text) ??
+      market.instruments.get(text.toUpperCase()) ??
+      found.slice(0, 1).find(spellsOut);
+    const [issuer] = exact?.companyId ? await loadCompanies([exact.companyId]) : [];
+    return {
+      instruments: leadWith(exact, found, 'ric', LIMITS.instruments),
+      companies: leadWith(issuer, named, 'id', LIMITS.companies),
+      news: await news.search(user, text, LIMITS.news, exact?.ric),
+    };
+  }
 
   return {
     routes(app) {
-      app.get('/search', { schema }, async ({ query, user }) => {
-        const text = query.q.trim();
-        return {
-          instruments: instruments(text),
-          companies: await companies(text),
-          news: await news.search(user, text, LIMITS.news),
-        };
-      });
+      app.get('/search', { schema: SCHEMA }, ({ query, user }) =>
+        search(user, query.q.trim().slice(0, READ_CHARACTERS)),
+      );
     },
   };
 }

@@ -3,9 +3,11 @@ import { addSource, listSources, removeSource } from '../../news/sources.js';
 import { dataOption, withPlatform } from '../data.js';
 import { toSource, withSourceOptions } from '../source-options.js';
 
+const withoutPassword = (url) => url.replace(/^(\w+:\/\/[^/:]*):[^/]*@/, '$1:***@');
+
 const describe = ({ source, sourceType, url, status, failures, succeededAt }) =>
   [
-    `${source} (${sourceType})  ${url}`,
+    `${source} (${sourceType})  ${withoutPassword(url)}`,
     `  ${status ?? 'Not polled yet'}${failures ? ` Failures in a row: ${failures}` : ''}`,
     `  Last success: ${toInstant(succeededAt) ?? 'never'}`,
   ].join('\n');

@@ -5,14 +5,15 @@ import { toSource, withSourceOptions } from '../source-options.js';
 async function importNews(platform, file, options, report) {
   const { readFeed, readFeedBytes } = await import('../../news/formats/index.js');
   const { saveStories } = await import('../../news/save.js');
-  const { loadTagger } = await import('../../news/tagger.js');
-  const { stories, read, rejected } = readFeed(
+  const { loadTagger } = await import('../../news/tagging/tagger.js');
+  const { stories, read, rejected } = await readFeed(
     await readFeedBytes(createReadStream(file)),
     toSource(options.source, options),
     { now: platform.clock.now() },
   );
   for (const { index, reason } of rejected) report.skip(`item ${index + 1}`, reason);
-  const stored = await saveStories(platform, stories, await loadTagger(platform.store.db));
+  const { tag } = await loadTagger(platform.store.db);
+  const stored = await saveStories(platform, stories, tag);
   return { read, stored, skipped: rejected.length };
 }
 

@@ -1,10 +1,16 @@
+import { setImmediate } from 'node:timers/promises';
 import { invalid, Refusal } from '@fmd/core/errors.js';
-import { readBatch } from '../../market/batch.js';
-import { readStory } from '../story.js';
+import { decodeBuffer } from 'encoding-sniffer';
+import { inChunks, MAX_BATCH, readBatch } from '../../market/batch.js';
+import { readStory, readTime } from '../story.js';
 import { readSyndication } from './syndication.js';
-import { readNewsMl, readNinjs } from './wires.js';
+import { isNinjs, readNewsMl, readNinjs } from './wires.js';
+import { checkXml } from './xml.js';
 
 const MAX_FEED_BYTES = 10 * 2 ** 20;
+const MAX_CODES = 200;
+const PER_SLICE = 50;
+const BLANKS = Buffer.from(' \t\r\n');
 
 /** Gathers a file's or a response's bytes, and stops as soon as there are too many. */
 export async function readFeedBytes(stream) {
@@ -18,49 +24,81 @@ export async function readFeedBytes(stream) {
   return Buffer.concat(chunks);
 }
 
-function readItems(bytes, charset, now) {
-  const declared = /^\s*<\?xml[^>]*encoding=["']([\w-]+)/.exec(bytes.toString('latin1', 0, 200));
-  // Streamed, because some Node releases read windows-1252 as Latin-1 in a single call.
-  const text = new TextDecoder(declared?.[1] ?? charset).decode(bytes, { stream: true }).trim();
-  if (/^[[{]/.test(text)) {
-    const json = JSON.parse(text);
-    const isNinjs = Array.isArray(json) || json.uri;
-    return isNinjs
-      ? [json].flat().map((item) => readNinjs(item ?? {}, now))
-      : readSyndication(json);
+function parseJson(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw invalid('The feed is not valid JSON. It may be cut short.');
   }
-  const start = /<(?![?!])(?:\w+:)?(\w+)/.exec(text);
-  if (text.slice(0, start.index).includes('<!ENTITY')) {
-    throw invalid('The feed declares XML entities, which are not read.');
-  }
-  // The parsers forgive a missing end, which would store half a story.
-  if (!new RegExp(`</(?:\\w+:)?${start[1]}\\s*>`).test(text))
-    throw invalid('The feed is cut short.');
-  return /^news(Item|Message)$/.test(start[1])
-    ? readNewsMl(text, now)
-    : readSyndication(text, start[1] === 'RDF');
 }
 
-/** Reads a feed of any supported format: `{ stories (oldest first), read, rejected }`. */
-export function readFeed(bytes, source, { charset, now }) {
-  let items;
+function readItems(text, base) {
+  if (text === '') throw invalid('The feed is empty.');
+  if (/^[[{]/.test(text)) {
+    const json = parseJson(text);
+    const items = [json.uri || json.version ? json : (json.items ?? json)].flat();
+    return items.some(isNinjs) ? items.map(readNinjs) : readSyndication(json, { base });
+  }
+  const root = checkXml(text);
+  if (/^news(Item|Message)$/.test(root)) return readNewsMl(text);
+  return readSyndication(text, { base, isRdf: root === 'RDF' });
+}
+
+function parse(bytes, { charset = 'utf-8', base }) {
+  // The XML declaration is only seen at the very start, and many feeds begin with a blank line.
+  const content = bytes.subarray(bytes.findIndex((byte) => !BLANKS.includes(byte)));
   try {
-    items = readItems(bytes, charset, now);
+    return readItems(decodeBuffer(content, { defaultEncoding: charset }).trim(), base);
   } catch (error) {
     if (error instanceof Refusal) throw error;
-    if (error.code === 'ERR_ENCODING_NOT_SUPPORTED') throw invalid(`${error.message}.`);
     throw invalid('This is not readable RSS, Atom, JSON Feed, NewsML-G2 or ninjs.');
   }
+}
+
+/** An odd category or symbol is dropped, and its story kept. */
+const usable = (codes = []) =>
+  codes
+    .filter((code) => typeof code === 'string' && code.trim() && code.length <= 200)
+    .slice(0, MAX_CODES);
+
+/** An `embargo` with no readable time lasts until a later version lifts it. */
+const isHeld = ({ embargo, withdrawn }, now) =>
+  embargo != null && !withdrawn && (readTime(embargo) ?? Infinity) > now;
+
+/**
+ * Reads a feed of any supported format: `{ stories (oldest first), read, rejected, hasEmbargo }`.
+ * `options` are the time `now`, and a polled feed's `charset` and `base` address.
+ */
+export async function readFeed(bytes, source, options) {
+  const { now } = options;
+  const items = parse(bytes, options);
+  if (items.length > MAX_BATCH) throw invalid('The feed has more than 10,000 items.');
+
   const versions = new Set();
-  const { records, answer } = readBatch(items, ({ skip, rics, topics, ...item }) => {
-    if (skip) throw invalid(skip);
-    const codes = { rics: rics?.filter(Boolean), topics: topics?.filter(Boolean) };
+  function readItem(item) {
+    if (item.skip) throw invalid(item.skip);
+    if (isHeld(item, now)) throw invalid('It is under embargo.');
+    const codes = { rics: usable(item.rics), topics: usable(item.topics) };
     const story = readStory({ ...item, ...codes, ...source });
-    const version = `${story.key} ${story.modified}`;
+    const version = `${story.key} ${story.modified} ${item.version} ${story.withdrawn}`;
     if (versions.has(version)) throw invalid('It repeats an earlier item.');
     versions.add(version);
-    return story;
-  });
-  const stories = records.reverse().sort((a, b) => (a.published ?? now) - (b.published ?? now));
-  return { stories, read: items.length, rejected: answer.rejected };
+    return { ...story, version: Number(item.version) || 0 };
+  }
+
+  const stories = [];
+  const rejected = [];
+  for (const slice of inChunks(items, PER_SLICE)) {
+    const start = stories.length + rejected.length;
+    const { records, answer } = readBatch(slice, readItem);
+    stories.push(...records);
+    rejected.push(
+      ...answer.rejected.map(({ index, reason }) => ({ index: start + index, reason })),
+    );
+    await setImmediate();
+  }
+  const timeOf = ({ published }) => Math.min(published ?? now, now);
+  stories.reverse().sort((a, b) => timeOf(a) - timeOf(b) || a.version - b.version);
+  const hasEmbargo = items.some((item) => isHeld(item, now));
+  return { stories, read: items.length, rejected, hasEmbargo };
 }

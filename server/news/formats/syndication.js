@@ -2,38 +2,39 @@ import { parseFeed } from 'feedsmith';
 
 const TICKER_DOMAIN = /ticker|symbol|stock/i;
 
+const summaryOf = ({ media }) => (media?.description ?? media?.groups?.[0]?.description)?.value;
+
 function fromRss(item) {
   const categories = item.categories ?? [];
   const isTicker = ({ domain }) => TICKER_DOMAIN.test(domain ?? '');
+  const guid = item.guid?.value;
   return {
-    id: item.guid?.value ?? item.rdf?.about ?? item.link,
-    headline: item.title,
-    body: item.content?.encoded ?? item.description,
-    url: item.link,
-    published: item.pubDate ?? item.dc?.dates?.[0],
-    rics: categories.filter(isTicker).map(({ name }) => name?.replace(/^\w+: ?/, '')),
+    id: guid ?? item.rdf?.about,
+    headline: item.title ?? item.dc?.titles?.[0],
+    body: item.content?.encoded ?? item.description ?? summaryOf(item),
+    url: item.link ?? (item.guid?.isPermaLink !== false && /^http/.test(guid) ? guid : undefined),
+    published: item.pubDate ?? item.dc?.dates?.[0] ?? item.atom?.published ?? item.atom?.updated,
+    modified: item.atom?.updated,
+    rics: categories.filter(isTicker).map(({ name }) => name),
     topics: [...categories.map(({ name }) => name), ...(item.dc?.subjects ?? [])],
   };
 }
 
-function fromAtom(entry) {
-  const url = entry.links?.find(({ rel = 'alternate' }) => rel === 'alternate')?.href;
-  return {
-    id: entry.id ?? url,
-    headline: entry.title?.value,
-    body: entry.content?.value ?? entry.summary?.value,
-    url,
-    published: entry.published ?? entry.updated,
-    modified: entry.updated,
-    topics: entry.categories?.map(({ term, label }) => label ?? term),
-  };
-}
+const fromAtom = (entry) => ({
+  id: entry.id,
+  headline: entry.title?.value,
+  body: entry.content?.value ?? entry.summary?.value ?? summaryOf(entry),
+  url: entry.links?.find(({ rel = 'alternate' }) => rel === 'alternate')?.href,
+  published: entry.published ?? entry.updated,
+  modified: entry.updated,
+  topics: entry.categories?.map(({ term, label }) => label ?? term),
+});
 
 const fromJsonFeed = (item) => ({
-  id: item.id ?? item.url,
+  id: item.id,
   headline: item.title,
   body: item.content_html ?? item.content_text ?? item.summary,
-  url: item.url,
+  url: item.url ?? item.external_url,
   published: item.date_published ?? item.date_modified,
   modified: item.date_modified,
   topics: item.tags,
@@ -48,10 +49,24 @@ function withoutItemList(xml) {
   return start < 0 || end < 0 ? xml : xml.slice(0, start) + xml.slice(end + '</items>'.length);
 }
 
-/** The items of RSS 1 or 2, Atom or JSON Feed. */
-export function readSyndication(document, isRdf) {
+/** An item with no id is known by its link, unless that is a page that other stories share. */
+function withIds(items) {
+  const headlines = new Map();
+  for (const { url, headline } of items) {
+    headlines.set(url, (headlines.get(url) ?? new Set()).add(headline));
+  }
+  return items.map((item) => {
+    const { id, url, published, headline } = item;
+    const isOwnLink = url && headlines.get(url).size === 1 && !/^\w+:\/\/[^/]*\/?$/.test(url);
+    return { ...item, id: id ?? (isOwnLink ? url : `${published} ${headline}`) };
+  });
+}
+
+/** The items of RSS 1 or 2, Atom or JSON Feed. Relative links start from `base`. */
+export function readSyndication(document, { base, isRdf }) {
   const { format, feed } = parseFeed(isRdf ? withoutItemList(document) : document);
-  return (feed.items ?? feed.entries ?? [])
-    .map(READERS[format])
-    .map((item) => ({ ...item, id: item.id ?? `${item.published} ${item.headline}` }));
+  return withIds((feed.items ?? feed.entries ?? []).map(READERS[format])).map((item) => ({
+    ...item,
+    url: item.url && URL.canParse(item.url, base) ? new URL(item.url, base).href : undefined,
+  }));
 }

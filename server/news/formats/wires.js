@@ -1,61 +1,73 @@
 import { DomUtils, parseDocument } from 'htmlparser2';
+import { localName } from './xml.js';
 
-const WITHDRAWN = /(canceled|withheld)$/;
+const WITHDRAWN = /(cancell?ed|withheld)$/;
+const NOT_TEXT = /(picture|graphic|audio|video)$/;
+
+const says = (pattern, value) => typeof value === 'string' && pattern.test(value);
+const skipUnlessText = (kind) => says(NOT_TEXT, kind) && 'It is not a text story.';
+const onVenue = (venue, symbol) => (symbol && venue ? `${venue}:${symbol}` : symbol);
 
 const all = (name, node) =>
-  node
-    ? DomUtils.findAll((element) => element.name.replace(/^.*:/, '') === name, node.children)
-    : [];
+  node ? DomUtils.findAll((element) => localName(element.name) === name, node.children) : [];
 const one = (name, node) => all(name, node)[0];
 const textOf = (node) => node && DomUtils.textContent(node).trim();
 
-/** Both formats may send a story before its release time, when it must not be shown. */
-const held = (embargo, now) => Date.parse(embargo) > now && `It is embargoed until ${embargo}.`;
-
-export function readNewsMl(xml, now) {
-  return all('newsItem', parseDocument(xml, { xmlMode: true })).map((item) => {
-    const meta = one('contentMeta', item);
-    const markup = one('inlineXML', item);
-    const version = textOf(one('versionCreated', item));
-    const subjects = all('subject', meta);
-    return {
-      id: item.attribs.guid,
-      headline: textOf(one('headline', meta)),
-      body: textOf(markup)
-        ? DomUtils.getInnerHTML(markup, { xmlMode: true })
-        : textOf(one('inlineData', item) ?? one('description', meta)),
-      published: version,
-      modified: version,
-      withdrawn: WITHDRAWN.test(one('pubStatus', item)?.attribs.qcode),
-      skip: held(textOf(one('embargoed', item)), now),
-      rics: [
-        ...all('hasInstrument', item).map(({ attribs }) => attribs.symbol),
-        ...subjects.map(({ attribs }) => /^(?:R|RIC):(.+)/.exec(attribs.qcode ?? '')?.[1]),
-      ],
-      topics: subjects.map((subject) => textOf(one('name', subject))),
-    };
-  });
+function fromNewsItem(item) {
+  const meta = one('contentMeta', item);
+  const markup = one('inlineXML', item);
+  const created = textOf(one('versionCreated', item));
+  const subjects = all('subject', meta);
+  return {
+    id: item.attribs.guid,
+    version: item.attribs.version,
+    headline: textOf(one('headline', meta) ?? one('title', one('itemMeta', item))),
+    body: textOf(markup)
+      ? DomUtils.getInnerHTML(markup, { xmlMode: true })
+      : textOf(one('inlineData', item) ?? one('description', meta)),
+    published: created,
+    modified: created,
+    withdrawn: says(WITHDRAWN, one('pubStatus', item)?.attribs.qcode),
+    embargo: textOf(one('embargoed', item)),
+    skip: skipUnlessText(one('itemClass', item)?.attribs.qcode),
+    rics: [
+      ...all('hasInstrument', item).map(({ attribs }) =>
+        onVenue(localName(attribs.market ?? ''), attribs.symbol),
+      ),
+      ...subjects.map(({ attribs }) => /^(?:R|RIC):(.+)/.exec(attribs.qcode ?? '')?.[1]),
+    ],
+    topics: subjects.map((subject) => textOf(one('name', subject))),
+  };
 }
+
+export const readNewsMl = (xml) =>
+  all('newsItem', parseDocument(xml, { xmlMode: true })).map(fromNewsItem);
 
 const list = (value) => (Array.isArray(value) ? value.filter(Boolean) : []);
 const main = (values) =>
   (list(values).find(({ role }) => role === 'main') ?? list(values)[0])?.value;
 
+export const isNinjs = (item) => Boolean(item?.uri);
+
 /** One item of ninjs 1, 2 or 3. */
-export function readNinjs(item, now) {
-  const version = item.versionCreated ?? item.versioncreated;
+export function readNinjs(item) {
+  if (!isNinjs(item)) return { skip: 'It has no uri.' };
+  const created = item.versionCreated ?? item.versioncreated;
+  const body = item.body_xhtml ?? item.body_html ?? item.body_text ?? main(item.bodies);
   return {
     id: item.uri,
-    headline: item.headline ?? main(item.headlines),
-    body: item.body_xhtml ?? item.body_html ?? item.body_text ?? main(item.bodies),
+    version: item.version,
+    headline: item.headline ?? main(item.headlines) ?? item.title,
+    body: body ?? item.description_html ?? item.description_text ?? main(item.descriptions),
     url: item.uri,
-    published: version,
-    modified: version,
-    withdrawn: WITHDRAWN.test(item.pubStatus ?? item.pubstatus),
-    skip: held(item.embargoedUntil ?? item.embargoed, now),
+    published: created ?? item.firstCreated ?? item.firstcreated,
+    modified: created,
+    withdrawn: says(WITHDRAWN, item.pubStatus ?? item.pubstatus),
+    embargo: (item.embargoedUntil ?? item.embargoed) || undefined,
+    skip: skipUnlessText(item.type),
     rics: list(item.organisations ?? item.organisation)
       .flatMap(({ symbols }) => list(symbols))
-      .map(({ symbol, ticker }) => symbol ?? ticker),
+      .map(({ symbol, ticker, exchange }) => onVenue(exchange, symbol ?? ticker)),
     topics: list(item.subjects ?? item.subject).map(({ name }) => name),
   };
 }

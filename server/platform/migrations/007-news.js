@@ -1,11 +1,26 @@
 import { sql } from 'kysely';
 import { primary, required } from '../database/columns.js';
 
+const TEXT_INDEX = {
+  sqlite: [
+    `create virtual table storySearch using fts5(words, content=storyWords, content_rowid=recency,
+       detail=none, columnsize=0, tokenize="ascii tokenchars '_'")`,
+    `create trigger storyWordsAdded after insert on storyWords begin
+       insert into storySearch(rowid, words) values (new.recency, new.words); end`,
+    `create trigger storyWordsRemoved after delete on storyWords begin
+       insert into storySearch(storySearch, rowid, words) values ('delete', old.recency, old.words); end`,
+  ],
+  postgres: [
+    `create index "storySearch" on "storyWords"
+       using gin (array_to_tsvector(string_to_array(words, ' ')))`,
+  ],
+};
+
 export async function up(db, engine) {
+  const sequenceType = engine === 'sqlite' ? 'integer' : 'bigint';
+
   // `seq` numbers arrivals and `revision` changes, from one counter. `position` orders the feed.
-  let stories = db.schema
-    .createTable('stories')
-    .addColumn('seq', engine === 'sqlite' ? 'integer' : 'bigint', primary);
+  let stories = db.schema.createTable('stories').addColumn('seq', sequenceType, primary);
   for (const name of ['id', 'groupId', 'source', 'sourceType', 'market', 'headline']) {
     stories = stories.addColumn(name, 'text', required);
   }
@@ -42,17 +57,22 @@ export async function up(db, engine) {
     .addColumn('digest', 'text', required)
     .execute();
 
-  // One index, in feed order, for filters ("ric:X") and words ("word:x"). Prefix search needs
-  // its tags to sort by code point.
+  // A story is listed, in feed order, under every combination of filters that it passes.
   await db.schema
     .createTable('storyTags')
-    .addColumn('tag', engine === 'sqlite' ? 'text' : sql`text collate "C"`, required)
+    .addColumn('tag', 'text', required)
     .addColumn('position', 'bigint', required)
     .addColumn('seq', 'bigint', required)
     .addPrimaryKeyConstraint('storyTagsKey', ['tag', 'position', 'seq'])
     .modifyEnd(engine === 'sqlite' ? sql`without rowid` : sql``)
     .execute();
-  await db.schema.createIndex('storyTagsByStory').on('storyTags').columns(['seq', 'tag']).execute();
+
+  await db.schema
+    .createTable('storyWords')
+    .addColumn('recency', sequenceType, primary)
+    .addColumn('words', 'text', required)
+    .execute();
+  for (const statement of TEXT_INDEX[engine]) await sql.raw(statement).execute(db);
 
   await db.schema
     .createTable('newsSources')

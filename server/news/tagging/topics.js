@@ -3,12 +3,19 @@ import { TOPICS } from '@fmd/core/news.js';
 const rules = (table) =>
   Object.entries(table).map(([name, words]) => [name, new RegExp(`\\b(?:${words})\\b`, 'i')]);
 
+// Only their capitals tell these from "fed" and "us".
+const spellOut = (text) =>
+  text.replace(/\bFed\b(?! [Uu]p)/g, 'Federal Reserve').replace(/\bUS\b/g, 'United States');
+
 const TOPIC_RULES = rules({
-  earnings: 'earnings|(?:quarterly|annual|quarter|half-year) (?:results|profit)|profit warning',
-  deals: 'mergers?|acquisitions?|acquires?|takeover|buyout|ipo|m&a',
-  economy: 'economy|economic|inflation|gdp|unemployment|payrolls|recession|retail sales',
+  earnings:
+    'earnings|(?:quarterly|annual|quarter|half-year) (?:results|profit)|profit (?:warning|rises|falls|beats|misses)',
+  deals:
+    'mergers?|acquisitions?|acquires?|takeover|buyout|ipos?|m&a|(?:agrees|talks|deal|bid) to buy',
+  economy:
+    'economy|economic|inflation|gdp|unemployment|payrolls|recession|retail sales|budget deficits?|tariffs?',
   central_banks:
-    'central banks?|the fed|^fed|federal reserve|ecb|boj|monetary policy|rate (?:cuts?|hikes?|decisions?)',
+    'central banks?|federal reserve|fomc|ecb|boj|pboc|bank of (?:england|japan)|interest rates?|monetary policy|rate (?:cuts?|hikes?|decisions?)',
   equities: 'stocks|equities|stock market|buyback',
   bonds: 'bonds?|treasuries|gilts?|yields|fixed income',
   fx: 'forex|currency|currencies|euro|yen|yuan|sterling|rupee',
@@ -19,9 +26,9 @@ const TOPIC_RULES = rules({
 });
 
 const MARKET_RULES = rules({
-  americas: 'americas?|united states|u\\.s|wall street|fed|canada|brazil\\w*|mexico',
+  americas: 'americas?|united states|u\\.s|wall street|federal reserve|canada|brazil\\w*|mexico',
   europe: 'europe\\w*|euro zone|ecb|uk|britain|german\\w*|france|french|italy|spain|swiss',
-  asia: 'asia\\w*|china|chinese|japan\\w*|boj|india\\w*|korea\\w*|australia\\w*|hong kong',
+  asia: 'asia\\w*|china|chinese|japan\\w*|boj|india\\w*|korea\\w*|australia\\w*|hong kong|taiwan\\w*|singapore|new zealand|tokyo|beijing',
   mea: 'middle east|africa\\w*|saudi|dubai|israel\\w*|nigeria\\w*|egypt\\w*',
 });
 
@@ -29,7 +36,7 @@ const matching = (table, text) => table.filter(([, rule]) => rule.test(text)).ma
 
 /** Topics and market, from the source's own categories and from the headline. */
 export function classify({ headline, topics, market }) {
-  const text = [headline, ...topics].join('\n');
+  const text = spellOut([headline, ...topics].join('\n'));
   const given = topics.map((topic) => topic.toLowerCase());
   const found = new Set([...given, ...matching(TOPIC_RULES, text)]);
   const markets = matching(MARKET_RULES, text);
