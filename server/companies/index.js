@@ -1,11 +1,10 @@
-import { toUtcDay } from '@fmd/core/time.js';
 import { calendarRoutes } from './calendar.js';
 import { readFundamentals } from './financials/store.js';
 import { reportRoutes } from './reports/routes.js';
 import { companyRoutes } from './routes.js';
 
 export function createCompanies(platform, { accounts, mail }) {
-  const { store, clock } = platform;
+  const { store } = platform;
   let prepare = () => {};
 
   const listingsOf = (companyId) =>
@@ -21,7 +20,7 @@ export function createCompanies(platform, { accounts, mail }) {
     const shares = (await listingsOf(companyId)).filter(
       ({ assetClass }) => assetClass === 'equity',
     );
-    return readFundamentals(store.db, companyId, shares, toUtcDay(clock.now()));
+    return readFundamentals(store.db, companyId, shares);
   }
 
   return {

@@ -3,7 +3,7 @@ import { isDay } from '@fmd/core/instruments.js';
 import { DAY } from '@fmd/core/time.js';
 import { intradayOfDays, RANGES, readRange, withInstants } from './ranges.js';
 import { openReader } from './reader.js';
-import { valuation, yearRange } from './statistics.js';
+import { readStatistics } from './statistics.js';
 
 const MOST_INTRADAY_DAYS = 62;
 const TEXT = { type: 'string', maxLength: 40 };
@@ -15,6 +15,12 @@ const route = (summary, properties) => ({
     querystring: { type: 'object', required: ['ric'], properties: { ric: TEXT, ...properties } },
   },
 });
+
+/** A listing gives a file back as it was written, so the file's own splits wait to be asked for. */
+function splitsAskedFor({ adjusted, interval }) {
+  if (adjusted === undefined) return interval ? 'recorded' : 'all';
+  return adjusted ? 'all' : 'none';
+}
 
 async function readInterval(reader, { interval, from, to }) {
   if (![from, to].every((day) => day === undefined || isDay(day))) {
@@ -31,16 +37,16 @@ async function readInterval(reader, { interval, from, to }) {
 export function createHistory(platform, { market, companies }) {
   let backfill;
 
-  async function open({ query, user }) {
+  async function open({ query, user }, splits = 'all') {
     const instrument = market.instruments.get(query.ric);
     if (!instrument) throw notFound(`There is no instrument ${query.ric}.`);
     await backfill?.(instrument);
-    return { instrument, reader: await openReader(platform, market, instrument, user, query) };
+    return { instrument, reader: await openReader(platform, market, instrument, user, splits) };
   }
 
   market.onAction(async (trx, announce, { type, ric, newRic }) => {
     if (type !== 'symbol_change') return;
-    for (const table of ['importedBars', 'summedDays']) {
+    for (const table of ['importedBars', 'summedDays', 'importedSpans']) {
       await trx.updateTable(table).set({ ric: newRic }).where('ric', '=', ric).execute();
     }
   });
@@ -57,24 +63,20 @@ export function createHistory(platform, { market, companies }) {
         interval: { type: 'string', enum: ['1d', '1m'] },
         from: TEXT,
         to: TEXT,
-        adjusted: { type: 'boolean', default: true },
+        adjusted: { type: 'boolean' },
       });
       app.get('/history', bars, async (request) => {
         const { range, interval } = request.query;
         if (!range === !interval) throw invalid('Give either range or interval.');
-        const { reader } = await open(request);
+        const { reader } = await open(request, splitsAskedFor(request.query));
         const { delayed } = reader;
         if (interval) return { bars: await readInterval(reader, request.query), delayed };
-        const { baseline = null, ...chart } = await readRange(reader, range);
-        return { ...chart, baseline, delayed };
+        return { ...(await readRange(reader, range)), delayed };
       });
 
       app.get('/history/stats', route('52-week range, market value and P/E'), async (request) => {
         const { instrument, reader } = await open(request);
-        return {
-          ...(await yearRange(reader)),
-          ...(await valuation(companies, instrument, reader.quote?.last)),
-        };
+        return readStatistics(reader, instrument, companies);
       });
     },
   };

@@ -1,11 +1,9 @@
-import { DAY, HOUR, toInstant, toUtcDay } from '@fmd/core/time.js';
+import { addDays, HOUR, toInstant } from '@fmd/core/time.js';
 import { thinBars } from './bars.js';
 
 const MOST_BARS = 300;
 const DAYS_BACK = { '1D': 0, '1W': 6, '1M': 31, '1Y': 365, '5Y': 1826 };
 export const RANGES = Object.keys(DAYS_BACK);
-
-export const daysBefore = (day, count) => toUtcDay(Date.parse(day) - count * DAY);
 
 /** The intraday bars of the trading days `from` to `to`, wherever on earth those days begin. */
 export async function intradayOfDays(reader, from, to) {
@@ -25,6 +23,36 @@ export const withInstants = (bars) =>
     volume,
   }));
 
+/** The places of the bars that open a trading day, the first bar aside. */
+const sessionStarts = (reader, bars) =>
+  [...bars.keys()].filter(
+    (place) => place > 0 && reader.dayOf(bars[place].time) !== reader.dayOf(bars[place - 1].time),
+  );
+
+/** The quote's own, until it rolls into a day on which nothing has traded yet. */
+async function previousClose(reader, day) {
+  const { quote, today } = reader;
+  const quoted = quote && !quote.dated && day >= today ? quote.previousClose : null;
+  return quoted ?? reader.closeBefore(day);
+}
+
+/** Null where intraday bars do not reach across the range, so that daily ones must. */
+async function intradayChart(reader, range, days) {
+  const to = reader.dayOf(await reader.lastInstant());
+  if (to < days.at(-1)?.time) return null;
+  const all = await intradayOfDays(reader, addDays(to, -DAYS_BACK[range]), to);
+  if (all.length === 0 || (range !== '1D' && days[0]?.time < reader.dayOf(all[0].time)))
+    return null;
+  const bars = thinBars(all, MOST_BARS, sessionStarts(reader, all));
+  return {
+    intraday: true,
+    bars: withInstants(bars),
+    breaks: reader.neverCloses ? [] : sessionStarts(reader, bars),
+    baseline: range === '1D' ? await previousClose(reader, to) : bars[0].close,
+    asOf: toInstant(reader.tradedAt),
+  };
+}
+
 /**
  * A chart's bars, and the `baseline` that its change is measured from. A range ends at the latest
  * bar rather than today, so that a weekend or an old file still draws. `asOf` is the time of the
@@ -32,21 +60,17 @@ export const withInstants = (bars) =>
  */
 export async function readRange(reader, range) {
   const lastDay = await reader.lastDay();
-  const back = DAYS_BACK[range];
-  const days = lastDay ? await reader.daily(daysBefore(lastDay, back), lastDay) : [];
-
-  if (range === '1D' || range === '1W') {
-    const to = reader.dayOf(await reader.lastInstant());
-    const bars = to < lastDay ? [] : await intradayOfDays(reader, daysBefore(to, back), to);
-    const firstDay = bars.length > 0 && reader.dayOf(bars[0].time);
-    const whole = firstDay && (range === '1D' || !(days[0]?.time < firstDay));
-    if (whole) {
-      const baseline = range === '1D' ? reader.quote?.previousClose : bars[0].close;
-      const thinned = withInstants(thinBars(bars, MOST_BARS));
-      return { intraday: true, bars: thinned, baseline, asOf: toInstant(reader.tradedAt) };
-    }
-  }
-  const baseline = range === '1D' ? reader.quote?.previousClose : days[0]?.close;
-  const asOf = reader.dayInProgress === lastDay ? toInstant(reader.tradedAt) : null;
-  return { intraday: false, bars: thinBars(days, MOST_BARS), baseline, asOf };
+  const days = lastDay ? await reader.daily(addDays(lastDay, -DAYS_BACK[range]), lastDay) : [];
+  const intraday =
+    ['1D', '1W'].includes(range) && !reader.valued && (await intradayChart(reader, range, days));
+  if (intraday) return intraday;
+  const baseline =
+    range === '1D' && lastDay ? await previousClose(reader, lastDay) : days[0]?.close;
+  return {
+    intraday: false,
+    bars: thinBars(days, MOST_BARS),
+    breaks: [],
+    baseline: baseline ?? null,
+    asOf: reader.dayInProgress === lastDay ? toInstant(reader.tradedAt) : null,
+  };
 }

@@ -1,36 +1,46 @@
 import { MINUTE } from '@fmd/core/time.js';
-import { DELAY } from '../market/index.js';
-import { mergeBars, selectBars } from './bars.js';
-import { adjustBars, unappliedSplits } from './splits.js';
+import { isValued } from '../market/quote-state.js';
+import { mergeBars, newestFirst, selectBars } from './bars.js';
+import { openShareBase } from './share-base.js';
 
-/** One instrument's bars as one user may see them at this moment. */
-export async function openReader({ store, clock }, market, instrument, user, { adjusted = true }) {
+const AS_STORED = { splits: [], daily: (bar) => bar, imported: (bar) => bar, traded: (bar) => bar };
+const NO_DAY = '9999';
+
+/**
+ * One instrument's bars as one user may see them at this moment. `splits` says which are allowed
+ * for: 'all', those 'recorded' as corporate actions, or 'none'.
+ */
+export async function openReader({ store, clock }, market, instrument, user, splits) {
   const { ric, exchange } = instrument;
   const { db } = store;
   const book = market.bookFor(user);
   const delayed = book !== market.live;
   const now = clock.now();
-  const horizon = delayed ? now - DELAY : now;
-  const dayOf = (instant) => market.calendars.tradingDay(exchange, instant);
-  const sessionAt = (instant) => market.calendars.session(exchange, instant);
+  const horizon = now - book.delay;
+  const venue = market.calendars.venue(exchange);
+  const dayOf = (instant) => venue.at(instant).day;
+  const inSession = (instant) => venue.at(instant).state === 'open';
+  const today = dayOf(horizon);
   const quote = book.quote(ric);
   const tradedAt = quote?.last != null && !quote.dated ? Date.parse(quote.asOf) : null;
-  const splits = adjusted ? await unappliedSplits(db, ric, dayOf(now)) : [];
+  const shareBase =
+    splits === 'none'
+      ? AS_STORED
+      : await openShareBase(db, ric, venue, { today, marked: splits === 'all' });
 
-  /** The first day whose stored bar may hold prices from inside the delay. */
+  /** The first day whose stored bar may hold a price from inside the delay. */
   async function firstWithheldDay() {
-    if (!delayed) return '9999';
+    if (!delayed) return NO_DAY;
     const live = market.live.quote(ric);
-    const trading =
-      (live && !live.dated && Date.parse(live.asOf) > horizon) ||
-      (await market.minuteBars(ric, horizon - MINUTE, now, { delayed: false })).length > 0;
-    if (!trading) return '9999';
-    return sessionAt(horizon) === 'post' && sessionAt(now) === 'post' ? '9999' : dayOf(horizon);
+    if (live?.dated) return Date.parse(live.asOf) > horizon ? dayOf(Date.parse(live.asOf)) : NO_DAY;
+    const minutes = await market.minuteBars(ric, horizon - MINUTE, now, { delayed: false });
+    const first = minutes.find(({ time }) => inSession(time));
+    return first ? dayOf(first.time) : NO_DAY;
   }
 
   /** The day in progress comes from the user's own book, which is ahead of the store. */
   function barInProgress() {
-    if (tradedAt === null || sessionAt(tradedAt) !== 'open') return null;
+    if (tradedAt === null || !inSession(tradedAt)) return null;
     const { open, high, low, last, volume } = quote;
     return { time: dayOf(tradedAt), open, high, low, close: last, volume };
   }
@@ -39,48 +49,51 @@ export async function openReader({ store, clock }, market, instrument, user, { a
   const current = barInProgress();
   const storedDays = (from, to) =>
     selectBars(db, 'dailyBars', ric, from, to).where('time', '<', withheld);
+  const importedUntil = (from, to) =>
+    selectBars(db, 'importedBars', ric, from, delayed ? Math.min(to, horizon - MINUTE) : to);
+  const newest = (query) => newestFirst(query).limit(1).executeTakeFirst();
 
   return {
     delayed,
     quote,
+    today,
     dayOf,
     tradedAt,
+    valued: isValued(instrument),
+    neverCloses: venue.neverCloses,
+    splits: shareBase.splits,
     dayInProgress: current?.time,
 
     async lastDay() {
-      const newestFirst = storedDays('0000', '9999').clearOrderBy().orderBy('time', 'desc');
-      const stored = await newestFirst.limit(1).executeTakeFirst();
+      const stored = await newest(storedDays('0000', NO_DAY));
       return [stored?.time, current?.time].filter(Boolean).sort().at(-1) ?? null;
     },
 
     async lastInstant() {
       if (tradedAt !== null) return tradedAt;
-      const imported = await selectBars(db, 'importedBars', ric, Number.MIN_SAFE_INTEGER, horizon)
-        .clearOrderBy()
-        .orderBy('time', 'desc')
-        .limit(1)
-        .executeTakeFirst();
-      return imported?.time ?? horizon;
+      return (await newest(importedUntil(Number.MIN_SAFE_INTEGER, now)))?.time ?? horizon;
+    },
+
+    async closeBefore(day) {
+      const bar = await newest(storedDays('0000', day).where('time', '<', day));
+      return bar ? shareBase.daily(bar).close : null;
     },
 
     async daily(from, to) {
-      const bars = await storedDays(from, to).execute();
-      if (current && current.time >= (bars.at(-1)?.time ?? from) && current.time <= to) {
-        const stored = bars.at(-1)?.time === current.time && bars.pop();
-        const volume = current.volume ?? stored.volume ?? null;
-        bars.push({ ...mergeBars(stored ? [stored, current] : [current]), volume });
-      }
-      return adjustBars(bars, splits, (day) => day);
+      const bars = (await storedDays(from, to).execute()).map(shareBase.daily);
+      if (!current || current.time < (bars.at(-1)?.time ?? from) || current.time > to) return bars;
+      const stored = bars.at(-1)?.time === current.time ? bars.pop() : null;
+      // A quote that has rolled into a later day is on that day's share base, as the stored bar is.
+      const parts = [stored, current.time < today && stored ? null : current].filter(Boolean);
+      return [...bars, { ...mergeBars(parts), volume: parts.at(-1).volume ?? parts[0].volume }];
     },
 
     /** Times are in milliseconds. A feed's bar outranks an imported one of the same minute. */
     async intraday(from, to) {
-      const lastImported = Math.min(to, delayed ? horizon - MINUTE : to);
-      const imported = await selectBars(db, 'importedBars', ric, from, lastImported).execute();
-      const traded = await market.minuteBars(ric, from, to, { delayed });
+      const imported = (await importedUntil(from, to).execute()).map(shareBase.imported);
+      const traded = (await market.minuteBars(ric, from, to, { delayed })).map(shareBase.traded);
       const byTime = new Map([...imported, ...traded].map((bar) => [bar.time, bar]));
-      const bars = [...byTime.values()].sort((a, b) => a.time - b.time);
-      return adjustBars(bars, splits, dayOf);
+      return [...byTime.values()].sort((a, b) => a.time - b.time);
     },
   };
 }

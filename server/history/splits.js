@@ -1,46 +1,32 @@
 import { Decimal, placesOf } from '@fmd/core/decimal.js';
-import { PRICES, selectBars } from './bars.js';
+import { daysBetween } from '@fmd/core/time.js';
+import { PRICES } from './bars.js';
 
-const NEARBY_BARS = 2;
-const UNMISTAKABLE = Math.log(1.45);
+// A file and a feed may date one split a few days apart.
+const SAME_SPLIT_DAYS = 7;
 
-/**
- * The first day whose stored prices are on the new share base, or null if the earlier ones were
- * adjusted before they came. No file says which it is, so the closes around the split decide.
- */
-async function findBreak(db, { ric, day, sharesBefore, sharesAfter }) {
-  const near = (from, to) => selectBars(db, 'dailyBars', ric, from, to).limit(NEARBY_BARS + 1);
-  const after = await near(day, '9999').execute();
-  const before = await near('0000', day)
-    .where('time', '<', day)
-    .clearOrderBy()
-    .orderBy('time', 'desc')
-    .execute();
-  const bars = [...before.reverse(), ...after];
-  const expected = Math.log(sharesBefore / sharesAfter);
-  const missAt = (place) =>
-    Math.abs(Math.log(bars[place]?.close / bars[place - 1]?.close) / expected - 1);
+/** The logarithm of the factor by which a split moves the price. */
+export const logStep = ({ sharesBefore, sharesAfter }) => Math.log(sharesBefore / sharesAfter);
 
-  if (missAt(before.length) < 0.5) return day;
-  // Some vendors put the break a day or two from the split's own date.
-  const shifted = bars.find((_, place) => Math.abs(expected) > UNMISTAKABLE && missAt(place) < 0.2);
-  if (shifted) return shifted.time;
-  return before.length === 0 || after.length === 0 ? day : null;
+/** Whether prices that moved by `factor` moved as the split would have them, within `slack`. */
+export const stepsBySplit = (factor, split, slack = 0.5) =>
+  Math.abs(Math.log(factor) / logStep(split) - 1) < slack;
+
+export const isSameSplit = (one, other) =>
+  Math.abs(daysBetween(one.day, other.day)) <= SAME_SPLIT_DAYS &&
+  Math.abs(logStep(one) - logStep(other)) < 0.01;
+
+/** The splits on record and the `marked` ones of files, each once, up to `today` and oldest first. */
+export async function readSplits(db, ric, marked, today) {
+  const splits = await db.selectFrom('splits').selectAll().where('ric', '=', ric).execute();
+  for (const split of marked) {
+    if (!splits.some((known) => isSameSplit(known, split))) splits.push(split);
+  }
+  return splits.filter(({ day }) => day <= today).sort((a, b) => a.day.localeCompare(b.day));
 }
 
-/** The splits up to `today` that the stored bars do not yet allow for. */
-export async function unappliedSplits(db, ric, today) {
-  const splits = await db
-    .selectFrom('splits')
-    .selectAll()
-    .where('ric', '=', ric)
-    .where('day', '<=', today)
-    .execute();
-  const found = await Promise.all(
-    splits.map(async (split) => ({ ...split, day: await findBreak(db, split) })),
-  );
-  return found.filter(({ day }) => day);
-}
+const product = (splits, field) =>
+  splits.reduce((all, split) => all.times(split[field]), new Decimal(1));
 
 function scale(value, times, over) {
   if (value == null) return null;
@@ -48,17 +34,15 @@ function scale(value, times, over) {
   return new Decimal(value).times(times).div(over).toDecimalPlaces(places).toFixed();
 }
 
-/** Bars on today's share base. `dayOf(time)` gives a bar's trading day. */
-export function adjustBars(bars, splits, dayOf) {
-  if (splits.length === 0) return bars;
-  return bars.map((bar) => {
-    const barDay = dayOf(bar.time);
-    const later = splits.filter(({ day }) => barDay < day);
-    if (later.length === 0) return bar;
-    const product = (field) => later.reduce((all, one) => all.times(one[field]), new Decimal(1));
-    const [before, after] = [product('sharesBefore'), product('sharesAfter')];
-    const adjusted = { time: bar.time, volume: scale(bar.volume, after, before) };
-    for (const field of PRICES) adjusted[field] = scale(bar[field], before, after);
-    return adjusted;
-  });
+/** What a number of shares has become after `splits`. */
+export const sharesAfter = (count, splits) =>
+  scale(count, product(splits, 'sharesAfter'), product(splits, 'sharesBefore'));
+
+/** A bar on the share base that follows `splits`. */
+export function adjustBar(bar, splits) {
+  if (splits.length === 0) return bar;
+  const [before, after] = [product(splits, 'sharesBefore'), product(splits, 'sharesAfter')];
+  const adjusted = { time: bar.time };
+  for (const field of PRICES) adjusted[field] = scale(bar[field], before, after);
+  return { ...adjusted, volume: scale(bar.volume, after, before) };
 }

@@ -7,16 +7,16 @@ function createPoll(evidenceOf, [first, second], question) {
   const votes = { [first]: 0, [second]: 0 };
   let doubtful;
   return {
-    see(text) {
+    see(text, line) {
       const evidence = evidenceOf(text);
-      if (evidence === 'either') doubtful ??= text;
+      if (evidence === 'either') doubtful ??= line ? `"${text}" on line ${line}` : `"${text}"`;
       else if (evidence) votes[evidence] += 1;
     },
     result() {
       if (votes[first] > votes[second] * 4) return first;
       if (votes[second] > votes[first] * 4) return second;
       if (votes[first]) throw invalid(`The file mixes two spellings. ${question}`);
-      if (doubtful) throw invalid(`"${doubtful}" can be read two ways. ${question}`);
+      if (doubtful) throw invalid(`${doubtful} can be read two ways. ${question}`);
       return first;
     },
   };
@@ -36,10 +36,10 @@ export function createConventions() {
   );
   return {
     seeDate: dates.see,
-    seeNumber(text, separator) {
+    seeNumber(text, separator, line) {
       // Only the locales that separate with semicolons also group thousands with a point.
       const plain = separator !== ';' && /^[^.,]*\.\d{3}$/.test(text);
-      if (!plain) numbers.see(text);
+      if (!plain) numbers.see(text, line);
     },
     settle: ({ dateOrder, decimal }) => ({
       dateOrder: dateOrder ?? dates.result(),

@@ -1,3 +1,5 @@
+import { DAY, toInstant } from '@fmd/core/time.js';
+
 const MONTHS = [
   'jan ene gen',
   'feb fev',
@@ -14,7 +16,10 @@ const MONTHS = [
 ].map((names) => names.split(' '));
 
 const CLOCK =
-  /(?:T|,? +|^)(\d\d?):(\d\d)(?::(\d\d)(?:[.,](\d{1,9}))?)? ?([ap]m)? ?(Z|UTC|GMT)?(?:([+-])(\d\d):?(\d\d)?)?$/i;
+  /(?:T|,?\s+|^)(\d\d?):(\d\d)(?::(\d\d)(?:[.,](\d{1,9}))?)?\s?([ap]\.?m\.?)? ?(Z|UTC|GMT)?(?:([+-])(\d\d):?(\d\d)?)?$/i;
+const COMPACT_CLOCK = /^((?:19|20)\d{6})[ T]?(\d\d)(\d\d)(\d\d)?(Z?)$/;
+const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /i;
+const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
 const YEAR_LAST = /^(\d\d?)([-./])(\d\d?)\2(\d{4}|\d\d)(?!\d)/;
 const two = (number) => String(number).padStart(2, '0');
 
@@ -31,20 +36,50 @@ function monthNamed(word) {
   return MONTHS.findIndex((names) => names.some((name) => bare.startsWith(name))) + 1;
 }
 
-function readCalendarDay(text, order) {
+function readDayInWords(text) {
+  const words = text.replace(WEEKDAY, '').replace(/(?<=\d)(st|nd|rd|th|er)\b| de\b/gi, '');
+  let parts = /^(\d\d?)[-./ ]*(\p{L}+)[-./, ]*(\d{4}|\d\d)$/u.exec(words);
+  if (parts) return toDay(parts[3], monthNamed(parts[2]), +parts[1]);
+  parts = /^(\p{L}+)[-./ ]+(\d\d?)[-/, ]+(\d{4}|\d\d)$/u.exec(words);
+  if (parts) return toDay(parts[3], monthNamed(parts[1]), +parts[2]);
+  parts = /^(\d{4})[-./ ](\p{L}+)[-./ ](\d\d?)$/u.exec(words);
+  return parts && toDay(parts[1], monthNamed(parts[2]), +parts[3]);
+}
+
+function parseCalendarDay(text, order) {
   let parts = /^(\d{4})[-./](\d\d?)[-./](\d\d?)$/.exec(text) ?? /^(\d{4})(\d\d)(\d\d)$/.exec(text);
   if (parts) return toDay(parts[1], +parts[2], +parts[3]);
-  if ((parts = YEAR_LAST.exec(text))?.[0] === text) {
-    const [, first, mark, second, year] = parts;
-    const settled = order ?? (mark === '.' ? 'dmy' : dateOrderOf(text));
-    if (settled === 'either') return null;
-    return settled === 'mdy' ? toDay(year, +first, +second) : toDay(year, +second, +first);
+  if ((parts = YEAR_LAST.exec(text))?.[0] !== text) return readDayInWords(text);
+  const [, first, , second, year] = parts;
+  const settled = order ?? dateOrderOf(text);
+  if (settled === 'either') return null;
+  return settled === 'mdy' ? toDay(year, +first, +second) : toDay(year, +second, +first);
+}
+
+// An intraday file names the same day a thousand times running.
+let recent = {};
+function readCalendarDay(text, order) {
+  if (recent.text !== text || recent.order !== order) {
+    recent = { text, order, day: parseCalendarDay(text, order) };
   }
-  if ((parts = /^(\d\d?)[-./ ]+(\p{L}+)[-./, ]+(\d{4}|\d\d)$/u.exec(text))) {
-    return toDay(parts[3], monthNamed(parts[2]), +parts[1]);
+  return recent.day;
+}
+
+/** Rewrites the dates that are written as bare numbers, and leaves any other text as it is. */
+function spellOut(text) {
+  const compact = COMPACT_CLOCK.exec(text);
+  if (compact) {
+    const [, day, hours, minutes, seconds = '00', utc] = compact;
+    return `${day} ${hours}:${minutes}:${seconds}${utc}`;
   }
-  parts = /^(?:\p{L}+, )?(\p{L}+)\.? (\d\d?),? (\d{4})$/u.exec(text);
-  return parts && toDay(parts[3], monthNamed(parts[1]), +parts[2]);
+  // A spreadsheet counts days. These are the years 1954 to 2064.
+  if (/^[2-5]\d{4}(\.\d+)?$/.test(text)) {
+    const written = toInstant(SPREADSHEET_EPOCH + Math.round((text * DAY) / 1000) * 1000);
+    return written.slice(0, text.includes('.') ? 19 : 10);
+  }
+  // Unix time, from seconds to nanoseconds.
+  const [, seconds, finer] = /^(\d{9,10}?)((?:\d{3}){0,3})(?:\.0+)?$/.exec(text) ?? [];
+  return seconds ? toInstant(seconds * 1000 + Number(finer.slice(0, 3))) : text;
 }
 
 /** The order that a date proves: 'dmy', 'mdy', 'either' (as `03/04/2025`), or null if it needs none. */
@@ -59,11 +94,9 @@ export function dateOrderOf(text) {
  * A date with or without a time: `{ day, clock, offset }`, or null. `day` is as written, `clock` is
  * milliseconds into it and `offset` milliseconds east of UTC; each is null if the text has none.
  */
-export function readStamp(text, order) {
-  if (!text || text.length > 60) return null;
-  if (/^(\d{9,10}|\d{12,13})$/.test(text) && !/^(19|20)\d{10}$/.test(text)) {
-    return readStamp(new Date(text.length > 10 ? +text : text * 1000).toISOString());
-  }
+export function readStamp(cell, order) {
+  if (!cell || cell.length > 60) return null;
+  const text = cell.includes(':') ? cell : spellOut(cell);
   const time = text.includes(':') ? CLOCK.exec(text) : null;
   const day = readCalendarDay(time ? text.slice(0, time.index) : text, order);
   if (!day || !time) return day && { day, clock: null, offset: null };

@@ -16,11 +16,13 @@ export function createLocalTime(zone, { newestFirst = false } = {}) {
 
     /** Null for a time that the clocks skipped. A time that they repeat is taken in its turn. */
     instantOf({ day, clock, offset }) {
-      const wall = Date.parse(day) + clock;
-      if (offset !== null) return wall - offset;
       if (around.day !== day) {
-        around = { day, before: offsetAt(wall - 2 * DAY), after: offsetAt(wall + 2 * DAY) };
+        const midnight = Date.parse(day);
+        const [before, after] = [offsetAt(midnight - DAY), offsetAt(midnight + 2 * DAY)];
+        around = { day, midnight, before, after };
       }
+      const wall = around.midnight + clock;
+      if (offset !== null) return wall - offset;
       if (around.before === around.after) return wall - around.before;
       const [early, late] = [wall - around.before, wall - around.after].filter(
         (instant) => instant + offsetAt(instant) === wall,

@@ -1,10 +1,17 @@
-const MISSING = /^(|-+|–|—|\.|null|nan|n\/?a|#n\/a|none)$/i;
+const MISSING = /^(|-+|–|—|\.|null|nan|n[/.]?[ad]\.?|#n\/a.*|#nv|none)$/i;
 const PLAIN = /^-?(0|[1-9]\d{0,17})(\.\d{1,18})?$/;
 const SHAPES = {
-  '.': /^([+-]?)([1-9]\d{0,2}(?:,\d{2,3})*,\d{3}|\d*)(?:\.(\d+))?(?:e([+-]?\d\d?)|([kmb]))?$/i,
-  ',': /^([+-]?)([1-9]\d{0,2}(?:\.\d{3})+|\d*)(?:,(\d+))?(?:e([+-]?\d\d?)|([kmb]))?$/i,
+  '.': /^([+-]?)([1-9]\d{0,2}(?:,\d{2,3})*,\d{3}|\d*)(?:\.(\d+))?(?:e([+-]?\d\d?)|([kmbt]))?$/i,
+  ',': /^([+-]?)([1-9]\d{0,2}(?:\.\d{3})+|\d*)(?:,(\d+))?(?:e([+-]?\d\d?)|([kmbt]))?$/i,
 };
-const POWERS = { k: 3, m: 6, b: 9 };
+const POWERS = { k: 3, m: 6, b: 9, t: 12 };
+
+/** Drops currency, spaces and Swiss apostrophes, and brings an accountant's minus to the front. */
+const undress = (text) =>
+  text
+    .replace(/^(?:[A-Z]{3}\s?|[A-Z]{1,2}(?=\$))|\s[A-Z]{3}$|[\s\p{Sc}%'’]/gu, '')
+    .replace('−', '-')
+    .replace(/^\((.+)\)$|^([^-]+)-$/, '-$1$2');
 
 /** Whether a cell says that it has no figure. */
 export const isMissing = (text) => text === undefined || MISSING.test(text);
@@ -13,7 +20,7 @@ export const isMissing = (text) => text === undefined || MISSING.test(text);
 export function readNumber(text, decimalMark = '.') {
   if (decimalMark === '.' && PLAIN.test(text)) return text;
   if (text === undefined || text.length > 60) return null;
-  const bare = text.replace(/[\s$€£¥₹%'’]/g, '').replace('−', '-');
+  const bare = undress(text);
   const [, sign, grouped, fraction = '', exponent, suffix] = SHAPES[decimalMark].exec(bare) ?? [];
   if (!grouped && !fraction) return null;
   const whole = grouped.replace(/\D/g, '');
@@ -28,6 +35,7 @@ export function readNumber(text, decimalMark = '.') {
 /** The decimal mark that a cell proves: '.', ',', 'either' (as `1,234`), or null for no evidence. */
 export function decimalMarkOf(text) {
   if (!text || !/[.,]/.test(text)) return null;
+  if (/^\d+\.(\d\d?|\d{4,18})$/.test(text)) return '.';
   const [point, comma] = [readNumber(text, '.'), readNumber(text, ',')];
   if (point && comma) return 'either';
   return (point && '.') || (comma && ',') || null;

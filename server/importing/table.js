@@ -1,115 +1,106 @@
-import { createReadStream } from 'node:fs';
-import { readFile } from 'node:fs/promises';
-import { Readable, pipeline } from 'node:stream';
 import { invalid } from '@fmd/core/errors.js';
-import { parse } from 'csv-parse';
-import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
+import { readLines } from './lines.js';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const HEADER_WITHIN = 30;
-const LONGEST_ROW = 65_536;
-const LARGEST_ZIPPED = 64 * 2 ** 20;
+const EMPTY_ROW = /^[\s,;|"]*$/;
 
 /** A heading without case, accents, spaces or punctuation: `<Adj. Close>` is `adjclose`. */
 export const headingKey = (text) =>
   text
     .normalize('NFD')
     .toLowerCase()
-    .replace(/[^a-z0-9]/g, '');
+    .replace(/[^a-z0-9\uFFFD]/g, '');
 
-async function openBytes(file) {
-  if (!/\.zip$/i.test(file)) return createReadStream(file);
-  let entries = 0;
-  const filter = ({ name, originalSize }) => {
-    if (!/^(?!__MACOSX).*\.(csv|txt)$/i.test(name)) return false;
-    if (originalSize > LARGEST_ZIPPED) throw invalid('The zipped table is over 64 MB. Unzip it.');
-    return ++entries === 1;
-  };
-  const [bytes] = Object.values(unzipSync(await readFile(file), { filter }));
-  if (entries !== 1) throw invalid('The zip must hold exactly one .csv or .txt file.');
-  return Readable.from([Buffer.from(bytes)]);
-}
+/** Without what surrounds the name in `Close (USD)`, `4. close` and `AAPL.Close`. */
+const bareKey = (text) => headingKey(text.replace(/\(.*\)|\[.*\]|^\d\. |^\S+\.(?=\w{3})/g, ''));
+
+/** U+FFFD stands for an accented letter that was saved in a legacy code page. */
+const spells = (key, name) =>
+  key.length === name.length &&
+  [...key].every((letter, place) => letter === name[place] || letter === '\uFFFD');
 
 /** Quotes never span lines here, so one stray quote costs one row and not the rest of the file. */
-async function* readLines(file) {
-  const lines = parse({
-    bom: true,
-    delimiter: '\u0001',
-    quote: false,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    relax_column_count: true,
-    max_record_size: LONGEST_ROW,
-  });
-  pipeline(await openBytes(file), lines, () => {});
-  let line = 0;
-  try {
-    for await (const [text] of lines) yield { line: ++line, text };
-  } catch (error) {
-    throw error.code === 'CSV_MAX_RECORD_SIZE' ? invalid('A row is longer than 64 KB.') : error;
-  }
-}
-
 function splitCells(text, delimiter) {
-  const cells = text.includes('"')
-    ? Papa.parse(text, { delimiter, newline: '\n' }).data[0]
-    : text.split(delimiter);
-  return cells.map((cell) => cell.trim());
+  if (!text.includes('"')) return text.split(delimiter).map((cell) => cell.trim());
+  // Papa sees a quote only at the very start of a cell.
+  const tight = text.replaceAll(`${delimiter} "`, `${delimiter}"`).replace(/^ +/, '');
+  return Papa.parse(tight, { delimiter, newline: '\n' }).data[0].map((cell) => cell.trim());
 }
 
 function findColumns(headings, columns) {
-  const keys = headings.map(headingKey);
+  const spellings = [headings.map(headingKey), headings.map(bareKey)];
   return Object.entries(columns).flatMap(([field, names]) => {
-    const name = names.map(headingKey).find((key) => keys.includes(key));
-    return name ? [[field, keys.indexOf(name)]] : [];
+    const place = names
+      .map(headingKey)
+      .flatMap((name) => spellings.map((keys) => keys.findIndex((key) => spells(key, name))))
+      .find((found) => found >= 0);
+    return place === undefined ? [] : [[field, place]];
   });
+}
+
+/** The layout that a line shows, if it is the header or, with `given` headings, the first row. */
+function findLayout(text, { columns, required, headings: given }) {
+  const splits = SEPARATORS.map((separator) => ({ separator, cells: splitCells(text, separator) }));
+  for (const { separator, cells } of splits.sort((a, b) => b.cells.length - a.cells.length)) {
+    if (given && (cells.length < given.length || !cells.some((cell) => /^\W?\d/.test(cell)))) {
+      continue;
+    }
+    const unnamed = cells.slice(given?.length).map((cell) => cell && '-');
+    const headings = given ? [...given, ...unnamed] : cells;
+    const places = findColumns(headings, columns);
+    if (required.every((field) => places.some(([found]) => found === field))) {
+      return { headings, separator, places, text };
+    }
+  }
+  return null;
+}
+
+/** As `readTable`, but yields arrays of rows, for files where the cost of each row counts. */
+export async function* readTableInBatches(file, table) {
+  const { required, headings: given, hint = '' } = table;
+  let layout;
+  let line = 0;
+
+  for await (const lines of readLines(file)) {
+    const rows = [];
+    for (const text of lines) {
+      line += 1;
+      if (EMPTY_ROW.test(text)) continue;
+      if (!layout && line <= HEADER_WITHIN) layout = findLayout(text, table);
+      // Files that were joined end to end repeat their header.
+      if (!layout || (!given && text === layout.text)) continue;
+      const { headings, separator, places } = layout;
+      const cells = splitCells(text, separator);
+      const values = {};
+      for (const [field, place] of places) values[field] = cells[place];
+      rows.push({ line, values, cells, headings, separator });
+    }
+    if (!layout && line >= HEADER_WITHIN) break;
+    yield rows;
+  }
+  if (layout) return;
+  const wanted = given
+    ? `row that fits the columns named, which must include ${required.join(' and ')},`
+    : `header with ${required.join(' and ')}`;
+  throw invalid(`No ${wanted} in the first ${HEADER_WITHIN} lines.${hint}`);
 }
 
 /**
  * Streams a table as people save it: any of four separators, titles above the header, empty rows.
  * `columns` maps each field to the headings that may name it, best first. The header is the first
- * row with all `required` fields; `headings` stands in for a file that has none.
+ * row with all `required` fields; `headings` names the leading columns in its place.
  * Yields `{ line, values, cells, headings, separator }`; a field that the row lacks is undefined.
  */
-export async function* readTable(file, { columns, required, headings: given, hint = '' }) {
-  let header;
-  const asHeader = (headings, separator) => {
-    const places = findColumns(headings, columns);
-    const whole = required.every((field) => places.some(([found]) => found === field));
-    return whole && { headings, separator, places };
-  };
-  const widestFirst = (text) =>
-    SEPARATORS.map((separator) => [splitCells(text, separator), separator]).sort(
-      ([a], [b]) => b.length - a.length,
-    );
-
-  for await (const { line, text } of readLines(file)) {
-    if (!header && line > HEADER_WITHIN) break;
-    if (/^[\s,;|"]*$/.test(text)) continue;
-    if (!header) {
-      header = widestFirst(text)
-        .map(([cells, separator]) =>
-          given
-            ? cells.length === given.length && asHeader(given, separator)
-            : asHeader(cells, separator),
-        )
-        .find(Boolean);
-      if (!header || !given) continue;
-    }
-    const cells = splitCells(text, header.separator);
-    const values = {};
-    for (const [field, place] of header.places) values[field] = cells[place];
-    yield { line, values, cells, headings: header.headings, separator: header.separator };
-  }
-  if (!header) {
-    throw invalid(
-      `No header with ${required.join(' and ')} in the first ${HEADER_WITHIN} lines.${hint}`,
-    );
-  }
+export async function* readTable(file, table) {
+  for await (const rows of readTableInBatches(file, table)) yield* rows;
 }
 
 /** Whether a row's cells have slipped against the header, so that no column can be trusted. */
-export function isRagged({ cells, headings }) {
+export function isRagged({ cells, headings, separator }) {
   const named = headings.findLastIndex(Boolean) + 1;
-  return cells.length < named || cells.findLastIndex(Boolean) >= named;
+  const spare = cells.findLastIndex(Boolean) + 1 - named;
+  // An unquoted number can hold a comma. Elsewhere a spare cell is a column without a heading.
+  return cells.length < named || spare > (separator === ',' ? 0 : 1);
 }

@@ -6,10 +6,20 @@ const given = (record) =>
   Object.fromEntries(Object.entries(record ?? {}).filter(([, value]) => value != null));
 const fromRow = ({ details, ...columns }) => ({ ...JSON.parse(details), ...columns });
 
+/** An instrument known only from a bar file has its symbol for a name, and ISO's codes for none. */
+const stated = ({ name, currency, exchange, ...record } = {}) =>
+  given({
+    ...record,
+    name: name === record.ric ? null : name,
+    currency: currency === 'XXX' ? null : currency,
+    exchange: exchange === 'XXXX' ? null : exchange,
+  });
+
 /** A field left out never erases a stored one, and a `guessed` one only fills a gap. */
 const merge = (stored, { guessed, ...record }) => ({
+  ...stored,
   ...guessed,
-  ...given(stored),
+  ...stated(stored),
   ...given(record),
 });
 

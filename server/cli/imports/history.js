@@ -22,7 +22,13 @@ export function register(parent) {
   withConventions(importCommand(parent, 'bars', "one instrument's daily or intraday bars", bars))
     .requiredOption('--ric <ric>', 'the instrument, which is added if new')
     .option('--tz <zone>', 'the zone of times that name none, such as America/New_York')
-    .option('--columns <names>', 'every column in order, such as date,open,high,low,close,-')
+    .option('--columns <names>', 'the columns in order, such as date,open,high,low,close')
+    .addOption(
+      new Option('--adjusted <answer>', 'whether prices allow for splits').choices(['yes', 'no']),
+    )
+    .addOption(
+      new Option('--interval <kind>', 'where the file misleads').choices(['daily', 'intraday']),
+    )
     .option('--name <name>', "the instrument's name")
     .option('--asset-class <class>', 'its asset class')
     .option('--currency <code>', 'its currency')

@@ -6,13 +6,18 @@ const US_GAAP = {
     'SalesRevenueNet',
     'RevenueFromContractWithCustomerIncludingAssessedTax',
     'RegulatedAndUnregulatedOperatingRevenue',
+    'RealEstateRevenueNet',
   ],
   netInterestIncome: ['InterestIncomeExpenseNet'],
   noninterestIncome: ['NoninterestIncome'],
   costOfRevenue: ['CostOfRevenue', 'CostOfGoodsAndServicesSold', 'CostOfGoodsSold'],
   grossProfit: ['GrossProfit'],
-  researchAndDevelopment: ['ResearchAndDevelopmentExpense'],
+  researchAndDevelopment: [
+    'ResearchAndDevelopmentExpense',
+    'ResearchAndDevelopmentExpenseExcludingAcquiredInProcessCost',
+  ],
   sellingAndAdministrative: ['SellingGeneralAndAdministrativeExpense'],
+  creditLosses: ['ProvisionForLoanLeaseAndOtherLosses', 'ProvisionForLoanAndLeaseLosses'],
   noninterestExpense: ['NoninterestExpense'],
   operatingIncome: ['OperatingIncomeLoss'],
   pretaxIncome: [
@@ -23,8 +28,11 @@ const US_GAAP = {
   netIncome: ['NetIncomeLoss', 'NetIncomeLossAvailableToCommonStockholdersBasic', 'ProfitLoss'],
   basicEps: ['EarningsPerShareBasic', 'EarningsPerShareBasicAndDiluted'],
   dilutedEps: ['EarningsPerShareDiluted', 'EarningsPerShareBasicAndDiluted'],
-  dilutedShares: ['WeightedAverageNumberOfDilutedSharesOutstanding'],
-  cash: ['CashAndCashEquivalentsAtCarryingValue', 'CashAndDueFromBanks'],
+  dilutedShares: [
+    'WeightedAverageNumberOfDilutedSharesOutstanding',
+    'WeightedAverageNumberOfShareOutstandingBasicAndDiluted',
+  ],
+  cash: ['CashAndCashEquivalentsAtCarryingValue', 'CashAndDueFromBanks', 'Cash'],
   receivables: ['AccountsReceivableNetCurrent'],
   inventory: ['InventoryNet'],
   currentAssets: ['AssetsCurrent'],
@@ -112,6 +120,11 @@ const IFRS = {
 
 const TAXONOMIES = { 'us-gaap': US_GAAP, 'ifrs-full': IFRS };
 
+export const CONTRACT_REVENUE = [
+  'us-gaap:RevenueFromContractWithCustomerExcludingAssessedTax',
+  'us-gaap:RevenueFromContractWithCustomerIncludingAssessedTax',
+  'ifrs-full:RevenueFromContractsWithCustomers',
+];
 export const COVER_SHARES = 'dei:EntityCommonStockSharesOutstanding';
 export const BALANCE_SHARES = 'us-gaap:CommonStockSharesOutstanding';
 

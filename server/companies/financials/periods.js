@@ -1,15 +1,11 @@
-import { DAY, toUtcDay } from '@fmd/core/time.js';
+import { addDays, daysBetween } from '@fmd/core/time.js';
 import { groupBy } from './group.js';
 
 const YEAR_DAYS = 365.25;
 
-export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY;
-export const addDays = (day, days) => toUtcDay(Date.parse(day) + days * DAY);
-
-const lasts = (least, most) => (period) => {
-  const days = daysBetween(period.start, period.end) + 1;
-  return days >= least && days <= most;
-};
+const lengthOf = ({ start, end }) => daysBetween(start, end) + 1;
+const lasts = (least, most) => (period) => lengthOf(period) >= least && lengthOf(period) <= most;
+const newestFirst = (a, b) => b.end.localeCompare(a.end);
 const isYear = lasts(350, 380);
 // Retailers have quarters of 12, 16 and 17 weeks.
 const isQuarter = lasts(77, 120);
@@ -22,10 +18,15 @@ export function commonest(values) {
   return groups.sort((a, b) => b.length - a.length)[0]?.[0];
 }
 
+/** Newest first. Filings misdate a period by a day or two, and then the commoner dates stand. */
 function distinctPeriods(spans) {
-  return [...groupBy(spans, (span) => span.end)]
-    .map(([end, group]) => ({ start: commonest(group.map((span) => span.start)), end }))
-    .sort((a, b) => b.end.localeCompare(a.end));
+  const periods = [];
+  const byEnd = [...groupBy(spans, (span) => span.end)].sort(([, a], [, b]) => b.length - a.length);
+  for (const [end, group] of byEnd) {
+    if (periods.some((period) => Math.abs(daysBetween(period.end, end)) < 7)) continue;
+    periods.push({ start: commonest(group.map((span) => span.start)), end });
+  }
+  return periods.sort(newestFirst);
 }
 
 /** Each filing's newest fact: the only one that the filing's `fy` and `fp` describe. */
@@ -38,36 +39,69 @@ const ownPeriods = (facts) =>
 const closingMonth = (end) => addDays(end, -14).slice(5, 7);
 const closingYear = (end) => Number(addDays(end, -14).slice(0, 4));
 
+/** The short periods that bridge a change of year end, each of which has a report of its own. */
+function transitionPeriods(facts, years) {
+  const starts = new Set(years.map(({ end }) => addDays(end, 1)));
+  const reports = groupBy(
+    facts.filter(({ form }) => /^10-[KQ]T/.test(form)),
+    (fact) => fact.filing,
+  );
+  const spans = [...reports.values()].flatMap((group) => {
+    const [{ end }] = group.toSorted(newestFirst);
+    return group.filter((fact) => fact.end === end && starts.has(fact.start) && !isYear(fact));
+  });
+  return distinctPeriods(spans).map((period) => ({
+    label: `TP${closingYear(period.end)}`,
+    fiscalYear: closingYear(period.end),
+    transition: true,
+    ...period,
+  }));
+}
+
 /** Fiscal years, newest first, numbered as the company numbers those that end in the same month. */
 export function fiscalYears(facts) {
   const yearly = facts.filter(isFiscalYear);
   const own = ownPeriods(yearly).filter(({ fy, end }) => Math.abs(fy - closingYear(end)) <= 1);
-  return distinctPeriods(yearly).map((period) => {
+  const years = distinctPeriods(yearly).map((period) => {
     const offsets = own
       .filter(({ end }) => closingMonth(end) === closingMonth(period.end))
       .map(({ fy, end }) => fy - closingYear(end));
     const fiscalYear = closingYear(period.end) + (commonest(offsets) ?? 0);
     return { label: `FY${fiscalYear}`, fiscalYear, ...period };
   });
+  const transitions = transitionPeriods(facts, years);
+  // A transition report may also recast the twelve months that end with it.
+  const whole = years.filter(({ end }) => !transitions.some((period) => period.end === end));
+  return [...whole, ...transitions].sort(newestFirst);
 }
 
-/** The quarters that lie between two year-to-date figures, such as the fourth. */
+/** The quarters that end a year-to-date figure, such as the fourth. */
 function impliedQuarters(facts) {
-  return [...groupBy(facts, (fact) => fact.start).values()].flatMap((group) => {
-    const ends = [...new Set(group.map((fact) => fact.end))].sort();
-    return ends.slice(1).map((end, index) => ({ start: addDays(ends[index], 1), end }));
-  });
+  const ends = [...new Set(facts.map((fact) => fact.end))];
+  const toDate = groupBy(facts, ({ start, end }) => [start, end].join());
+  return [...toDate.values()].flatMap(([{ start, end }]) =>
+    ends
+      .filter((earlier) => start < earlier && earlier < end)
+      .map((earlier) => ({ start: addDays(earlier, 1), end })),
+  );
 }
 
 function quarterLabel(quarter, years, own) {
-  const year = years.find(({ start }) => start < quarter.end) ?? years.at(-1);
-  if (!year) {
-    const tagged = own.find(({ end, fy, fp }) => end === quarter.end && fy && /^Q\d$/.test(fp));
-    return tagged ? `${tagged.fp} FY${tagged.fy}` : 'Quarter';
-  }
-  const passed = Math.round(daysBetween(year.start, quarter.end) / (YEAR_DAYS / 4)) - 1;
+  const quartersSince = (day) => Math.round(daysBetween(day, quarter.end) / (YEAR_DAYS / 4));
+  const middle = addDays(quarter.end, -45);
+  const within = years.findLast(({ start, end }) => start <= middle && middle <= end);
+  if (within) return `Q${Math.max(quartersSince(within.start), 1)} ${within.label}`;
+
+  const tagged = own.find(({ end, fy, fp }) => end === quarter.end && fy && /^Q\d$/.test(fp));
+  const asTagged = tagged ? `${tagged.fp} FY${tagged.fy}` : 'Quarter';
+  const nearest = years.find(({ end }) => end < middle) ?? years.at(-1);
+  if (!nearest) return asTagged;
+  const passed = quartersSince(nearest.end) - 1;
   const yearsOn = Math.floor(passed / 4);
-  return `Q${passed - yearsOn * 4 + 1} FY${year.fiscalYear + yearsOn}`;
+  const number = `Q${passed - yearsOn * 4 + 1}`;
+  // The company counts its quarters otherwise only once it has moved its year end.
+  if (tagged && (nearest.transition || tagged.fp !== number)) return asTagged;
+  return `${number} FY${nearest.fiscalYear + yearsOn + 1}`;
 }
 
 export function fiscalQuarters(facts, years) {
@@ -81,5 +115,10 @@ export function fiscalQuarters(facts, years) {
   }));
 }
 
+/** The period of about the same length that ended a year earlier. */
 export const yearBefore = (period, periods) =>
-  periods.find(({ end }) => Math.abs(daysBetween(end, period.end) - YEAR_DAYS) < 15);
+  periods.find(
+    (other) =>
+      Math.abs(daysBetween(other.end, period.end) - YEAR_DAYS) < 15 &&
+      Math.abs(lengthOf(other) - lengthOf(period)) < 15,
+  );

@@ -1,14 +1,17 @@
-import { Decimal } from '@fmd/core/decimal.js';
+import { Decimal, toPlaces } from '@fmd/core/decimal.js';
 import { LINES } from '@fmd/core/financials.js';
 import { pctChange } from '@fmd/core/quotes/arithmetic.js';
-import { BALANCE_SHARES, conceptsOf, COVER_SHARES } from './concepts.js';
-import { byFiling, createFigureReader } from './figures.js';
-import { commonest, daysBetween, fiscalQuarters, fiscalYears, yearBefore } from './periods.js';
+import { daysBetween } from '@fmd/core/time.js';
+import { BALANCE_SHARES, conceptsOf, CONTRACT_REVENUE, COVER_SHARES } from './concepts.js';
+import { byFiling, createFigureReader, deriveFigure } from './figures.js';
+import { commonest, fiscalQuarters, fiscalYears, yearBefore } from './periods.js';
+import { createShareBaseMarker } from './share-bases.js';
 
-const PERIOD_CONCEPTS = new Set(
-  ['revenue', 'netIncome', 'operatingCashFlow'].flatMap((key) => conceptsOf(key)),
-);
-const SHARE_BASE_JUMP = 1.2;
+// A period counts once it has one of these.
+const PERIOD_LINES = ['revenue', 'netIncome', 'operatingCashFlow'];
+const PERIOD_CONCEPTS = new Set(PERIOD_LINES.flatMap((key) => conceptsOf(key)));
+const BANK_CONCEPTS = new Set(['deposits', 'noninterestIncome'].flatMap((key) => conceptsOf(key)));
+const REVENUE = LINES.find(({ key }) => key === 'revenue');
 const SHARE_COUNT_MAX_AGE_DAYS = 400;
 
 /** The newest filing sets the currency, so convenience translations and old currencies stay out. */
@@ -22,55 +25,53 @@ function reportingBasis(amounts) {
   };
 }
 
-function shareCount({ dilutedShares, dilutedEps, netIncome }) {
-  if (dilutedShares) return Number(dilutedShares.value);
-  // An EPS of a few cents is too coarse to tell a share count from.
-  if (!netIncome || !dilutedEps || Math.abs(dilutedEps.value) < 0.1) return null;
-  return Math.abs(netIncome.value / dilutedEps.value);
+/** A line that no filing states, as the sum of others. `signs` maps their keys to 1 or -1. */
+function sumOfLines(lines, signs) {
+  const parts = LINES.filter(({ key }) => key in signs);
+  if (!parts.every(({ key }) => lines[key])) return null;
+  const terms = parts.map(({ key, label }) => ({ ...lines[key], label, sign: signs[key] }));
+  return { ...deriveFigure(terms), concept: terms.map(({ concept }) => concept).join(', ') };
 }
 
-/** A split restates only the last few periods. `shareBase` is 0 for the newest and rises at each jump. */
-function markShareBases(periods) {
-  let base = 0;
-  let newer = null;
-  for (const period of periods) {
-    const count = shareCount(period.lines);
-    if (count && newer && Math.max(count / newer, newer / count) > SHARE_BASE_JUMP) base += 1;
-    newer = count || newer;
-    period.shareBase = base;
+function readLines(span, figure, { derive, bank }) {
+  const lines = {};
+  for (const line of LINES) {
+    if (bank || !line.banksOnly) lines[line.key] = figure(line, span, { derive });
   }
+  // A bank's revenue from contracts is only its fees.
+  if (
+    lines.netInterestIncome &&
+    (!lines.revenue || CONTRACT_REVENUE.includes(lines.revenue.concept))
+  ) {
+    lines.revenue =
+      figure(REVENUE, span, { derive, except: CONTRACT_REVENUE }) ??
+      sumOfLines(lines, { netInterestIncome: 1, noninterestIncome: 1 });
+  }
+  lines.freeCashFlow = bank
+    ? null
+    : sumOfLines(lines, { operatingCashFlow: 1, capitalExpenditure: -1 });
+  return Object.fromEntries(Object.entries(lines).filter(([, found]) => found));
 }
 
 function addRatios(period, earlier) {
   const revenue = period.lines.revenue?.value;
-  for (const { key, kind, margin } of LINES) {
+  for (const { key, margin } of LINES) {
     const figure = period.lines[key];
     if (!figure) continue;
-    const before = earlier?.lines[key]?.value;
-    const alike = kind === 'money' || earlier?.shareBase === period.shareBase;
-    figure.growth = alike && Number(before) > 0 ? pctChange(figure.value, before) : null;
+    const before = earlier?.lines[key];
+    const comparable = Number(before?.value) > 0 && before.shareBase === figure.shareBase;
+    figure.growth = comparable ? pctChange(figure.value, before.value) : null;
     if (margin && Number(revenue) > 0) {
-      figure.margin = new Decimal(figure.value).times(100).div(revenue).toDP(2).toFixed(2);
+      figure.margin = toPlaces(new Decimal(figure.value).times(100).div(revenue), 2);
     }
   }
-}
-
-function fillPeriods(spans, figure, options) {
-  const periods = spans.map((span) => ({
-    ...span,
-    lines: Object.fromEntries(
-      LINES.map((line) => [line.key, figure(line, span, options)]).filter(([, found]) => found),
-    ),
-  }));
-  markShareBases(periods);
-  for (const period of periods) addRatios(period, yearBefore(period, periods));
-  return periods;
 }
 
 /** The last four quarters when they are newer than the last year, and null if one is missing. */
 function trailing(key, annual, quarterly) {
   const four = quarterly.slice(0, 4);
-  if (!four.length || annual[0]?.end >= four[0].end) return annual[0]?.lines[key]?.value ?? null;
+  const year = annual[0]?.transition ? null : annual[0];
+  if (!four.length || year?.end >= four[0].end) return year?.lines[key]?.value ?? null;
   const whole =
     four.length === 4 &&
     daysBetween(four[3].start, four[0].end) < 380 &&
@@ -99,9 +100,24 @@ export function buildStatements(facts) {
   const { currency, foreignFiler } = basis;
   const durations = amounts.filter((fact) => fact.unit === currency);
   const figure = createFigureReader(facts, basis);
+  const markShareBases = createShareBaseMarker(facts);
+  const bank = facts.some(({ concept }) => BANK_CONCEPTS.has(concept));
+
+  function fill(spans, derive) {
+    const periods = spans
+      .map((span) => ({
+        ...span,
+        lines: readLines(span, figure, { derive, bank }),
+      }))
+      .filter(({ lines }) => PERIOD_LINES.some((key) => lines[key]));
+    markShareBases(periods);
+    for (const period of periods) addRatios(period, yearBefore(period, periods));
+    return periods;
+  }
+
   const years = fiscalYears(durations);
-  const annual = fillPeriods(years, figure, { derive: false });
-  const quarterly = fillPeriods(fiscalQuarters(durations, years), figure, { derive: true });
+  const annual = fill(years, false);
+  const quarterly = fill(fiscalQuarters(durations, years), true);
   const asOf = [annual[0]?.end, quarterly[0]?.end].filter(Boolean).sort().at(-1);
   if (!asOf) return null;
   const shares = latestShareCount(facts, asOf);
@@ -117,6 +133,8 @@ export function buildStatements(facts) {
       trailingNetIncome: trailing('netIncome', annual, quarterly),
       reportedShares: shares?.value ?? null,
       sharesAsOf: shares?.end ?? null,
+      // A balance sheet allows for any split up to its filing.
+      shareBaseDay: (shares?.concept === COVER_SHARES ? shares.end : shares?.filed) ?? null,
       singleClass: shares?.concept === COVER_SHARES,
     },
   };

@@ -1,4 +1,4 @@
-import { Decimal } from '@fmd/core/decimal.js';
+import { commonListings } from './listings.js';
 import { buildStatements } from './statements.js';
 
 const factKey = ({ concept, unit, start, end, filing }) =>
@@ -31,29 +31,8 @@ export async function saveFacts(trx, companyId, added) {
 export const readFinancials = async (db, companyId, period) =>
   (await readColumn(db, companyId, period)) ?? { currency: null, periods: [] };
 
-/**
- * `sharesOutstanding` is the count that a listed price may be multiplied by. It is null for a foreign
- * filer, whose listing may be a depositary receipt, and for several listed share classes.
- */
-export async function readFundamentals(db, companyId, listings, today) {
+/** Headline figures. `commonShares` are the `listings` whose price the share count may multiply. */
+export async function readFundamentals(db, companyId, listings) {
   const fundamentals = await readColumn(db, companyId, 'fundamentals');
-  if (!fundamentals) return null;
-  const { reportedShares, sharesAsOf, foreignFiler, singleClass } = fundamentals;
-  if (!reportedShares || foreignFiler || (!singleClass && listings.length > 1)) {
-    return { ...fundamentals, sharesOutstanding: null };
-  }
-  const splits = listings.length
-    ? await db
-        .selectFrom('splits')
-        .selectAll()
-        .where('ric', '=', listings[0].ric)
-        .where('day', '>', sharesAsOf)
-        .where('day', '<=', today)
-        .execute()
-    : [];
-  const shares = splits.reduce(
-    (count, split) => count.times(split.sharesAfter).div(split.sharesBefore),
-    new Decimal(reportedShares),
-  );
-  return { ...fundamentals, sharesOutstanding: shares.toFixed(0) };
+  return fundamentals && { ...fundamentals, commonShares: commonListings(listings, fundamentals) };
 }

@@ -1,10 +1,12 @@
 import { readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Decimal } from '@fmd/core/decimal.js';
+import { invalid } from '@fmd/core/errors.js';
+import { isDay } from '@fmd/core/instruments.js';
 import { KNOWN_CONCEPTS } from '../financials/concepts.js';
 import { buildStatements } from '../financials/statements.js';
 import { saveFacts } from '../financials/store.js';
-import { companyOfCik, isDay, readSecFile } from './company.js';
+import { companyOfCik, readSecFile } from './company.js';
 
 // Proxy statements and 8-Ks repeat figures, sometimes rounded or on another basis.
 const REPORT_FORM = /^(10-[KQ]T?|[24]0-F)(\/A)?$/;
@@ -21,14 +23,23 @@ function* entriesOf(taxonomies) {
 }
 
 function problemWith({ start, end, val, form, filed }) {
-  if (!Number.isFinite(val)) return 'Its value is not a number.';
-  if (![start ?? end, end, filed].every(isDay)) return 'A date is not YYYY-MM-DD.';
+  if (typeof val !== 'number' || Math.abs(val) >= 1e18) return 'Its value is not a number.';
+  const isDate = (day) => typeof day === 'string' && day > '1900' && day < '2200' && isDay(day);
+  if (![start ?? end, end, filed].every(isDate)) return 'A date is not YYYY-MM-DD.';
+  if (start > end) return 'It ends before it starts.';
   return typeof form === 'string' ? null : 'It names no form.';
+}
+
+function toFact(concept, unit, { start = null, end, val, form, filed, accn, fy, fp }) {
+  const value = new Decimal(val).toFixed();
+  const filing = typeof accn === 'string' ? accn : filed;
+  const tags = { fy: Number.isInteger(fy) ? fy : null, fp: typeof fp === 'string' ? fp : null };
+  return { concept, unit, start, end, value, form, filed, filing, ...tags };
 }
 
 async function importFile({ store }, file, report) {
   const document = await readSecFile(file);
-  if (!document.facts) throw new Error('It has no "facts". Use an SEC company facts file.');
+  if (!document.facts) throw invalid('It has no "facts". Use an SEC company facts file.');
   const facts = [];
   let read = 0;
   let skipped = 0;
@@ -40,14 +51,11 @@ async function importFile({ store }, file, report) {
       skipped += 1;
       report.skip(`a fact of ${concept}`, problem);
     } else if (REPORT_FORM.test(entry.form)) {
-      const { start = null, end, val, form, filed, accn, fy, fp } = entry;
-      const value = new Decimal(val).toFixed();
-      const filing = String(accn ?? filed);
-      facts.push({ concept, unit, start, end, value, form, filed, filing, fy, fp });
+      facts.push(toFact(concept, unit, entry));
     }
   }
   if (!buildStatements(facts)) {
-    throw new Error('It reports no fiscal year or quarter in US GAAP or IFRS.');
+    throw invalid('It reports no fiscal year or quarter in US GAAP or IFRS.');
   }
   const companyId = await companyOfCik(store, document.cik, document.entityName);
   await store.write((trx) => saveFacts(trx, companyId, facts));
@@ -69,6 +77,6 @@ export async function importFacts(platform, path, report) {
     }
     if (index % 100 === 99) report.progress(`${index + 1} of ${names.length} files`);
   }
-  if (!total.stored) throw new Error('The folder holds no company facts that can be read.');
+  if (!total.stored) throw invalid('The folder holds no company facts that can be read.');
   return total;
 }

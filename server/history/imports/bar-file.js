@@ -1,102 +1,63 @@
-import { invalid } from '@fmd/core/errors.js';
-import { createConventions } from '../../importing/conventions.js';
+import { Decimal } from '@fmd/core/decimal.js';
+import { DAY, toUtcDay } from '@fmd/core/time.js';
 import { readStamp } from '../../importing/dates.js';
 import { createLocalTime } from '../../importing/local-time.js';
 import { isMissing, readNumber } from '../../importing/numbers.js';
-import { isRagged, readTable } from '../../importing/table.js';
-import { PRICES } from '../bars.js';
+import { isRagged } from '../../importing/table.js';
+import { FIGURES, PRICES } from '../bars.js';
+import { stampText } from './columns.js';
 
-// Best first. yfinance heads its date column "Price", and German "Volumen" is often turnover.
-const HEADINGS = {
-  date: 'date datetime timestamp tradedate datum fecha data day opentime gmttime localtime time price',
-  time: 'time uhrzeit zeit heure hora ora tijd',
-  open: 'open openprice erster eroffnung eroeffnung eroffnungskurs ouverture ouv apertura abertura opening otwarcie',
-  high: 'high highprice hoch hochst tageshoch plushaut haut maximo maxima massimo hoog hoogste najwyzszy max',
-  low: 'low lowprice tief tiefst tagestief plusbas bas minimo minima laag laagste najnizszy min',
-  close:
-    'close closelast closeprice closingprice last lastprice pxlast schlusskurs schluss zuletzt letzter cloture dernier cierre ultimo chiusura fechamento slot slotkoers laatste zamkniecie price kurs nav adjclose value',
-  volume: 'stuecke stucke volume tickvol vol volumen volumi wolumen',
-  symbol: 'ticker symbol ric',
-  split: 'stocksplits',
-};
-const COLUMNS = Object.fromEntries(
-  Object.entries(HEADINGS).map(([field, names]) => [field, names.split(' ')]),
-);
-const FIGURES = [...PRICES, 'volume'];
+const MAY_BE_ZERO = ['rate', 'commodity', 'fixed_income'];
+const isZero = (price) => price !== null && Number(price) === 0;
 
-function readRows(file, { columns }) {
-  const named = columns?.split(',').map((name) => name.trim());
-  return readTable(file, {
-    columns: COLUMNS,
-    required: ['date', 'close'],
-    headings: named,
-    hint: ' Name every column in order, such as --columns date,open,high,low,close,volume.',
-  });
+/** New shares for each old one, from `5`, `0.1` or `3:2`. Sites write 0 or 1 on other days. */
+function readSplit(text, decimalMark) {
+  if (isMissing(text)) return null;
+  const [after, before = '1'] = text
+    .split(/[:/]|-?for-?/)
+    .map((part) => readNumber(part, decimalMark));
+  const real = Number(after) > 0 && Number(before) > 0 && !new Decimal(after).equals(before);
+  return real ? { sharesBefore: before, sharesAfter: after } : null;
 }
 
-const stampText = ({ date, time }) => (time && time !== date ? `${date} ${time}` : date);
+/** Gives `readBar(row)`: `{ bar }`, for a daily one also `split` and `adjustedClose`, or `{ problem }`. */
+export function createBarReader(survey, { venue, assetClass, tz, now }) {
+  const { dateOrder, decimalMark, intraday, localTime, withSeconds } = survey;
+  const zeroIsMissing = !MAY_BE_ZERO.includes(assetClass);
+  const latest = intraday ? now : toUtcDay(now + DAY);
+  const dayZone = tz ? localTime : createLocalTime(venue.timeZone);
 
-/** Reads the whole file once, so that a refusal comes before anything is stored. */
-export async function surveyBars(file, options) {
-  const conventions = createConventions();
-  const symbols = new Set();
-  const found = { intraday: false, zoneless: false, dated: 0 };
-  let [previous, rises] = [null, 0];
-
-  for await (const row of readRows(file, options)) {
-    if (isRagged(row)) continue;
-    const { values, separator } = row;
-    const text = stampText(values);
-    const stamp = readStamp(text, 'dmy') ?? readStamp(text, 'mdy');
-    if (!stamp) continue;
-    conventions.seeDate(text);
-    for (const field of FIGURES) conventions.seeNumber(values[field], separator);
-    if (values.symbol && symbols.add(values.symbol).size > 1) {
-      throw invalid(`The file mixes ${[...symbols].join(' and ')}. Import one instrument a file.`);
-    }
-    if (previous?.day === stamp.day && previous.clock !== stamp.clock) {
-      found.intraday = true;
-      rises += Math.sign(stamp.clock - previous.clock);
-    }
-    found.zoneless ||= stamp.offset === null;
-    found.dated += 1;
-    previous = stamp;
+  /** Charting sites time a daily bar at its session's opening, which may be the evening before. */
+  function tradingDayOf(stamp) {
+    if (!stamp.clock || stamp.offset === null) return stamp.day;
+    const instant = localTime.instantOf(stamp);
+    const { state, day } = venue.at(instant);
+    if (venue.known && !venue.neverCloses && state === 'open') return day;
+    return stamp.offset === 0 ? dayZone.dayOf(instant) : stamp.day;
   }
 
-  if (found.dated === 0) throw invalid('No row has a readable date and one cell for each column.');
-  if (found.intraday && found.zoneless && !options.tz) {
-    throw invalid('The times have no zone. Name it, such as --tz America/New_York or --tz UTC.');
-  }
-  return {
-    ...conventions.settle(options),
-    intraday: found.intraday,
-    localTime: createLocalTime(options.tz ?? 'UTC', { newestFirst: rises < 0 }),
+  return function readBar(row) {
+    if (isRagged(row)) return { problem: 'The cells do not match the header.' };
+    const { values } = row;
+    const stamp = readStamp(stampText(values, withSeconds), dateOrder);
+    if (!stamp) return { problem: 'The date cannot be read.' };
+    const time = intraday ? localTime.instantOf(stamp) : tradingDayOf(stamp);
+    if (time === null) return { problem: 'The clocks skipped this time.' };
+    if (time > latest) return { problem: 'The date is in the future.' };
+    if (isMissing(values.close)) return { problem: 'There is no close.' };
+
+    const bar = { time, open: null, high: null, low: null, close: null, volume: null };
+    for (const field of FIGURES) {
+      bar[field] = readNumber(values[field], decimalMark);
+      if (bar[field] === null && !isMissing(values[field])) {
+        return { problem: `The ${field} is not a number.` };
+      }
+    }
+    // Sites write 0 for a price that they lack, which would become the 52-week low.
+    for (const field of PRICES) if (zeroIsMissing && isZero(bar[field])) bar[field] = null;
+    if (bar.close === null) return { problem: 'The close is 0. For a rate, give --asset-class.' };
+    if (intraday) return { bar };
+    const adjustedClose = readNumber(values.adjustedClose, decimalMark);
+    return { bar, adjustedClose, split: readSplit(values.split, decimalMark) };
   };
-}
-
-function readBar(row, { dateOrder, decimalMark, intraday, localTime }) {
-  if (isRagged(row)) return { problem: 'The cells do not match the header.' };
-  const { values } = row;
-  const stamp = readStamp(stampText(values), dateOrder);
-  if (!stamp) return { problem: 'The date cannot be read.' };
-  if (isMissing(values.close)) return { problem: 'There is no close.' };
-
-  const bar = { time: stamp.day };
-  if (intraday) bar.time = localTime.instantOf(stamp);
-  else if (stamp.offset === 0 && stamp.clock)
-    bar.time = localTime.dayOf(localTime.instantOf(stamp));
-  if (bar.time === null) return { problem: 'The clocks skipped this time.' };
-
-  for (const field of FIGURES) {
-    if (isMissing(values[field])) continue;
-    bar[field] = readNumber(values[field], decimalMark);
-    if (bar[field] === null) return { problem: `The ${field} is not a number.` };
-  }
-  return { bar, marksSplit: /[1-9]/.test(values.split ?? '') };
-}
-
-/** Yields `{ line, bar, marksSplit }` or `{ line, problem }` for each row. */
-export async function* readBars(file, options, survey) {
-  for await (const row of readRows(file, options))
-    yield { line: row.line, ...readBar(row, survey) };
 }

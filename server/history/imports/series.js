@@ -1,12 +1,15 @@
 import { invalid } from '@fmd/core/errors.js';
+import { DAY, toUtcDay } from '@fmd/core/time.js';
 import { createConventions } from '../../importing/conventions.js';
 import { readDay } from '../../importing/dates.js';
 import { isMissing, readNumber } from '../../importing/numbers.js';
 import { isRagged, readTable } from '../../importing/table.js';
 import { saveInstruments } from '../../market/reference.js';
-import { createBarWriter } from './writer.js';
+import { BATCH, createBarWriter } from './writer.js';
 
-const TENOR = /^(\d{1,2}(?:\.\d)?) ?(w|m|y)(?:k|eeks?|o|onths?|r|ears?)?$/i;
+const TENOR = /^(\d{1,2}(?:\.\d)?)[-_ ]?(w|m|y)(?:k|eeks?|o|onths?|r|ears?)?$/i;
+const DATE_HEADINGS = ['date', 'datum', 'fecha', 'data'];
+const PROGRESS_EVERY = 2000;
 const UNITS = { W: 'Week', M: 'Month', Y: 'Year' };
 
 /** The ECB's reference rates: a column for each currency, in units per euro. */
@@ -15,7 +18,7 @@ export const ECB_RATES = {
   accepts: (value) => Number(value) > 0,
   instrumentOf(heading) {
     const currency = heading.toUpperCase();
-    if (!/^[A-Z]{3}$/.test(currency)) return null;
+    if (!/^(?!DAY|EUR)[A-Z]{3}$/.test(currency)) return null;
     const guessed = { name: `Euro / ${currency}`, assetClass: 'fx', currency, exchange: 'FX' };
     return { ric: `EUR/${currency}`, guessed };
   },
@@ -35,7 +38,7 @@ export const TREASURY_RATES = {
 };
 
 const readRows = (file) =>
-  readTable(file, { columns: { date: ['date', 'datum', 'fecha', 'data'] }, required: ['date'] });
+  readTable(file, { columns: { date: DATE_HEADINGS }, required: ['date'] });
 
 async function survey(file, source, options) {
   const conventions = createConventions();
@@ -46,9 +49,9 @@ async function survey(file, source, options) {
       .map((heading, place) => ({ heading, place, instrument: source.instrumentOf(heading) }))
       .filter(({ instrument }) => instrument);
     if (isRagged(row)) continue;
-    conventions.seeDate(row.values.date);
+    conventions.seeDate(row.values.date, row.line);
     for (const { place, instrument } of columns) {
-      conventions.seeNumber(row.cells[place], row.separator);
+      conventions.seeNumber(row.cells[place], row.separator, row.line);
       if (!isMissing(row.cells[place])) quoted.add(instrument);
     }
   }
@@ -56,36 +59,52 @@ async function survey(file, source, options) {
   return { columns, instruments: [...quoted], ...conventions.settle(options) };
 }
 
+function problemWith(row, time, latest) {
+  if (isRagged(row)) return 'The cells do not match the header.';
+  if (!time) return 'The date cannot be read.';
+  return time > latest ? 'The date is in the future.' : null;
+}
+
 /** Imports a table with a row for each day and a column for each instrument. Counts figures. */
-export async function importSeries(source, { store }, file, options, report) {
+export async function importSeries(source, { store, clock }, file, options, report) {
   const { columns, instruments, dateOrder, decimalMark } = await survey(file, source, options);
-  const writer = createBarWriter(store, 'dailyBars', report);
-  let skipped = 0;
-  let saved = false;
-  const skip = (line, reason) => {
+  // A reference rate must not replace a day's traded open, high, low and close.
+  const write = createBarWriter('dailyBars', { keepTraded: true });
+  const latest = toUtcDay(clock.now() + DAY);
+  const pending = new Map();
+  let [stored, skipped] = [0, 0];
+
+  function skip(line, reason) {
     skipped += 1;
     report.skip(`line ${line}`, reason);
-  };
+  }
+
+  async function flush() {
+    if (stored === 0) await saveInstruments(store, instruments);
+    await store.write((trx) => write(trx, [...pending.values()]));
+    stored += pending.size;
+    pending.clear();
+  }
 
   for await (const row of readRows(file)) {
     const time = readDay(row.values.date, dateOrder);
-    if (!time || isRagged(row)) {
-      skip(row.line, time ? 'The cells do not match the header.' : 'The date cannot be read.');
+    const problem = problemWith(row, time, latest);
+    if (problem) {
+      skip(row.line, problem);
       continue;
     }
     for (const { heading, place, instrument } of columns) {
       if (isMissing(row.cells[place])) continue;
       const close = readNumber(row.cells[place], decimalMark);
-      if (close === null || !source.accepts(close)) {
-        skip(row.line, `${heading} is not a rate.`);
-        continue;
-      }
-      if (!saved) await saveInstruments(store, instruments);
-      saved = true;
-      await writer.add({ ric: instrument.ric, time, close });
+      if (close === null || !source.accepts(close)) skip(row.line, `${heading} is not a rate.`);
+      else pending.set(`${instrument.ric} ${time}`, { ric: instrument.ric, time, close });
     }
+    if (pending.size >= BATCH) await flush();
+    if (row.line % PROGRESS_EVERY === 0) report.progress(`${row.line} rows read`);
   }
-  if (!saved) throw invalid('No row could be read.');
-  const stored = await writer.finish();
+  if (pending.size > 0) await flush();
+  if (stored === 0) throw invalid('No row could be read.');
+  const rics = instruments.map(({ ric }) => ric);
+  await store.write((trx, announce) => announce('bars.imported', { rics }));
   return { read: stored + skipped, stored, skipped };
 }

@@ -1,38 +1,38 @@
-import { setTimeout as pause } from 'node:timers/promises';
-import { inChunks, upsert } from '../../market/batch.js';
+import { inChunks } from '../../market/batch.js';
+import { FIGURES } from '../bars.js';
 
-const BATCH = 2000;
-const PROGRESS_EVERY = 100_000;
-const REST_MS = 5;
+const COLUMNS = ['ric', 'time', ...FIGURES];
+const ROWS_A_STATEMENT = 250;
 
-/** Stores bars in short transactions, resting between them so that a running server can write. */
-export function createBarWriter(store, table, report) {
-  const pending = new Map();
-  const rics = new Set();
-  let added = 0;
+/** Bars are written this many to a transaction, so that a running server never waits long. */
+export const BATCH = 5000;
 
-  async function flush() {
-    const rows = [...pending.values()];
-    pending.clear();
-    await store.write((trx) => upsert(trx, table, ['ric', 'time'], rows));
-    await pause(REST_MS);
+/**
+ * Gives `write(trx, bars)` for bars with distinct keys. Building a statement costs more than running
+ * it, so each length is built once. With `keepTraded`, a stored bar that has an open is left alone.
+ */
+export function createBarWriter(table, { keepTraded = false } = {}) {
+  const statements = new Map();
+
+  function compile(trx, length) {
+    const blank = Object.fromEntries(COLUMNS.map((column) => [column, null]));
+    const replace = (conflict) => {
+      const update = conflict
+        .columns(['ric', 'time'])
+        .doUpdateSet((eb) =>
+          Object.fromEntries(FIGURES.map((column) => [column, eb.ref(`excluded.${column}`)])),
+        );
+      return keepTraded ? update.where(`${table}.open`, 'is', null) : update;
+    };
+    return trx.insertInto(table).values(Array(length).fill(blank)).onConflict(replace).compile();
   }
 
-  return {
-    async add({ ric, time, open = null, high = null, low = null, close, volume = null }) {
-      pending.set(`${ric} ${time}`, { ric, time, open, high, low, close, volume });
-      rics.add(ric);
-      if (++added % PROGRESS_EVERY === 0) report.progress(`${added} bars`);
-      if (pending.size >= BATCH) await flush();
-    },
-
-    /** Gives the number of bars added. */
-    async finish() {
-      await flush();
-      for (const chunk of inChunks([...rics])) {
-        await store.write((trx, announce) => announce('bars.imported', { rics: chunk }));
-      }
-      return added;
-    },
+  return async function write(trx, bars) {
+    for (const chunk of inChunks(bars, ROWS_A_STATEMENT)) {
+      if (!statements.has(chunk.length)) statements.set(chunk.length, compile(trx, chunk.length));
+      const parameters = [];
+      for (const bar of chunk) for (const column of COLUMNS) parameters.push(bar[column] ?? null);
+      await trx.executeQuery({ ...statements.get(chunk.length), parameters });
+    }
   };
 }

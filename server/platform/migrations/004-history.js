@@ -21,4 +21,18 @@ export async function up(db) {
     .addColumn('time', 'text', required)
     .addPrimaryKeyConstraint('summedDaysKey', ['ric', 'time'])
     .execute();
+
+  // The days that each bar file supplied, since a file may hold prices already adjusted for splits.
+  // `adjusted` is what the operator said, and `splits` the JSON of those that the file marks.
+  await db.schema
+    .createTable('importedSpans')
+    .addColumn('ric', 'text', required)
+    .addColumn('bars', 'text', required)
+    .addColumn('firstDay', 'text', required)
+    .addColumn('lastDay', 'text', required)
+    .addColumn('importedOn', 'text', required)
+    .addColumn('adjusted', 'text')
+    .addColumn('splits', 'text', required)
+    .addPrimaryKeyConstraint('importedSpansKey', ['ric', 'bars', 'firstDay'])
+    .execute();
 }
