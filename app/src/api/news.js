@@ -2,39 +2,69 @@ import { mergeStories } from '@fmd/core/news.js';
 import { api } from './client';
 import { queryClient } from './queryClient';
 
-const PAGE = 50;
+const CHANGES_PER_CALL = 200;
+// A feed that has fallen further behind than this many calls starts again from the top.
+const CATCH_UP_CALLS = 4;
 // A feed that stays open drops its oldest stories once it has grown by this many.
-const SLACK = 150;
+const SLACK = 800;
+const OFFLINE_STORIES = 100;
+const OFFLINE_BODY_CHARACTERS = 150_000;
 
-/** Brings the cached feed at `key` up to date: `{ stories, cursor, hasOlder, room }`. */
-export async function catchUp(key, filter, signal) {
-  const since = queryClient.getQueryData(key)?.cursor;
-  if (since !== undefined) {
-    const page = await api.get('/news', { params: { ...filter, since, limit: SLACK }, signal });
-    const held = queryClient.getQueryData(key);
-    // After a long gap, or on a server restored from a backup, the feed starts again.
-    if (held && !page.hasMore && page.cursor >= since) {
-      const edge = held.hasOlder ? (held.stories.at(-1)?.position ?? 0) : 0;
-      const changes = page.stories.filter(({ position }) => position >= edge);
-      const stories = mergeStories(held.stories, changes);
-      return {
-        ...held,
-        cursor: page.cursor,
-        stories: stories.slice(0, held.room),
-        hasOlder: held.hasOlder || stories.length > held.room,
-      };
-    }
-  }
-  const page = await api.get('/news', { params: { ...filter, limit: PAGE }, signal });
-  return { stories: page.stories, cursor: page.cursor, hasOlder: page.hasMore, room: PAGE + SLACK };
+function withChanges(feed, { stories: changed, removed, cursor }) {
+  // What lies below the loaded stories comes with the older pages.
+  const edge = feed.hasOlder ? (feed.stories.at(-1)?.position ?? 0) : 0;
+  const changes = changed.filter(({ position }) => position >= edge);
+  const stories = mergeStories(feed.stories, changes, removed);
+  const hasOlder = feed.hasOlder || stories.length > feed.room;
+  return { ...feed, cursor, stories: stories.slice(0, feed.room), hasOlder };
 }
 
-export async function loadOlder(key, filter) {
+async function changesSince(start, filter, signal) {
+  const pages = [];
+  for (let since = start; pages.length < CATCH_UP_CALLS; since = pages.at(-1).cursor) {
+    const params = { ...filter, since, limit: CHANGES_PER_CALL };
+    const page = await api.get('/news', { params, signal });
+    // A cursor that runs backwards comes from a server restored from a backup.
+    if (page.cursor < since) return null;
+    pages.push(page);
+    if (!page.hasMore) return pages;
+  }
+  return null;
+}
+
+/** Brings the cached feed at `key` up to date: `{ stories, cursor, hasOlder, room }`. */
+export async function catchUp(key, filter, pageSize, signal) {
+  const since = queryClient.getQueryData(key)?.cursor;
+  const pages = since === undefined ? null : await changesSince(since, filter, signal);
+  const held = queryClient.getQueryData(key);
+  const feed = pages && held && pages.reduce(withChanges, held);
+  if (feed && (feed.stories.length > 0 || !feed.hasOlder)) return feed;
+
+  const page = await api.get('/news', { params: { ...filter, limit: pageSize }, signal });
+  const { stories, cursor, hasMore } = page;
+  return { stories, cursor, hasOlder: hasMore, room: pageSize + SLACK };
+}
+
+export async function loadOlder(key, filter, pageSize) {
   const before = queryClient.getQueryData(key).stories.at(-1)?.seq;
-  const page = await api.get('/news', { params: { ...filter, before, limit: PAGE } });
+  const page = await api.get('/news', { params: { ...filter, before, limit: pageSize } });
   queryClient.setQueryData(key, (held) => {
     if (!held || held.stories.at(-1)?.seq !== before) return held;
     const stories = mergeStories(held.stories, page.stories);
-    return { ...held, stories, hasOlder: page.hasMore, room: stories.length + SLACK };
+    // The page may be older than the feed's last update, and then needs those changes too.
+    const cursor = Math.min(held.cursor, page.cursor);
+    return { stories, cursor, hasOlder: page.hasMore, room: stories.length + SLACK };
   });
+}
+
+/** The part of a feed that is kept on the device: its newest stories, and the bodies that fit. */
+export function offlineCopy(feed) {
+  let left = OFFLINE_BODY_CHARACTERS;
+  const stories = feed.stories.slice(0, OFFLINE_STORIES).map((story) => {
+    const size = story.body?.length ?? 0;
+    if (size > left) return { ...story, body: null, bodyLeftOut: true };
+    left -= size;
+    return story;
+  });
+  return { ...feed, stories, hasOlder: feed.hasOlder || stories.length < feed.stories.length };
 }

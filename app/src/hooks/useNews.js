@@ -1,58 +1,77 @@
 import { hasEntitlement } from '@fmd/core/accounts.js';
 import { SECOND } from '@fmd/core/time.js';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { ricsOf } from '@fmd/core/watchlists.js';
+import { focusManager, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { api } from '../api/client';
-import { catchUp, loadOlder } from '../api/news';
+import { catchUp, loadOlder, offlineCopy } from '../api/news';
 import { queryClient } from '../api/queryClient';
-import { setPreference, usePreferences } from '../store/preferences';
 import { useSession } from '../store/session';
-import { useUnread } from '../store/unread';
 import { stream } from '../ws/stream';
 import { usePreference } from './usePreference';
+import { useWatchlists } from './useWatchlists';
 
 const POLL_MS = 15 * SECOND;
-const BURST_PAUSE_MS = 500;
-const READ_MARKS = 500;
+const BURST_PAUSE_MS = 300;
+const PAGE = 50;
+const NO_FILTER = {};
 
 // Part of every key, so that a change of entitlement locks or unlocks cached stories.
-const usePremium = () => useSession(({ user }) => hasEntitlement(user, 'news_premium'));
+export const useReadsPremium = () => useSession(({ user }) => hasEntitlement(user, 'news_premium'));
 
 /** The feed for `filter`. A new `scope`, such as a watchlist's symbols, starts it again. */
-export function useNews(filter, scope = '') {
-  const key = ['news', 'feed', usePremium(), filter, scope];
+export function useNews(filter, { scope = '', pageSize = PAGE, enabled = true } = {}) {
+  const key = ['news', 'feed', useReadsPremium(), filter, scope];
   const query = useQuery({
     queryKey: key,
-    queryFn: ({ queryKey, signal }) => catchUp(queryKey, queryKey[3], signal),
+    queryFn: ({ signal }) => catchUp(key, filter, pageSize, signal),
+    enabled,
     refetchInterval: POLL_MS,
-    meta: { persist: true },
+    meta: { persist: offlineCopy },
   });
-  return { query, older: useMutation({ mutationFn: () => loadOlder(key, filter), gcTime: 0 }) };
+  const older = useMutation({
+    mutationKey: key,
+    mutationFn: () => loadOlder(key, filter, PAGE),
+    networkMode: 'always',
+    gcTime: 0,
+  });
+  return { query, older };
 }
 
-/** A story, shown at once from any cached feed that holds it. */
-export function useStory(id) {
-  const premium = usePremium();
+/** The News tab's feed, under the filter that the user last chose. */
+export function useFilteredNews() {
+  const [saved, setFilter] = usePreference('newsFilter', NO_FILTER);
+  const { lists } = useWatchlists();
+  // A remembered watchlist may since have been deleted.
+  const list = lists.find(({ id }) => id === saved.watchlist);
+  const filter = { ...saved, watchlist: list?.id };
+  const scope = list ? `${ricsOf(list).sort()} ${Boolean(list.unsent)}` : '';
+  return { ...useNews(filter, { scope }), filter, setFilter, lists };
+}
+
+const cachedStories = (premium) => [
+  ...queryClient
+    .getQueriesData({ queryKey: ['news', 'feed', premium] })
+    .flatMap(([, feed]) => feed?.stories ?? []),
+  ...queryClient
+    .getQueriesData({ queryKey: ['search', premium] })
+    .flatMap(([, results]) => results?.news ?? []),
+];
+
+/** A story, shown at once from any cached feed or search that holds it. */
+export function useStory(id, { enabled }) {
+  const premium = useReadsPremium();
   return useQuery({
     queryKey: ['news', 'story', premium, id],
     queryFn: ({ signal }) => api.get(`/news/${encodeURIComponent(id)}`, { signal }),
     initialData: () =>
-      queryClient
-        .getQueriesData({ queryKey: ['news', 'feed', premium] })
-        .flatMap(([, feed]) => feed?.stories ?? [])
-        .find((story) => story.id === id),
+      cachedStories(premium)
+        .filter((story) => story.id === id && !story.bodyLeftOut)
+        .sort((a, b) => b.revision - a.revision)[0],
     initialDataUpdatedAt: 0,
+    enabled,
     refetchInterval: POLL_MS,
   });
-}
-
-export const useIsRead = (groupId) =>
-  usePreferences(({ newsRead }) => newsRead?.includes(groupId) ?? false);
-
-export function markRead(groupId) {
-  const { newsRead = [] } = usePreferences.getState();
-  if (newsRead.includes(groupId)) return;
-  setPreference('newsRead', [groupId, ...newsRead].slice(0, READ_MARKS));
 }
 
 /** Fetches as soon as the stream says that there is news. A burst makes one call at a time. */
@@ -60,31 +79,23 @@ export function useNewsStream() {
   useEffect(() => {
     let busy = false;
     let missed = false;
+    let pause;
     async function refresh() {
       missed = busy;
-      if (busy) return;
+      // Coming back to the foreground fetches by itself.
+      if (busy || !focusManager.isFocused()) return;
       busy = true;
       await queryClient.invalidateQueries({ queryKey: ['news'] });
-      setTimeout(() => {
+      pause = setTimeout(() => {
         busy = false;
         if (missed) refresh();
       }, BURST_PAUSE_MS);
     }
-    return stream.on('news', refresh);
+    // 'ready' follows a reconnection, during which news may have been missed.
+    const stops = [stream.on('news', refresh), stream.on('ready', refresh)];
+    return () => {
+      clearTimeout(pause);
+      for (const stop of stops) stop();
+    };
   }, []);
-}
-
-/** Keeps the tab's count of stories that arrived since the user last looked at the feed. */
-export function useUnreadNews() {
-  const stories = useNews({}).query.data?.stories ?? [];
-  const [seen] = usePreference('newsSeen', Infinity);
-  const count = stories.filter(({ seq, archive }) => seq > seen && !archive).length;
-  useEffect(() => useUnread.setState({ News: count }), [count]);
-}
-
-export function useMarkNewsSeen(looking) {
-  const cursor = useNews({}).query.data?.cursor;
-  useEffect(() => {
-    if (looking && cursor !== undefined) setPreference('newsSeen', cursor);
-  }, [looking, cursor]);
 }

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useQuoteFeed } from '../hooks/useQuoteFeed';
-import { useNewsStream, useUnreadNews } from '../hooks/useNews';
+import { useNewsStream } from '../hooks/useNews';
+import { useUnreadNews } from '../hooks/useReadMarks';
 import { useAlertDelivery } from '../hooks/useAlertDelivery';
 import { useStream } from '../hooks/useStream';
 import { useSyncEngine } from '../hooks/useSyncEngine';

@@ -1,34 +1,24 @@
-import { ricsOf } from '@fmd/core/watchlists.js';
 import { useIsFocused } from '@react-navigation/native';
 import Newspaper from 'lucide-react-native/icons/newspaper';
+import { StyleSheet } from 'react-native';
 import { NewsFilters } from '../components/news/NewsFilters';
 import { StoryList } from '../components/news/StoryList';
 import { Button, EmptyState, QueryState } from '../components/primitives';
-import { useMarkNewsSeen, useNews } from '../hooks/useNews';
+import { useFilteredNews } from '../hooks/useNews';
 import { useOnline } from '../hooks/useOnline';
-import { usePreference } from '../hooks/usePreference';
-import { useWatchlists } from '../hooks/useWatchlists';
+import { useMarkNewsSeen } from '../hooks/useReadMarks';
 import { TabScreen } from '../layout/TabScreen';
 import { space } from '../theme';
 
-const RETRY_BAR = { marginHorizontal: space.md, marginBottom: space.sm };
-
 export function NewsScreen() {
-  const [saved, setFilter] = usePreference('newsFilter', {});
-  const { lists } = useWatchlists();
-  // A remembered watchlist may since have been deleted.
-  const list = lists.find(({ id }) => id === saved.watchlist);
-  const filter = { ...saved, watchlist: list?.id };
-  const { query, older } = useNews(
-    filter,
-    list && `${ricsOf(list).sort()} ${Boolean(list.unsent)}`,
-  );
+  const { query, older, filter, setFilter, lists } = useFilteredNews();
   const behind = useOnline() && query.isRefetchError;
-  useMarkNewsSeen(useIsFocused());
+  useMarkNewsSeen(useIsFocused() ? query.data?.cursor : undefined);
 
   const empty = Object.values(filter).some(Boolean)
     ? {
         title: 'No stories match',
+        note: 'New stories that pass these filters will appear here.',
         action: { label: 'Clear filters', onPress: () => setFilter({}) },
       }
     : { title: 'No stories yet', note: 'Stories appear here as they are published.' };
@@ -41,7 +31,7 @@ export function NewsScreen() {
           kind="secondary"
           label="News is not updating. Retry"
           onPress={() => query.refetch()}
-          style={RETRY_BAR}
+          style={styles.retry}
         />
       ) : null}
       <QueryState query={query}>
@@ -61,3 +51,7 @@ export function NewsScreen() {
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  retry: { marginHorizontal: space.md, marginBottom: space.sm },
+});

@@ -1,96 +1,59 @@
-import History from 'lucide-react-native/icons/clock';
-import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { EmptyState, Panel, QueryState, RuledRow } from '../components/primitives';
-import { InstrumentRow, NoMatches } from '../components/search/InstrumentPicker';
+import { ScrollView, StyleSheet } from 'react-native';
+import { QueryState } from '../components/primitives';
+import { RecentSearches } from '../components/search/RecentSearches';
 import { SearchBox } from '../components/search/SearchBox';
-import { usePreference } from '../hooks/usePreference';
-import { useSearch } from '../hooks/useSearch';
-import { Page } from '../layout/StackScreen';
+import { SearchResults } from '../components/search/SearchResults';
+import { useRecentSearches, useSearch } from '../hooks/useSearch';
 import { TabScreen } from '../layout/TabScreen';
-import { useTheme } from '../theme';
+import { READING_WIDTH, space } from '../theme';
 
-const NONE = [];
-const RECENT = 8;
-
-function Group({ title, records, children }) {
-  return records.length > 0 ? <Panel title={title}>{records.map(children)}</Panel> : null;
-}
-
-function Results({ instruments, companies, news, open }) {
-  if (instruments.length + companies.length + news.length === 0) return <NoMatches />;
-  return (
-    <>
-      <Group title="Instruments" records={instruments}>
-        {(found) => (
-          <InstrumentRow
-            key={found.ric}
-            instrument={found}
-            onPress={() => open('Instrument', { ric: found.ric })}
-          />
-        )}
-      </Group>
-      <Group title="Companies" records={companies}>
-        {({ id, name, sector }) => (
-          <RuledRow key={id} label={name} note={sector} onPress={() => open('Company', { id })} />
-        )}
-      </Group>
-      <Group title="News" records={news}>
-        {({ id, headline, source }) => (
-          <RuledRow key={id} label={headline} note={source} onPress={() => open('Story', { id })} />
-        )}
-      </Group>
-    </>
-  );
-}
-
-export function SearchScreen({ navigation }) {
-  const { colors } = useTheme();
+export function SearchScreen() {
   const [text, setText] = useState('');
-  const [recent, setRecent] = usePreference('recentSearches', NONE);
+  const { remember } = useRecentSearches();
   const query = useSearch(text);
   const typed = text.trim();
-
-  function open(screen, params) {
-    setRecent([typed, ...recent.filter((earlier) => earlier !== typed)].slice(0, RECENT));
-    navigation.navigate(screen, params);
-  }
 
   const box = (
     <SearchBox
       autoFocus
       value={text}
       onChangeText={setText}
-      placeholder="Search"
+      onSubmitEditing={() => remember(typed)}
+      placeholder="Symbol, company or news"
       style={styles.box}
     />
   );
 
   return (
     <TabScreen centre={box}>
-      <Page>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        automaticallyAdjustKeyboardInsets
+        contentContainerStyle={styles.page}
+      >
         {typed ? (
-          <QueryState query={query}>{(results) => <Results {...results} open={open} />}</QueryState>
+          <QueryState query={query}>
+            {(results) => <SearchResults {...results} onOpen={() => remember(typed)} />}
+          </QueryState>
         ) : (
-          <Group title="Recent" records={recent}>
-            {(earlier) => (
-              <RuledRow key={earlier} label={earlier} onPress={() => setText(earlier)}>
-                <History size={18} color={colors.muted} />
-              </RuledRow>
-            )}
-          </Group>
+          <RecentSearches onPick={setText} />
         )}
-        {!typed && recent.length === 0 ? (
-          <EmptyState
-            icon={Search}
-            title="Search everything"
-            note="Instruments, companies and news."
-          />
-        ) : null}
-      </Page>
+      </ScrollView>
     </TabScreen>
   );
 }
 
-const styles = StyleSheet.create({ box: { flex: 1 } });
+const styles = StyleSheet.create({
+  box: { flex: 1, marginVertical: space.xs },
+  page: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: READING_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    gap: space.md,
+  },
+});

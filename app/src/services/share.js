@@ -1,4 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
+import { openBrowserAsync } from 'expo-web-browser';
 import { Share } from 'react-native';
 import { showToast } from '../store/toasts';
 
@@ -12,3 +13,6 @@ export async function shareMessage(message) {
     showToast(copied ? 'Copied to the clipboard' : 'Sharing is not available here');
   }
 }
+
+export const openLink = (url) =>
+  openBrowserAsync(url).catch(() => showToast('The link could not be opened'));

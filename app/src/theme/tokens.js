@@ -59,8 +59,10 @@ export const READING_WIDTH = 720;
 export const MAX_TEXT_SCALE = 1.6;
 
 export const type = {
+  headline: { fontSize: 24, lineHeight: 30, fontWeight: '700' },
   title: { fontSize: 20, fontWeight: '700' },
   heading: { fontSize: 16, fontWeight: '700' },
+  prose: { fontSize: 17, lineHeight: 26 },
   body: { fontSize: 15 },
   row: { fontSize: 14, fontWeight: '600' },
   note: { fontSize: 13 },

@@ -3,9 +3,9 @@ import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { openStore } from '../../platform/database/store.js';
 import { fmd } from '../../testing/cli.js';
-import { needsSamples, sample, temporaryFolder } from '../../testing/files.js';
+import { needsSamples, sample } from '../../testing/files.js';
+import { startServer } from '../../testing/server.js';
 import { readFeed } from '../formats/index.js';
 import { loadTagger } from './tagger.js';
 
@@ -25,11 +25,10 @@ async function sampleHeadlines() {
 }
 
 test('tagging real headlines against the SEC list stays precise', needsSamples, async (t) => {
-  const dataDir = temporaryFolder();
+  const { config, store } = await startServer(t, { durable: true });
   const list = sample('instruments/company_tickers_exchange.json');
-  await fmd(['import', 'instruments', list, '--data', dataDir]);
-  const { db, close } = await openStore({ dataDir });
-  t.after(close);
+  await fmd(['import', 'instruments', list, '--data', config.dataDir]);
+  const { db } = store;
   const { tag } = await loadTagger(db);
   const listings = await db.selectFrom('instruments').select(['ric', 'companyId']).execute();
   const companyOf = new Map(listings.map(({ ric, companyId }) => [ric, companyId]));

@@ -1,6 +1,6 @@
 import { formatPrice } from '@fmd/core/prices/format.js';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useInstruments } from '../../hooks/useInstruments';
 import { useQuote, useWatchQuotes } from '../../hooks/useQuotes';
 import { createStyles, radius, space, TOUCH } from '../../theme';
@@ -8,49 +8,76 @@ import { Text, Touchable } from '../primitives';
 import { LiveChange } from '../quotes/LiveChange';
 import { QuoteBadge } from '../quotes/QuoteBadge';
 
+const MAX_CHIPS = 20;
+
+function Price({ instrument }) {
+  const styles = useStyles();
+  const quote = useQuote(instrument.ric);
+  return (
+    <View style={styles.line}>
+      <Text variant="row" tabular>
+        {formatPrice(quote?.last, instrument)}
+      </Text>
+      <LiveChange ric={instrument.ric} />
+    </View>
+  );
+}
+
+/** A source may send a code that is no instrument here, and that chip has no price. */
 function Chip({ ric, instrument }) {
   const styles = useStyles();
   const { navigate } = useNavigation();
-  const quote = useQuote(ric);
   return (
     <Touchable onPress={() => navigate('Instrument', { ric })} style={styles.chip}>
-      <Text variant="row" tone="title">
-        {ric}
-      </Text>
-      <Text variant="pill" tabular>
-        {formatPrice(instrument ? quote?.last : null, instrument)}
-      </Text>
-      <LiveChange ric={ric} />
-      <QuoteBadge ric={ric} />
+      <View style={styles.line}>
+        <Text variant="row" tone="title">
+          {ric}
+        </Text>
+        {instrument ? <QuoteBadge ric={ric} /> : null}
+      </View>
+      {instrument ? <Price instrument={instrument} /> : null}
     </Touchable>
   );
 }
 
 export function InstrumentChips({ rics }) {
   const styles = useStyles();
-  const instruments = useInstruments(rics);
-  useWatchQuotes(rics);
+  const shown = rics.slice(0, MAX_CHIPS);
+  const instruments = useInstruments(shown);
+  useWatchQuotes(shown);
   return (
-    <View style={styles.chips}>
-      {rics.map((ric) => (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+    >
+      {shown.map((ric) => (
         <Chip key={ric} ric={ric} instrument={instruments[ric]} />
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  // Runs out through the page's margins, so that a cut-off chip shows that there are more.
+  strip: { flexGrow: 0, marginHorizontal: -space.lg },
+  chips: { gap: space.sm, paddingHorizontal: space.lg },
   chip: {
-    minHeight: TOUCH,
-    maxWidth: '100%',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    columnGap: space.sm,
+    minHeight: TOUCH + space.md,
+    justifyContent: 'center',
+    gap: space.xs,
     paddingHorizontal: space.md,
+    paddingVertical: space.sm,
     borderRadius: radius.row,
-    backgroundColor: colors.panel,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.md,
   },
 }));

@@ -1,27 +1,37 @@
-import { View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useNews } from '../../hooks/useNews';
-import { useStreamedQuotes } from '../../hooks/useQuotes';
+import { useOpenStory } from '../../hooks/useOpenStory';
+import { useWatchQuotes } from '../../hooks/useQuotes';
 import { space } from '../../theme';
-import { QueryState, Text } from '../primitives';
+import { Button, QueryState, Text } from '../primitives';
 import { shownRics, StoryCard } from './StoryCard';
 
-const SHOWN = 5;
+const STEP = 5;
 
 export function RelatedNews({ ric }) {
-  const { query } = useNews({ ric });
-  const stories = query.data?.stories.slice(0, SHOWN) ?? [];
-  const siblings = () => stories.map(({ id }) => id);
-  useStreamedQuotes(stories.flatMap(shownRics));
+  const { query, older } = useNews({ ric }, { pageSize: 2 * STEP, enabled: useIsFocused() });
+  const [count, setCount] = useState(STEP);
+  const { stories: loaded = [], hasOlder } = query.data ?? {};
+  const stories = loaded.slice(0, count);
+  const open = useOpenStory(loaded);
+  useWatchQuotes(stories.slice(-4 * STEP).flatMap(shownRics));
+
+  function showMore() {
+    setCount(stories.length + STEP);
+    if (hasOlder && loaded.length < stories.length + STEP) older.mutate();
+  }
 
   return (
     <View>
-      <Text role="heading" variant="heading" tone="title" style={{ marginBottom: space.sm }}>
+      <Text role="heading" variant="heading" tone="title" style={styles.title}>
         Related news
       </Text>
       <QueryState query={query}>
         {() =>
           stories.length > 0 ? (
-            stories.map((story) => <StoryCard key={story.id} story={story} siblings={siblings} />)
+            stories.map((story) => <StoryCard key={story.id} story={story} onOpen={open} />)
           ) : (
             <Text variant="note" tone="muted">
               No stories about {ric} yet.
@@ -29,6 +39,16 @@ export function RelatedNews({ ric }) {
           )
         }
       </QueryState>
+      {hasOlder || loaded.length > count ? (
+        <Button
+          kind="secondary"
+          label={older.isError ? 'Older stories did not load. Retry' : 'More stories'}
+          busy={older.isPending}
+          onPress={showMore}
+        />
+      ) : null}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ title: { marginBottom: space.sm } });

@@ -1,72 +1,108 @@
-import { useNavigation } from '@react-navigation/native';
-import { format, isThisYear, isToday } from 'date-fns';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useIsRead } from '../../hooks/useNews';
+import { useIsRead } from '../../hooks/useReadMarks';
 import { createStyles, radius, space } from '../../theme';
-import { Tag, Text, Touchable } from '../primitives';
-import { LiveChange } from '../quotes/LiveChange';
+import { Text, Touchable } from '../primitives';
+import { sourcesOf, storyTime } from './byline';
+import { Move } from './Move';
+import { PremiumTag } from './PremiumTag';
 
-export const shownRics = (story) => story.rics.slice(0, 3);
+const SHOWN_CODES = 3;
 
-function byline({ source, alsoFrom, published, updated }) {
-  const time = new Date(published);
-  const older = isThisYear(time) ? 'd MMM, HH:mm' : 'd MMM yyyy';
-  const sources = [source, ...alsoFrom.map((copy) => copy.source)].join(', ');
-  return [format(time, isToday(time) ? 'HH:mm' : older), sources, updated && 'Updated']
-    .filter(Boolean)
-    .join(' · ');
+export const shownRics = (story) => story.rics.slice(0, SHOWN_CODES);
+
+function Codes({ story }) {
+  const styles = useStyles();
+  const more = story.rics.length - SHOWN_CODES;
+  return (
+    <View style={styles.codes}>
+      {shownRics(story).map((ric) => (
+        <View key={ric} style={styles.code}>
+          <Text variant="pill" tone="title" numberOfLines={1} style={styles.ric}>
+            {ric}
+          </Text>
+          <Move ric={ric} />
+        </View>
+      ))}
+      {more > 0 ? (
+        <Text variant="pill" tone="muted">
+          +{more}
+        </Text>
+      ) : null}
+    </View>
+  );
 }
 
-/** `siblings()` gives the ids that the story page steps through. */
-export const StoryCard = memo(function StoryCard({ story, lead, siblings }) {
+/** The `lead` card is larger, and opens with the story's first paragraph. */
+export const StoryCard = memo(function StoryCard({ story, lead, onOpen }) {
   const styles = useStyles();
-  const { navigate } = useNavigation();
   const read = useIsRead(story.groupId);
+  const notes = [sourcesOf(story), story.updated && 'Updated', read && 'Read'].filter(Boolean);
 
   return (
-    <Touchable
-      onPress={() => navigate('Story', { id: story.id, ids: siblings?.() })}
-      style={[styles.card, lead && styles.lead]}
-    >
+    <Touchable onPress={() => onOpen(story.id)} style={[styles.card, lead && styles.lead]}>
       <View style={styles.top}>
-        <Text variant="pill" tone="muted" numberOfLines={1} tabular style={styles.byline}>
-          {byline(story)}
-          {read ? ' · Read' : ''}
+        <Text variant="pill" tone={read ? 'muted' : 'title'} tabular style={styles.time}>
+          {storyTime(story.published)}
         </Text>
-        {story.premium ? <Tag label={story.locked ? 'Locked' : 'Premium'} /> : null}
+        <Text variant="pill" tone="muted" numberOfLines={1} style={styles.sources}>
+          {notes.join(' · ')}
+        </Text>
+        {story.premium ? <PremiumTag locked={story.locked} style={styles.corner} /> : null}
       </View>
-      <Text variant={lead ? 'title' : 'row'} tone={read ? 'muted' : 'title'} numberOfLines={4}>
+      <Text
+        variant={lead ? 'title' : 'body'}
+        tone={read ? 'muted' : 'title'}
+        numberOfLines={4}
+        style={!lead && styles.headline}
+      >
         {story.headline}
       </Text>
       {lead && story.body ? (
         <Text variant="note" numberOfLines={3}>
-          {story.body.split('\n', 1)[0]}
+          {story.body.slice(0, 400).split('\n', 1)[0]}
         </Text>
       ) : null}
-      {story.rics.length > 0 ? (
-        <View style={styles.codes}>
-          {shownRics(story).map((ric) => (
-            <Text key={ric} variant="pill">
-              {ric} <LiveChange ric={ric} />
-            </Text>
-          ))}
-        </View>
-      ) : null}
+      {story.rics.length > 0 ? <Codes story={story} /> : null}
     </Touchable>
   );
 });
 
+const PADDING = space.md;
+
 const useStyles = createStyles(({ colors }) => ({
   card: {
-    marginBottom: space.sm,
-    padding: space.md,
+    marginBottom: 6,
+    paddingHorizontal: PADDING,
+    paddingVertical: 10,
     gap: space.xs,
     borderRadius: radius.row,
+    overflow: 'hidden',
     backgroundColor: colors.panel,
   },
-  lead: { gap: space.sm, backgroundColor: colors.card, borderWidth: 1, borderColor: colors.line },
+  lead: { gap: space.sm, paddingBottom: PADDING, backgroundColor: colors.chrome },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  byline: { flex: 1 },
-  codes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  time: { fontWeight: '700' },
+  sources: { flex: 1 },
+  // Pulled out through the card's padding into its corner.
+  corner: {
+    alignSelf: 'flex-start',
+    marginTop: -10,
+    marginRight: -PADDING,
+    borderRadius: 0,
+    borderBottomLeftRadius: radius.field,
+  },
+  headline: { fontWeight: '600' },
+  codes: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6, marginTop: 2 },
+  code: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 6,
+    paddingHorizontal: space.sm,
+    paddingVertical: 3,
+    borderRadius: radius.field,
+    backgroundColor: colors.card,
+  },
+  ric: { flexShrink: 1, fontWeight: '600' },
 }));

@@ -2,23 +2,10 @@ import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useSearch } from '../../hooks/useSearch';
-import { EmptyState, QueryState, RuledRow, Sheet, Text } from '../primitives';
+import { EmptyState, QueryState, Sheet } from '../primitives';
+import { InstrumentRow } from './InstrumentRow';
 import { SearchBox } from './SearchBox';
-
-export function InstrumentRow({ instrument, onPress, children }) {
-  return (
-    <RuledRow label={instrument.ric} note={instrument.name} onPress={onPress}>
-      <Text variant="caption" tone="muted">
-        {instrument.exchange}
-      </Text>
-      {children}
-    </RuledRow>
-  );
-}
-
-export const NoMatches = () => (
-  <EmptyState icon={Search} title="No matches" note="Check the spelling, or try the symbol." />
-);
+import { NoMatches } from './SearchResults';
 
 /** A search box over matching instruments. `renderMark(instrument)` ends each row. */
 export function InstrumentFinder({ onPick, renderMark }) {

@@ -1,7 +1,15 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { TextInput, View } from 'react-native';
-import { createStyles, radius, space, TOUCH, useTheme } from '../../theme';
+import {
+  atUserSize,
+  createStyles,
+  MAX_TEXT_SCALE,
+  radius,
+  space,
+  TOUCH,
+  useTheme,
+} from '../../theme';
 import { IconButton } from '../primitives';
 
 export function SearchBox({ value, onChangeText, placeholder, style, ...input }) {
@@ -21,7 +29,8 @@ export function SearchBox({ value, onChangeText, placeholder, style, ...input })
         placeholderTextColor={colors.muted}
         value={value}
         onChangeText={onChangeText}
-        style={styles.input}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        style={atUserSize(styles.input, MAX_TEXT_SCALE)}
         {...input}
       />
       {value ? (
