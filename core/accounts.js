@@ -3,7 +3,10 @@ import { object, string } from 'yup';
 export const STATUSES = ['active', 'suspended', 'none'];
 export const SIGN_IN_METHODS = ['password', 'sso', 'otp'];
 export const ENTITLEMENTS = ['realtime', 'research', 'research_share', 'news_premium'];
-export const CODE_LENGTH = 6;
+
+// Four digits could be guessed within weeks. These have no vowels and no look-alikes.
+export const CODE_CHARACTERS = '23456789BCDFGHJKMNPQRSTVWXYZ';
+export const CODE_LENGTH = 4;
 
 export const hasEntitlement = (user, name) => user?.entitlements.includes(name) ?? false;
 
@@ -23,7 +26,5 @@ export const passwordForm = object({
 });
 
 export const codeForm = object({
-  code: string()
-    .trim()
-    .matches(new RegExp(`^\\d{${CODE_LENGTH}}$`), `Enter the ${CODE_LENGTH}-digit code.`),
+  code: string().length(CODE_LENGTH, `Enter all ${CODE_LENGTH} characters of the code.`),
 });

@@ -3,6 +3,7 @@ import test from 'node:test';
 import { MINUTE } from '@fmd/core/time.js';
 import { fmd } from '../testing/cli.js';
 import { PASSWORD, startServer } from '../testing/server.js';
+import { changeUser } from './users.js';
 
 async function setUp(t, options) {
   const server = await startServer(t, options);
@@ -80,4 +81,20 @@ test('a feed key cannot read user data, and a user cannot ingest', async (t) => 
   const { server, user } = await setUp(t);
   assert.equal((await (await server.feed()).get('/watchlists')).status, 401);
   assert.equal((await user.post('/ingest/ticks', { ticks: [] })).status, 401);
+});
+
+test('the cookie is Secure when the public address is https', async (t) => {
+  const { post } = await setUp(t, { publicUrl: 'https://markets.example.com' });
+  const credentials = { userId: 'analyst', password: PASSWORD, cookie: true };
+  assert.match((await post('/auth/token', credentials)).headers['set-cookie'], /; Secure/);
+});
+
+test('a new password signs out everywhere and lifts a stop on sign-in', async (t) => {
+  const { server, signIn, refresh, me } = await setUp(t);
+  const tokens = (await signIn()).body;
+  for (let tries = 0; tries < 10; tries += 1) await signIn('wrong');
+  await changeUser(server.store, 'analyst', { password: 'a new password' });
+  await server.bus.settle();
+  assert.deepEqual([await me(tokens), (await refresh(tokens)).status], [401, 401]);
+  assert.equal((await signIn('a new password')).status, 200);
 });

@@ -18,12 +18,12 @@ export async function createAccounts(platform, { mail }) {
   const methods = {
     password: passwordMethod,
     sso: createSsoMethod(platform, { attempts }),
-    otp: createCodeMethod(platform, { mail, signer, attempts }),
+    otp: createCodeMethod(platform, { mail, signer }),
   };
 
   const dropExpired = () =>
     store.write(async (trx) => {
-      for (const table of ['sessions', 'challenges', 'signInAttempts']) {
+      for (const table of ['sessions', 'challenges', 'attempts']) {
         await trx.deleteFrom(table).where('expiresAt', '<', clock.now()).execute();
       }
     });

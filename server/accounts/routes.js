@@ -18,14 +18,16 @@ const open = (summary, properties, required = []) => ({
   schema: { summary, tags: ['accounts'], body: { type: ['object', 'null'], properties, required } },
 });
 
-export function accountRoutes(app, { store, bus, sessions, attempts, methods }) {
+export function accountRoutes(app, { store, bus, config, sessions, attempts, methods }) {
   async function findUser(request) {
     const row = await findUserRow(store.db, validate(userIdRule, request.body?.userId));
     if (!row) throw new Refusal(404, 'unknown_user', MESSAGES.unknownUser);
     return row;
   }
 
-  const cookieOptions = { path: '/auth', httpOnly: true, sameSite: 'strict', secure: 'auto' };
+  // Behind a proxy that ends TLS, the request itself looks like plain http.
+  const secure = config.publicUrl?.startsWith('https:') || 'auto';
+  const cookieOptions = { path: '/auth', httpOnly: true, sameSite: 'strict', secure };
   const refreshTokenOf = ({ body, cookies }) =>
     body?.cookie ? cookies[COOKIE] : body?.refreshToken;
 
@@ -56,11 +58,11 @@ export function accountRoutes(app, { store, bus, sessions, attempts, methods }) 
     ),
     async (request, reply) => {
       const row = await findUser(request);
-      const keys = [`${row.id} ${request.ip}`, row.id];
-      await attempts.count(keys[0], PER_ADDRESS);
-      await attempts.count(keys[1], PER_USER);
-      await methods[row.signInMethod].check(row, request.body);
-      for (const key of keys) await attempts.forgive(key);
+      const method = methods[row.signInMethod];
+      const limits = { [request.ip]: PER_ADDRESS, anywhere: PER_USER, ...method.limits };
+      await attempts.count(row.id, limits);
+      await method.check(row, request.body);
+      await attempts.forgive(row.id, limits);
       return sendTokens(request, reply, await sessions.open(row.id));
     },
   );

@@ -1,8 +1,8 @@
 import { userIdKey } from '@fmd/core/accounts.js';
 import { invalid, Refusal } from '@fmd/core/errors.js';
 import { MINUTE } from '@fmd/core/time.js';
-import * as oidc from 'openid-client';
 import { keepChallenge, takeChallenge } from './challenges.js';
+import { beginVisit, identifyVisitor } from './openid.js';
 import { getOrg } from './orgs.js';
 import { digest, randomSecret } from './secrets.js';
 import { getUser } from './users.js';
@@ -11,8 +11,18 @@ const PHONE_RETURN = 'fmd://sso';
 const STARTS = { limit: 30, window: 15 * MINUTE };
 const text = { type: 'string', maxLength: 512, pattern: '^[ -~]+$' };
 
+/** These routes are opened in a browser, where a person reads the refusal. */
+function explainToPerson(error, _request, reply) {
+  if (!(error instanceof Refusal || error.validation)) throw error;
+  const message = error.validation ? 'Start signing in from the app.' : error.message;
+  const page = `<!doctype html><html lang="en"><meta name="viewport" content="width=device-width">
+<title>Sign-in</title><p style="font: 17px system-ui; margin: 48px 24px">${message}</p></html>`;
+  return reply.code(error.status ?? 400).type('text/html; charset=utf-8').send(page);
+}
+
 const open = (summary, ...required) => ({
   config: { access: 'open' },
+  errorHandler: explainToPerson,
   schema: {
     summary,
     tags: ['accounts'],
@@ -23,12 +33,6 @@ const open = (summary, ...required) => ({
     },
   },
 });
-
-function connect({ issuer, clientId, clientSecret }) {
-  const execute = issuer.startsWith('http:') ? [oidc.allowInsecureRequests] : [];
-  const proof = clientSecret ? oidc.ClientSecretBasic(clientSecret) : oidc.None();
-  return oidc.discovery(new URL(issuer), clientId, undefined, proof, { execute, timeout: 8 });
-}
 
 /**
  * Single sign-on has two legs, each with PKCE and state: the app to this server, and this server to
@@ -46,81 +50,65 @@ export function createSsoMethod({ store, clock, config, log }, { attempts }) {
   async function findAccount(id) {
     const user = await getUser(store.db, id);
     const org = user?.signInMethod === 'sso' && (await getOrg(store.db, user.orgId));
-    if (!org) throw invalid('Single sign-on is not set up for this User ID.');
+    if (!org) throw invalid('Single sign-on is not set up. Contact your administrator.');
     return { user, org };
   }
 
+  const toApp = ({ returnTo, state }, result) =>
+    `${returnTo}?${new URLSearchParams({ ...result, state })}`;
+
+  const failureFor = (app, otherwise) => (error) => {
+    log.warn({ cause: error.message }, 'A single sign-on failed');
+    const message = error instanceof Refusal ? error.message : otherwise;
+    return toApp(app, { error: 'access_denied', error_description: message });
+  };
+
+  async function toProvider(request, app) {
+    const { user, org } = await findAccount(request.params.id);
+    await attempts.count(user.id, { [`sso ${request.ip}`]: STARTS });
+    const { page, visit } = await beginVisit(org, {
+      callback: `${originOf(request)}/auth/sso/callback`,
+      userId: user.userId,
+      afresh: request.query.prompt === 'login',
+    });
+    await keep(`sso state ${visit.state}`, user.id, { app, visit }, 10 * MINUTE);
+    return page;
+  }
+
   async function start(request, reply) {
-    const { redirect_uri: returnTo, state: appState, code_challenge: appChallenge } = request.query;
+    const { redirect_uri: returnTo, state, code_challenge: challenge } = request.query;
     if (![PHONE_RETURN, `${originOf(request)}/app/sso`].includes(returnTo)) {
       throw invalid("That is not this app's return address.");
     }
-    const { user, org } = await findAccount(request.params.id);
-    await attempts.count(`sso ${user.id} ${request.ip}`, STARTS);
-    const [state, nonce, verifier] = [randomSecret(), randomSecret(), randomSecret()];
-    const content = { returnTo, appState, appChallenge, nonce, verifier };
-    await keep(`sso state ${state}`, user.id, content, 10 * MINUTE);
-
-    const page = oidc.buildAuthorizationUrl(await connect(org), {
-      redirect_uri: `${originOf(request)}/auth/sso/callback`,
-      scope: 'openid profile email',
-      login_hint: user.userId,
-      code_challenge: digest(verifier),
-      code_challenge_method: 'S256',
-      state,
-      nonce,
-    });
-    return reply.redirect(page.href);
+    const app = { returnTo, state, challenge };
+    const failure = failureFor(app, "Your organisation's sign-in page is not answering.");
+    return reply.redirect(await toProvider(request, app).catch(failure));
   }
 
-  async function issueCode(request, { owner, content }) {
+  async function issueCode(query, owner, { app, visit }) {
     const { user, org } = await findAccount(owner);
-    const tokens = await oidc.authorizationCodeGrant(
-      await connect(org),
-      new URL(request.url, originOf(request)),
-      {
-        pkceCodeVerifier: content.verifier,
-        expectedState: request.query.state,
-        expectedNonce: content.nonce,
-      },
-    );
-    const claims = tokens.claims();
-    const identity = claims[org.claim];
-    const unverified = org.claim === 'email' && claims.email_verified === false;
-    if (
-      typeof identity !== 'string' ||
-      unverified ||
-      userIdKey(identity) !== userIdKey(user.userId)
-    ) {
+    const identity = await identifyVisitor(org, visit, query);
+    if (userIdKey(identity) !== userIdKey(user.userId)) {
       throw invalid('You signed in as someone other than the User ID entered.');
     }
     const code = randomSecret();
-    await keep(`sso code ${digest(code)}`, owner, { appChallenge: content.appChallenge }, MINUTE);
-    return { code };
+    await keep(`sso code ${digest(code)}`, owner, { challenge: app.challenge }, MINUTE);
+    return toApp(app, { code });
   }
 
-  async function callback(request, reply) {
-    const begun = await take(`sso state ${request.query.state}`);
-    if (!begun) throw invalid('This sign-in has expired. Start again in the app.');
-    const result = await issueCode(request, begun).catch((error) => {
-      log.warn({ cause: error.message }, 'A single sign-on was refused');
-      const message =
-        error instanceof Refusal ? error.message : 'Your organisation did not confirm the sign-in.';
-      return { error: 'access_denied', error_description: message };
-    });
-    const { returnTo, appState } = begun.content;
-    return reply.redirect(`${returnTo}?${new URLSearchParams({ ...result, state: appState })}`);
+  async function callback({ query }, reply) {
+    const begun = await take(`sso state ${query.state}`);
+    if (!begun) throw invalid('This sign-in has expired. Close this page and start again.');
+    const failure = failureFor(begun.content.app, 'Your organisation did not confirm the sign-in.');
+    return reply.redirect(await issueCode(query, begun.owner, begun.content).catch(failure));
   }
 
   return {
-    async begin(user, request) {
-      await findAccount(user.id);
-      return { ssoUrl: `${originOf(request)}/auth/sso/start/${user.id}` };
-    },
+    begin: (user, request) => ({ ssoUrl: `${originOf(request)}/auth/sso/start/${user.id}` }),
 
     async check(user, { code = '', codeVerifier = '' }) {
       const issued = await take(`sso code ${digest(code)}`);
-      if (issued?.owner !== user.id || issued.content.appChallenge !== digest(codeVerifier)) {
+      if (issued?.owner !== user.id || issued.content.challenge !== digest(codeVerifier)) {
         throw new Refusal(401, 'credentials', 'That sign-in could not be verified. Try again.');
       }
     },

@@ -9,7 +9,10 @@ import {
 import { invalid, notFound, validate } from '@fmd/core/errors.js';
 import { hash } from '@node-rs/argon2';
 import { array, object, string } from 'yup';
+import { clearAttempts } from './attempts.js';
 import { endSessions } from './sessions.js';
+
+const PASSWORD_SIZE = 'A password has 8 to 1,024 characters.';
 
 const choice = (label, values) =>
   string().oneOf(values, ({ value }) => `"${value}" is not ${label}. Use ${values.join(', ')}.`);
@@ -21,7 +24,7 @@ const changesSchema = object({
   subscriptionStatus: choice('a status', STATUSES),
   entitlements: array(choice('an entitlement', ENTITLEMENTS)),
   signInMethod: choice('a sign-in method', SIGN_IN_METHODS),
-  password: string().min(8).max(1024).label('The password'),
+  password: string().min(8, PASSWORD_SIZE).max(1024, PASSWORD_SIZE),
 });
 
 export function toUser({ userIdKey: _key, passwordHash: _hash, ...row }) {
@@ -79,7 +82,10 @@ export async function addUser(store, { userId: typed, ...fields }) {
   });
 }
 
-/** A new password or sign-in method also signs the user out everywhere. */
+/**
+ * Any change lifts a stop on sign-in and voids one in progress. A new password, method or
+ * organisation also signs the user out everywhere.
+ */
 export async function changeUser(store, userId, changes) {
   const columns = await toColumns(changes);
   return store.write(async (trx, announce) => {
@@ -89,9 +95,10 @@ export async function changeUser(store, userId, changes) {
     checkCanSignIn(row);
     await trx.updateTable('users').set(row).where('id', '=', row.id).execute();
 
-    if (columns.passwordHash || row.signInMethod !== before.signInMethod) {
+    await clearAttempts(trx, row.id);
+    await trx.deleteFrom('challenges').where('owner', '=', row.id).execute();
+    if (['passwordHash', 'signInMethod', 'orgId'].some((name) => row[name] !== before[name])) {
       await endSessions(trx, announce, 'owner', row.id);
-      await trx.deleteFrom('challenges').where('owner', '=', row.id).execute();
     }
     const user = toUser(row);
     await announce('user.changed', { user });

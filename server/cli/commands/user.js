@@ -43,7 +43,7 @@ export function register(program) {
     );
 
   withUserOptions(user.command('set <id>'))
-    .description('change a user; a new password or method signs them out everywhere')
+    .description('change a user, and lift any stop on their sign-in')
     .action((userId, options) =>
       withPlatform(options, async ({ store }) => {
         const { changeUser } = await users();

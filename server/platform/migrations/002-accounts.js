@@ -44,10 +44,12 @@ export async function up(db) {
     .execute();
 
   await db.schema
-    .createTable('signInAttempts')
-    .addColumn('key', 'text', primary)
+    .createTable('attempts')
+    .addColumn('owner', 'text', ownedByUser)
+    .addColumn('name', 'text', required)
     .addColumn('count', 'integer', required)
     .addColumn('expiresAt', 'bigint', required)
+    .addPrimaryKeyConstraint('attemptsKey', ['owner', 'name'])
     .execute();
 
   await db.schema
