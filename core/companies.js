@@ -20,3 +20,29 @@ export function eventSpan({ start, end, allDay }) {
   if (allDay) return { from, to: Date.parse(end ?? start) + DAY };
   return { from, to: end ? Date.parse(end) : from + HOUR };
 }
+
+const FORM_NAMES = {
+  '10-K': 'Annual report',
+  '20-F': 'Annual report',
+  '40-F': 'Annual report',
+  '10-Q': 'Quarterly report',
+  '8-K': 'Current report',
+  '6-K': 'Current report',
+  'DEF 14A': 'Proxy statement',
+  3: 'New insider',
+  4: 'Insider transaction',
+  144: 'Proposed insider sale',
+};
+
+/** `10-K/A` reads "10-K/A · Annual report, amended". */
+export function describeForm(form) {
+  const [base, amended] = form.split('/');
+  if (!Object.hasOwn(FORM_NAMES, base)) return `Form ${form}`;
+  return `${form} · ${FORM_NAMES[base]}${amended ? ', amended' : ''}`;
+}
+
+/** Each kind's forms, and their amendments. */
+export const FILING_KINDS = {
+  periodic: { label: 'Annual and quarterly', forms: ['10-K', '10-Q', '20-F', '40-F'] },
+  current: { label: 'Current', forms: ['8-K', '6-K'] },
+};

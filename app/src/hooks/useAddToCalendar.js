@@ -8,8 +8,10 @@ import { useSettings } from './useSettings';
 
 const ACCESS_PROMPT = {
   title: 'Allow calendar access',
-  message: 'To add company events, allow this app to use your calendar in Settings.',
+  message:
+    'The event was not added. Give this app full calendar access in Settings, then try again.',
   confirmLabel: 'Open settings',
+  cancelLabel: 'Not now',
 };
 
 export function useAddToCalendar(event, companyName) {

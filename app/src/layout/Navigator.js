@@ -20,7 +20,7 @@ import { WatchlistEditScreen } from '../screens/WatchlistEditScreen';
 import { WatchlistImportScreen } from '../screens/WatchlistImportScreen';
 import { WatchlistsScreen } from '../screens/WatchlistsScreen';
 import { useTheme } from '../theme';
-import { followLinks } from './links';
+import { linking } from './links';
 import { TabBar } from './TabBar';
 
 export const navigationRef = createNavigationContainerRef();
@@ -62,7 +62,7 @@ export function Navigator() {
   return (
     <NavigationContainer
       ref={navigationRef}
-      onReady={() => followLinks(navigationRef)}
+      linking={linking}
       theme={theme}
       documentTitle={DOCUMENT_TITLE}
     >

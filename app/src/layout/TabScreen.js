@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import Search from 'lucide-react-native/icons/search';
 import { View } from 'react-native';
+import { Avatar } from '../components/more/Avatar';
 import { Text, Touchable } from '../components/primitives';
 import { useSession } from '../store/session';
 import { createStyles, radius, space, TOUCH, useTheme } from '../theme';
@@ -14,20 +15,12 @@ export function TabScreen({ centre, children }) {
   const { colors } = useTheme();
   const { navigate } = useNavigation();
   const name = useSession((session) => session.user?.displayName ?? '');
-  const initials = name
-    .split(/\s+/, 2)
-    .map((word) => [...word][0])
-    .join('');
 
   return (
     <View style={styles.screen}>
       <HeaderBar>
         <Touchable aria-label="Profile" onPress={() => navigate('More')} style={styles.target}>
-          <View style={[styles.disc, styles.avatar]}>
-            <Text variant="pill" tone="title" maxFontSizeMultiplier={1.2}>
-              {initials.toUpperCase()}
-            </Text>
-          </View>
+          <Avatar name={name} />
         </Touchable>
         {centre ?? (
           <Touchable onPress={() => navigate('Search')} style={styles.search}>
@@ -66,7 +59,6 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     backgroundColor: colors.action,
   },
-  avatar: { backgroundColor: colors.card },
   search: { flex: 1, minHeight: TOUCH, justifyContent: 'center' },
   capsule: {
     minHeight: 36,

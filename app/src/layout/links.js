@@ -1,34 +1,30 @@
-import { Linking } from 'react-native';
+import { getPathFromState, getStateFromPath } from '@react-navigation/native';
+import { forgetLink, LINK_ROOT, linkSource } from '../services/incomingLinks';
+import { onSessionEnd } from '../store/session';
 
-const LINK = /^(?:fmd:\/\/|https?:\/\/[^/]+\/app\/)(instrument|story)\/([^?#]+)/;
+const withoutQuery = (path) => path.split('?', 1)[0];
 
-/** The screen that `fmd://instrument/RIC` or `fmd://story/ID` opens; on the web, under /app/. */
-export function readLink(url) {
-  const [, kind, encoded] = LINK.exec(url ?? '') ?? [];
-  if (!kind) return null;
-  try {
-    const value = decodeURIComponent(encoded);
-    return kind === 'story' ? ['Story', { id: value }] : ['Instrument', { ric: value }];
-  } catch {
-    return null;
-  }
-}
+/**
+ * `fmd://instrument/RIC` on a phone is `/app/instrument/RIC` on the web. Editors have no link, and
+ * a link carries no parameter but the one in its path.
+ */
+export const linking = {
+  ...linkSource,
+  config: {
+    path: LINK_ROOT,
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: { Watchlists: '', News: 'news', Search: 'search', Alerts: 'alerts', More: 'more' },
+      },
+      Instrument: 'instrument/:ric',
+      Story: 'story/:id',
+      Company: 'company/:id',
+      Report: 'report/:id',
+    },
+  },
+  getStateFromPath: (path, config) => getStateFromPath(withoutQuery(path), config),
+  getPathFromState: (state, config) => withoutQuery(getPathFromState(state, config)),
+};
 
-let navigator;
-let waiting = null;
-
-function follow(url) {
-  waiting = readLink(url) ?? waiting;
-  if (!waiting || !navigator?.isReady()) return;
-  navigator.navigate(...waiting);
-  waiting = null;
-}
-
-/** A link that arrives before sign-in waits for this call, and opens once. */
-export function followLinks(readyNavigator) {
-  navigator = readyNavigator;
-  follow();
-}
-
-Promise.resolve(Linking.getInitialURL()).then(follow);
-Linking.addEventListener('url', ({ url }) => follow(url));
+onSessionEnd(({ reason }) => reason === 'signed_out' && forgetLink());

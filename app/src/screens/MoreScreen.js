@@ -1,46 +1,44 @@
-import { hasEntitlement } from '@fmd/core/accounts.js';
-import { StyleSheet } from 'react-native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import LogOut from 'lucide-react-native/icons/log-out';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
+import { View } from 'react-native';
 import { NotificationSettings } from '../components/alerts/NotificationSettings';
-import { Button, Panel, Pills, RuledRow, Text } from '../components/primitives';
-import { setSetting, useSettings } from '../hooks/useSettings';
+import { IdentityCard } from '../components/more/IdentityCard';
+import { SettingChoice } from '../components/more/SettingChoice';
+import { Subscription } from '../components/more/Subscription';
+import { Button } from '../components/primitives';
 import { useUnsentCount } from '../hooks/useRecords';
 import { Page } from '../layout/StackScreen';
 import { TabScreen } from '../layout/TabScreen';
 import { confirm } from '../store/dialogs';
 import { signOut, useSession } from '../store/session';
-import { showToast } from '../store/toasts';
-import { space } from '../theme';
+import { createStyles } from '../theme';
 
 const THEMES = [
   { value: 'system', label: 'System' },
   { value: 'light', label: 'Light' },
   { value: 'dark', label: 'Dark' },
 ];
-const CALENDARS = [
-  { value: 'device', label: 'This device' },
-  { value: 'office', label: 'Office calendar' },
+
+const calendarsOf = ({ email }) => [
+  {
+    value: 'device',
+    label: 'This device',
+    note: 'Company events go to the calendar on this device.',
+  },
+  {
+    value: 'office',
+    label: 'Office calendar',
+    note: email
+      ? `Company events are mailed to ${email} as invitations.`
+      : 'This needs an email address on your account. Ask your administrator to add one.',
+  },
 ];
 
-function Choice({ title, name, options }) {
-  const value = useSettings()[name];
-  const choose = (next) => setSetting(name, next).catch((error) => showToast(error.message));
-  return (
-    <Panel title={title}>
-      <Pills
-        label={title}
-        options={options}
-        value={value}
-        onChange={choose}
-        contentStyle={styles.flush}
-      />
-    </Panel>
-  );
-}
-
 export function MoreScreen() {
+  const styles = useStyles();
   const user = useSession((session) => session.user);
   const unsent = useUnsentCount();
-  const included = (name) => (hasEntitlement(user, name) ? 'Included' : 'Not included');
 
   async function leave() {
     const warning = {
@@ -54,30 +52,32 @@ export function MoreScreen() {
 
   return (
     <TabScreen>
-      <Page>
-        <Panel title={user.displayName}>
-          <RuledRow label="User ID" value={user.userId} />
-          <RuledRow label="Email" value={user.email} />
-          <RuledRow label="Research" value={included('research')} />
-          <RuledRow label="Premium news" value={included('news_premium')} last />
-        </Panel>
-        <NotificationSettings />
-        <Choice title="Theme" name="theme" options={THEMES} />
-        <Choice title="Add events to" name="calendarTarget" options={CALENDARS} />
-        <Panel title="Data delay">
-          <Text variant="note" tone="muted" style={styles.notice}>
-            {hasEntitlement(user, 'realtime')
-              ? 'Your prices are real-time, except where a source is itself delayed. Those are marked Delayed.'
-              : 'Your prices, charts and alerts are delayed by 15 minutes.'}
-          </Text>
-        </Panel>
-        <Button kind="secondary" label="Sign out" onPress={leave} />
-      </Page>
+      <View style={styles.page}>
+        <Page>
+          <IdentityCard user={user} />
+          <NotificationSettings />
+          <SettingChoice
+            title="Calendar"
+            icon={CalendarDays}
+            name="calendarTarget"
+            options={calendarsOf(user)}
+          />
+          <SettingChoice title="Theme" icon={SunMoon} name="theme" options={THEMES} />
+          <Subscription user={user} />
+          <Button
+            kind="secondary"
+            label="Sign out"
+            icon={LogOut}
+            onPress={leave}
+            style={styles.signOut}
+          />
+        </Page>
+      </View>
     </TabScreen>
   );
 }
 
-const styles = StyleSheet.create({
-  flush: { paddingHorizontal: 0 },
-  notice: { paddingBottom: space.sm },
-});
+const useStyles = createStyles(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.chrome },
+  signOut: { borderWidth: 1.5, borderColor: colors.action, backgroundColor: colors.card },
+}));

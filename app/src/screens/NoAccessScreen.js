@@ -1,33 +1,60 @@
+import { SECOND } from '@fmd/core/time.js';
 import { useMutation } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
-import { Button, EmptyState } from '../components/primitives';
+import { useEffect } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Button, EmptyState, Text } from '../components/primitives';
+import { useForeground } from '../hooks/useForeground';
 import { checkAccount, signOut, useSession } from '../store/session';
-import { showToast } from '../store/toasts';
+import { space } from '../theme';
+
+const RECHECK_EVERY = 30 * SECOND;
+
+const noteFor = ({ userId, subscriptionStatus }) =>
+  subscriptionStatus === 'suspended'
+    ? `The subscription of ${userId} is suspended. To renew it, contact your account manager.`
+    : `${userId} has no subscription. To sign up, contact our sales team or your account manager.`;
 
 export function NoAccessScreen() {
-  const userId = useSession((session) => session.user?.userId);
-  const check = useMutation({
-    mutationFn: checkAccount,
-    networkMode: 'always',
-    onSuccess: () => {
-      if (useSession.getState().status === 'no_access') showToast('Still no active subscription.');
-    },
-    onError: (error) => showToast(error.message),
-  });
+  const user = useSession((session) => session.user);
+  const foreground = useForeground();
+  const check = useMutation({ mutationFn: checkAccount, networkMode: 'always' });
+
+  useEffect(() => {
+    if (!foreground) return undefined;
+    const timer = setInterval(() => checkAccount().catch(() => {}), RECHECK_EVERY);
+    return () => clearInterval(timer);
+  }, [foreground]);
 
   return (
-    <EmptyState
-      icon={Lock}
-      title="A subscription is needed"
-      note={`${userId} has no active subscription. To sign up or renew, contact your account manager. Nothing is sold in this app.`}
-      action={{ label: 'Sign out', onPress: signOut }}
-    >
-      <Button
-        kind="secondary"
-        label="Check again"
-        busy={check.isPending}
-        onPress={() => check.mutate()}
-      />
-    </EmptyState>
+    <SafeAreaView style={styles.screen}>
+      <ScrollView contentContainerStyle={styles.page}>
+        <EmptyState
+          icon={Lock}
+          title="A subscription is needed"
+          note={`${noteFor(user)} Nothing is sold in this app.`}
+        >
+          <Button
+            label="Check again"
+            busy={check.isPending}
+            onPress={() => check.mutate()}
+            style={[styles.button, styles.first]}
+          />
+          <Button kind="secondary" label="Sign out" onPress={signOut} style={styles.button} />
+          <Text aria-live="polite" variant="note" tone="muted" style={styles.outcome}>
+            {check.isSuccess ? 'Still no active subscription.' : check.error?.message}
+          </Text>
+        </EmptyState>
+      </ScrollView>
+    </SafeAreaView>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  page: { flexGrow: 1 },
+  button: { width: '100%', maxWidth: 280 },
+  first: { marginTop: space.md },
+  outcome: { minHeight: 20, textAlign: 'center' },
+});

@@ -1,11 +1,12 @@
+import Lock from 'lucide-react-native/icons/lock';
 import Share from 'lucide-react-native/icons/share';
-import { IconButton, QueryState } from '../components/primitives';
 import { ReportView } from '../components/company/ReportView';
+import { EmptyState, IconButton, QueryState } from '../components/primitives';
 import { useReport } from '../hooks/useReport';
 import { StackScreen } from '../layout/StackScreen';
 
 export function ReportScreen({ route }) {
-  const { query, share } = useReport(route.params.id);
+  const { query, reopen, share } = useReport(route.params.id);
   return (
     <StackScreen
       title={query.data?.title ?? 'Research'}
@@ -20,7 +21,17 @@ export function ReportScreen({ route }) {
         )
       }
     >
-      <QueryState query={query}>{(report) => <ReportView report={report} />}</QueryState>
+      {query.error?.reason === 'feature' ? (
+        <EmptyState
+          icon={Lock}
+          title="This report is locked"
+          note="Your subscription does not include research. Ask your account manager to add it."
+        />
+      ) : (
+        <QueryState query={query}>
+          {(report) => <ReportView key={report.viewUrl} report={report} onRetry={reopen} />}
+        </QueryState>
+      )}
     </StackScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { eventSpan } from '@fmd/core/companies.js';
 import { Refusal } from '@fmd/core/errors.js';
-import { SECOND } from '@fmd/core/time.js';
+import { DAY, SECOND } from '@fmd/core/time.js';
 import * as Calendar from 'expo-calendar/legacy';
 import { Linking, Platform } from 'react-native';
 
@@ -28,24 +28,45 @@ function describe(event) {
 }
 
 async function writableCalendar() {
-  if (Platform.OS === 'ios') return Calendar.getDefaultCalendarAsync();
-  const calendars = (await Calendar.getCalendarsAsync()).filter(
-    (calendar) => calendar.allowsModifications && calendar.isVisible,
-  );
-  if (!calendars.length) {
-    throw new Refusal(409, 'no_calendar', 'This phone has no calendar that can be added to.');
+  const calendars =
+    Platform.OS === 'ios'
+      ? [await Calendar.getDefaultCalendarAsync().catch(() => null)]
+      : (await Calendar.getCalendarsAsync()).filter(
+          (each) => each.allowsModifications && each.isVisible,
+        );
+  const calendar = calendars.find((each) => each?.isPrimary) ?? calendars[0];
+  if (!calendar) {
+    const message = 'This phone has no calendar to add to. Choose the office calendar in More.';
+    throw new Refusal(409, 'no_calendar', message);
   }
-  return calendars.find((calendar) => calendar.isPrimary) ?? calendars[0];
+  return calendar;
+}
+
+/** The id is lost with a sign-out or a reinstall, while the event stays in the calendar. */
+async function findTwin(calendar, { title, startDate, endDate }) {
+  const around = [new Date(startDate - DAY), new Date(Number(endDate) + DAY)];
+  return (await Calendar.getEventsAsync([calendar.id], ...around)).find(
+    (each) => each.title === title && Date.parse(each.startDate) === Number(startDate),
+  );
+}
+
+/** An update erases each of these that it does not name, and they are the user's own. */
+function additionsTo({ alarms, notes, location, availability }) {
+  const additions = Object.entries({ alarms, notes, location, availability });
+  return Object.fromEntries(additions.filter(([, value]) => value != null));
 }
 
 /** Updates the event saved before, or makes it again if the user has deleted it. */
 export async function saveToCalendar({ event, calendarEventId }) {
+  const details = describe(event);
+  const calendar = await writableCalendar();
   const saved =
-    calendarEventId && (await Calendar.getEventAsync(calendarEventId).catch(() => null));
+    (calendarEventId && (await Calendar.getEventAsync(calendarEventId).catch(() => null))) ||
+    (await findTwin(calendar, details));
   if (saved) {
-    const id = await Calendar.updateEventAsync(calendarEventId, describe(event));
-    return { id: String(id), outcome: 'Updated in your calendar' };
+    const id = await Calendar.updateEventAsync(saved.id, { ...additionsTo(saved), ...details });
+    return { id, outcome: 'Updated in your calendar' };
   }
-  const id = await Calendar.createEventAsync((await writableCalendar()).id, describe(event));
-  return { id: String(id), outcome: 'Added to your calendar' };
+  const id = await Calendar.createEventAsync(calendar.id, details);
+  return { id, outcome: 'Added to your calendar' };
 }

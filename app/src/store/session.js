@@ -7,18 +7,27 @@ import { vault } from '../services/vault';
 import { stream } from '../ws/stream';
 
 const KEY = 'fmd.session';
+const OWED_KEY = 'fmd.signOutOwed';
 const VERSION = 1;
 
 /** `status` is 'restoring', 'signed_out', 'active' or 'no_access'. */
 export const useSession = create(() => ({ status: 'restoring', user: null, lastUserId: '' }));
 
 const endings = new Set();
+// What is left to do of the last session. A new one waits for it, or would be wiped in its place.
+let leaving = Promise.resolve();
+
+const finishFirst = (...work) => (leaving = Promise.allSettled([leaving, ...work]));
 
 /** `handler({ reason, user })` clears what it keeps: 'signed_out', 'expired' or 'no_access'. */
 export function onSessionEnd(handler) {
   endings.add(handler);
   return () => void endings.delete(handler);
 }
+
+// With storage full or locked, the session still works until the app is closed.
+const save = (state) => vault.write(KEY, { version: VERSION, ...state }).catch(() => {});
+const load = () => vault.read(KEY).catch(() => null);
 
 async function forget(reason, user) {
   stream.close();
@@ -32,9 +41,12 @@ async function adopt(user) {
   const before = useSession.getState();
   const status = statusOf(user);
   useSession.setState({ status, user });
-  await vault.write(KEY, { version: VERSION, user });
-  if (status === 'no_access' && before.status !== status) await forget('no_access', user);
-  else if (before.user && `${before.user.entitlements}` !== `${user.entitlements}`) {
+  if (status === 'no_access' && before.status !== status) {
+    await finishFirst(save({ user }), forget('no_access', user));
+    return;
+  }
+  await save({ user });
+  if (before.user && `${before.user.entitlements}` !== `${user.entitlements}`) {
     await queryClient.resetQueries();
   }
 }
@@ -44,9 +56,9 @@ async function end(reason) {
   if (!user) return;
   const lastUserId = reason === 'expired' ? user.userId : '';
   useSession.setState({ status: 'signed_out', user: null, lastUserId });
-  await setTokens(null);
-  await vault.write(KEY, { version: VERSION, lastUserId });
-  await forget(reason, user);
+  // Browser tabs share what is saved, and another may have signed in as someone else since.
+  const unsave = async () => (await load())?.user?.id === user.id && save({ lastUserId });
+  await finishFirst(setTokens(null), unsave(), forget(reason, user));
 }
 
 function loseAccess() {
@@ -56,33 +68,46 @@ function loseAccess() {
 
 export async function checkAccount() {
   const user = await api.get('/me');
+  await leaving;
   if (useSession.getState().user?.id === user.id) await adopt(user);
+}
+
+/** Only the server can remove a browser's cookie, so a sign-out made offline stays owed to it. */
+async function tellServerOfSignOut() {
+  const telling = send({ method: 'post', url: '/auth/sign-out', data: refreshProof() });
+  const failed = await telling.then(
+    () => false,
+    () => true,
+  );
+  if (vault.usesCookie) await vault.write(OWED_KEY, failed);
 }
 
 /** Opens as the last user at once, so that a start needs no network, then asks the server. */
 export async function restoreSession() {
-  const [saved] = await Promise.all([vault.read(KEY), loadTokens()]).catch(() => []);
-  if (!saved?.user) {
-    useSession.setState({ status: 'signed_out', lastUserId: saved?.lastUserId ?? '' });
+  const [saved] = await Promise.all([load(), loadTokens().catch(() => {})]);
+  if (saved?.user) {
+    useSession.setState({ status: statusOf(saved.user), user: saved.user });
+    await checkAccount().catch(() => {});
     return;
   }
-  useSession.setState({ status: statusOf(saved.user), user: saved.user });
-  await checkAccount().catch(() => {});
+  useSession.setState({ status: 'signed_out', lastUserId: saved?.lastUserId ?? '' });
+  if (vault.usesCookie && (await vault.read(OWED_KEY))) await finishFirst(tellServerOfSignOut());
 }
 
 export const discover = (userId) =>
   send({ method: 'post', url: '/auth/discover', data: { userId } });
 
 export async function signIn(credentials) {
+  await leaving;
   const data = { ...credentials, cookie: vault.usesCookie };
   await setTokens(await send({ method: 'post', url: '/auth/token', data }));
+  if (vault.usesCookie) await vault.write(OWED_KEY, false);
   await adopt(await api.get('/me'));
 }
 
-/** Works offline too: the server's session then lapses by itself. */
+/** Works offline too. */
 export async function signOut() {
-  const telling = send({ method: 'post', url: '/auth/sign-out', data: refreshProof() });
-  await Promise.all([end('signed_out'), telling.catch(() => {})]);
+  await finishFirst(tellServerOfSignOut(), end('signed_out'));
 }
 
 tokenEvents.belongs = (owner) => (useSession.getState().user?.id ?? owner) === owner;

@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell';
 import { sendTestAlert } from '../../hooks/useAlerts';
 import { setSetting, useSettings } from '../../hooks/useSettings';
 import { askPushPermission } from '../../store/pushPermission';
@@ -18,7 +19,7 @@ async function sendTest() {
 export function NotificationSettings() {
   const settings = useSettings();
   return (
-    <Panel title="Notifications">
+    <Panel title="Notifications" icon={Bell}>
       {Object.entries(SWITCHES).map(([name, label]) => (
         <RuledRow key={name} label={label}>
           <Toggle

@@ -18,13 +18,6 @@ export const formatAmount = (value, currency) =>
 export const reportByline = ({ broker, published, pages }) =>
   `${broker} · ${formatDay(published)} · ${pages} ${pages === 1 ? 'page' : 'pages'}`;
 
-export function eventTime({ start, end, allDay }) {
-  if (!allDay) return format(parseISO(start), "EEE d MMM yyyy, HH:mm 'your time'");
-  return end && end !== start
-    ? `${formatDay(start)} to ${formatDay(end)}`
-    : `${formatDay(start)}, all day`;
-}
-
 /** One scale for the whole table, chosen by the size of the company's newest figures. */
 export function scaleOf(periods) {
   const values = Object.values(periods[0].lines).map(({ value }) => Math.abs(value));

@@ -1,16 +1,24 @@
 import { View } from 'react-native';
-import { createStyles, radius, space, TOUCH } from '../../theme';
+import { createStyles, radius, space, TOUCH, useTheme } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function Panel({ title, style, children }) {
+export function Panel({ title, icon: Icon, style, children }) {
   const styles = useStyles();
+  const { colors } = useTheme();
   return (
     <View style={[styles.panel, style]}>
       {title ? (
-        <Text role="heading" variant="heading" tone="title" style={styles.title}>
-          {title}
-        </Text>
+        <View style={styles.head}>
+          {Icon ? (
+            <View style={styles.disc}>
+              <Icon size={16} color={colors.onAction} />
+            </View>
+          ) : null}
+          <Text role="heading" variant="heading" tone="title" style={styles.title}>
+            {title}
+          </Text>
+        </View>
       ) : null}
       {children}
     </View>
@@ -61,7 +69,9 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
-  title: { paddingVertical: space.sm },
+  head: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
+  disc: { padding: 7, borderRadius: radius.pill, backgroundColor: colors.action },
+  title: { flexShrink: 1 },
   row: {
     minHeight: TOUCH,
     paddingVertical: space.sm,

@@ -6,7 +6,7 @@ const BARS = [34, 52, 42, 70, 88];
 export function Emblem() {
   const { colors } = useTheme();
   return (
-    <Svg aria-hidden width="100%" height={150} viewBox="0 0 240 150">
+    <Svg aria-hidden width="100%" height="100%" viewBox="0 0 240 150">
       <Rect x={20} y={5} width={200} height={140} rx={24} fill={colors.chrome} />
       {BARS.map((height, index) => (
         <Rect

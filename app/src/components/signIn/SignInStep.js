@@ -1,25 +1,44 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useController, useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { space } from '../../theme';
-import { Button, Field } from '../primitives';
+import { Field } from '../primitives';
+import { StepButtons } from './StepButtons';
 
-/** One field and its buttons. A refusal from `onSubmit` shows under the field. */
+/**
+ * One field and its buttons. A refusal from `onSubmit` shows under the field, which `once` also
+ * empties. `children` go between the two.
+ */
 export function SignInStep({
   name,
   schema,
   initial = '',
-  action,
+  once,
+  action = 'Sign in',
   onSubmit,
   onBack,
   Input = Field,
+  children,
   ...input
 }) {
-  const form = useForm({ resolver: yupResolver(schema), defaultValues: { [name]: initial } });
+  const form = useForm({
+    resolver: yupResolver(schema),
+    defaultValues: { [name]: initial },
+    reValidateMode: 'onSubmit',
+  });
   const { field, fieldState } = useController({ name, control: form.control });
-  const submit = form.handleSubmit((values) =>
-    onSubmit(values).catch(({ message }) => form.setError(name, { message })),
-  );
+  const { isSubmitting } = form.formState;
+
+  function showRefusal({ reason, message }) {
+    if (once && reason === 'credentials') form.setValue(name, '');
+    form.setError(name, { message });
+  }
+
+  function type(text) {
+    form.clearErrors(name);
+    field.onChange(text);
+  }
+
+  const send = form.handleSubmit((values) => onSubmit(values).catch(showRefusal));
+  const submit = () => isSubmitting || send();
 
   return (
     <>
@@ -27,20 +46,15 @@ export function SignInStep({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="go"
+        blurOnSubmit={false}
         value={field.value}
-        onChangeText={field.onChange}
+        onChangeText={type}
         onSubmitEditing={submit}
         error={fieldState.error?.message}
         {...input}
       />
-      <View style={styles.buttons}>
-        {onBack ? <Button kind="secondary" label="Back" onPress={onBack} /> : <View />}
-        <Button label={action} busy={form.formState.isSubmitting} onPress={submit} />
-      </View>
+      {children}
+      <StepButtons onBack={onBack} label={action} busy={isSubmitting} onPress={submit} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', justifyContent: 'space-between', gap: space.md },
-});

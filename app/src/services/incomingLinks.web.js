@@ -1,0 +1,6 @@
+export const LINK_ROOT = 'app';
+
+export const forgetLink = () => window.history.replaceState(null, '', `/${LINK_ROOT}/`);
+
+/** The address bar holds a link through sign-in, and the navigator reads it from there. */
+export const linkSource = {};
