@@ -41,8 +41,11 @@ export function describeForm(form) {
   return `${form} · ${FORM_NAMES[base]}${amended ? ', amended' : ''}`;
 }
 
-/** Each kind's forms, and their amendments. */
 export const FILING_KINDS = {
   periodic: { label: 'Annual and quarterly', forms: ['10-K', '10-Q', '20-F', '40-F'] },
   current: { label: 'Current', forms: ['8-K', '6-K'] },
 };
+
+/** A key of FILING_KINDS, or null. An amendment is of its form's kind. */
+export const kindOfForm = (form) =>
+  Object.keys(FILING_KINDS).find((kind) => FILING_KINDS[kind].forms.includes(form.split('/')[0])) ?? null;

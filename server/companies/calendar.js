@@ -1,12 +1,14 @@
 import { eventSpan } from '@fmd/core/companies.js';
 import { Refusal } from '@fmd/core/errors.js';
-import { SECOND } from '@fmd/core/time.js';
+import { HOUR, SECOND } from '@fmd/core/time.js';
 import ical from 'ical-generator';
 import addressparser from 'nodemailer/lib/addressparser';
+import { countAttempt } from '../accounts/attempts.js';
 import { getRecord } from './records.js';
 import { byId, readCompany } from './routes.js';
 
 const SEQUENCE_EPOCH = Date.UTC(2025, 0, 1);
+const INVITATIONS = { limit: 100, window: HOUR };
 const tags = ['Calendar'];
 
 export function calendarRoutes(app, { store, clock, config }, mail) {
@@ -71,14 +73,15 @@ export function calendarRoutes(app, { store, clock, config }, mail) {
         );
       }
       const { uid, summary, content } = await describe(body.eventId, user.email);
-      await store.write((trx, announce) =>
-        mail.queue(trx, announce, {
+      await store.write(async (trx, announce) => {
+        await countAttempt(trx, user.id, { invitations: INVITATIONS }, clock.now());
+        await mail.queue(trx, announce, {
           to: user.email,
           subject: summary,
           text: `Accept this invitation to add it to your calendar.\n\n${summary}`,
           icalEvent: { method: 'REQUEST', content },
-        }),
-      );
+        });
+      });
       return { calendarEventId: uid, sentTo: user.email };
     },
   );

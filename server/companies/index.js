@@ -1,6 +1,7 @@
 import { calendarRoutes } from './calendar.js';
 import { readFundamentals } from './financials/store.js';
 import { reportRoutes } from './reports/routes.js';
+import { viewerRoutes } from './reports/viewer-routes.js';
 import { companyRoutes } from './routes.js';
 
 export function createCompanies(platform, { accounts, mail }) {
@@ -32,6 +33,7 @@ export function createCompanies(platform, { accounts, mail }) {
     routes(app) {
       companyRoutes(app, platform, { listingsOf, fundamentals, prepare: (id) => prepare(id) });
       reportRoutes(app, platform, accounts);
+      viewerRoutes(app);
       calendarRoutes(app, platform, mail);
     },
   };

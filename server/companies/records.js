@@ -1,7 +1,9 @@
 import { createHash } from 'node:crypto';
+import { kindOfForm } from '@fmd/core/companies.js';
 import { notFound } from '@fmd/core/errors.js';
 
 const BATCH = 500;
+const LONGEST_LIST = 2000;
 
 /** Each section's order, as text. Lists run from the greatest down; events run forwards. */
 const POSITIONS = {
@@ -22,6 +24,7 @@ export async function putRecords(trx, section, records) {
       section,
       id: record.id,
       companyId: record.companyId,
+      kind: section === 'filings' ? kindOfForm(record.form) : null,
       position: POSITIONS[section](record),
       record: JSON.stringify(record),
     }),
@@ -32,6 +35,7 @@ export async function putRecords(trx, section, records) {
       .values(rows.slice(from, from + BATCH))
       .onConflict((conflict) =>
         conflict.columns(['section', 'id']).doUpdateSet(({ ref }) => ({
+          kind: ref('excluded.kind'),
           position: ref('excluded.position'),
           record: ref('excluded.record'),
         })),
@@ -42,19 +46,28 @@ export async function putRecords(trx, section, records) {
 }
 
 /** The section from its greatest position down or, given `from`, from that position up. */
-export async function listRecords(db, section, companyId, { from, limit = 5000 } = {}) {
+export async function listRecords(db, section, companyId, { from, kind, limit = LONGEST_LIST } = {}) {
+  const direction = from ? 'asc' : 'desc';
   const rows = await db
     .selectFrom('companyRecords')
     .select('record')
     .where('companyId', '=', companyId)
     .where('section', '=', section)
-    .where('position', '>=', from ?? '')
-    .orderBy('position', from ? 'asc' : 'desc')
-    .orderBy('id', 'desc')
+    .$if(Boolean(from), (query) => query.where('position', '>=', from))
+    .$if(Boolean(kind), (query) => query.where('kind', '=', kind))
+    .orderBy('position', direction)
+    .orderBy('id', direction)
     .limit(limit)
     .execute();
   return rows.map(({ record }) => JSON.parse(record));
 }
+
+export const clearSection = (trx, section, companyId) =>
+  trx
+    .deleteFrom('companyRecords')
+    .where('companyId', '=', companyId)
+    .where('section', '=', section)
+    .execute();
 
 export async function getRecord(db, section, id) {
   const row = await db

@@ -1,12 +1,14 @@
 import { hasEntitlement } from '@fmd/core/accounts.js';
-import { eventSpan } from '@fmd/core/companies.js';
+import { eventSpan, FILING_KINDS } from '@fmd/core/companies.js';
 import { notFound } from '@fmd/core/errors.js';
-import { DAY, toUtcDay } from '@fmd/core/time.js';
+import { DAY, HOUR, toUtcDay } from '@fmd/core/time.js';
 import { readFinancials } from './financials/store.js';
 import { listRecords } from './records.js';
 
 const TOP_HOLDERS = 50;
-const LONGEST_EVENT = 14 * DAY;
+const LONGEST_EVENT = 31 * DAY;
+// An all-day event is still running in the far west this long after UTC midnight.
+const WESTERN_LAG = 12 * HOUR;
 
 export const byId = {
   type: 'object',
@@ -18,18 +20,6 @@ export async function readCompany(db, id) {
   if (!row) throw notFound("We couldn't find that company.");
   const { details, ...company } = row;
   return { ...JSON.parse(details), ...company };
-}
-
-/** Each holder's newest stake. One reported as zero has sold out. */
-function topHolders(stakes) {
-  const newest = new Map();
-  for (const stake of stakes) {
-    if (stake.asOf > (newest.get(stake.holderName)?.asOf ?? ''))
-      newest.set(stake.holderName, stake);
-  }
-  return stakes
-    .filter((stake) => newest.get(stake.holderName) === stake && Number(stake.pctHeld) > 0)
-    .slice(0, TOP_HOLDERS);
 }
 
 export function companyRoutes(app, { store, clock }, { listingsOf, fundamentals, prepare }) {
@@ -63,22 +53,23 @@ export function companyRoutes(app, { store, clock }, { listingsOf, fundamentals,
     },
   );
 
-  route('/holders', 'Top holders, largest first', async (company) => ({
-    holders: topHolders(await list('holders', company, { limit: 100_000 })),
-  }));
+  route('/holders', 'Top holders, largest first', async (company) => {
+    const stakes = await list('holders', company, { limit: TOP_HOLDERS });
+    return { holders: stakes.filter(({ pctHeld }) => Number(pctHeld) > 0) };
+  });
 
   route('/deals', 'Deals, newest first', async (company) => ({
     deals: await list('deals', company),
   }));
 
-  route('/filings', 'Filings, newest first', async (company) => ({
-    filings: await list('filings', company),
-  }));
+  route('/filings', 'Filings, newest first', async (company, { query: { kind } }) => ({ filings: await list('filings', company, { kind }) }),
+    { querystring: { type: 'object', properties: { kind: { enum: Object.keys(FILING_KINDS) } } } },
+  );
 
   route('/events', 'Coming events, soonest first', async (company) => {
     const events = await list('events', company, { from: toUtcDay(clock.now() - LONGEST_EVENT) });
-    // A day of grace, as an all-day event is still running in the west after UTC midnight.
-    return { events: events.filter((event) => eventSpan(event).to > clock.now() - DAY) };
+    const endOf = (event) => eventSpan(event).to + (event.allDay ? WESTERN_LAG : 0);
+    return { events: events.filter((event) => endOf(event) > clock.now()) };
   });
 
   route(

@@ -21,13 +21,17 @@ export function register(parent) {
   );
 
   for (const section of ['holders', 'deals', 'events']) {
-    importCommand(parent, section, `company ${section} from CSV`, async (platform, ...rest) =>
+    const command = importCommand(parent, section, `company ${section} from CSV`, async (platform, ...rest) =>
       (await load('tables')).importSection(platform, section, ...rest),
     )
       .addOption(
         new Option('--date-order <order>', 'how to read 03/04/2025').choices(['dmy', 'mdy']),
       )
-      .addOption(new Option('--decimal <mark>', 'the decimal mark').choices(['point', 'comma']));
+      .addOption(new Option('--decimal <mark>', 'the decimal mark').choices(['point', 'comma']))
+      .option('--replace', `remove the other ${section} of each company in the file`);
+    if (section === 'events') {
+      command.option('--tz <zone>', 'the zone of times that name none, such as America/New_York');
+    }
   }
 
   importCommand(parent, 'report', 'a research report as PDF', async (...args) =>

@@ -1,4 +1,5 @@
 import { readFile, stat } from 'node:fs/promises';
+import { toUtcDay } from '@fmd/core/time.js';
 import { padCik, saveCompanies } from '../../market/reference.js';
 
 const LARGEST_JSON = 100 * 2 ** 20;
@@ -9,6 +10,7 @@ export async function findCompanyId(db, name) {
     db.selectFrom(table).select(`${column} as id`).where(key, '=', value).executeTakeFirst();
   const found =
     (await first('companies', 'id', 'id', name)) ??
+    (await first('instruments', 'companyId', 'ric', name)) ??
     (await first('instruments', 'companyId', 'ric', name.toUpperCase())) ??
     (await first('companies', 'id', 'cik', padCik(name)));
   return found?.id ?? null;
@@ -40,5 +42,6 @@ export async function companyOfCik(store, cik, name) {
   return id;
 }
 
+/** `Date.parse` alone would take 30 February. */
 export const isDay = (text) =>
-  typeof text === 'string' && /^\d{4}-\d\d-\d\d$/.test(text) && !Number.isNaN(Date.parse(text));
+  typeof text === 'string' && /^\d{4}-\d\d-\d\d$/.test(text) && toUtcDay(Date.parse(text) || 0) === text;

@@ -1,7 +1,9 @@
 import { putRecords, recordId } from '../records.js';
 import { companyOfCik, isDay, readSecFile } from './company.js';
 
-const textOrNull = (value) => (typeof value === 'string' && value) || null;
+const USED = ['form', 'filingDate', 'reportDate', 'primaryDocument', 'primaryDocDescription'];
+
+const textOrNull = (value) => (typeof value === 'string' && value.trim().slice(0, 200)) || null;
 
 /** Reads SEC submissions JSON. Its acceptance times claim UTC and often are not, so days are kept. */
 export async function importFilings({ store }, file, report) {
@@ -10,14 +12,19 @@ export async function importFilings({ store }, file, report) {
   if (!Array.isArray(columns?.accessionNumber)) {
     throw new Error('It has no "filings.recent". Use an SEC submissions file.');
   }
-  const filings = columns.accessionNumber.flatMap((accessionNumber, index) => {
-    const cell = (name) => textOrNull(columns[name]?.[index]);
-    if (!textOrNull(accessionNumber) || !cell('form') || !isDay(cell('filingDate'))) {
+  const read = columns.accessionNumber.length;
+  // The columns are parallel arrays, so a short one would shift its values onto other filings.
+  const uneven = USED.find((name) => Array.isArray(columns[name]) && columns[name].length !== read);
+  if (uneven) throw new Error(`Its "${uneven}" list is not as long as "accessionNumber".`);
+
+  const filings = columns.accessionNumber.flatMap((_, index) => {
+    const cell = (name) => textOrNull(Array.isArray(columns[name]) && columns[name][index]);
+    if (!cell('accessionNumber') || !cell('form') || !isDay(cell('filingDate'))) {
       report.skip(`filing ${index + 1}`, 'It lacks an accession number, a form or a filing date.');
       return [];
     }
     return {
-      accessionNumber,
+      accessionNumber: cell('accessionNumber'),
       form: cell('form'),
       filed: cell('filingDate'),
       reportDate: isDay(cell('reportDate')) ? cell('reportDate') : null,
@@ -25,6 +32,7 @@ export async function importFilings({ store }, file, report) {
       description: cell('primaryDocDescription'),
     };
   });
+  if (read > 0 && filings.length === 0) throw new Error('No filing could be read.');
   const companyId = await companyOfCik(store, document.cik, document.name);
   const records = filings.map((filing) => ({
     id: recordId(companyId, filing.accessionNumber),
@@ -32,6 +40,5 @@ export async function importFilings({ store }, file, report) {
     ...filing,
   }));
   const stored = await store.write((trx) => putRecords(trx, 'filings', records));
-  const read = columns.accessionNumber.length;
   return { read, stored, skipped: read - filings.length, companyId };
 }

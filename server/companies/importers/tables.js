@@ -1,140 +1,101 @@
-import { DEAL_TYPES, EVENT_TYPES } from '@fmd/core/companies.js';
 import { invalid, Refusal } from '@fmd/core/errors.js';
-import { toInstant } from '@fmd/core/time.js';
 import { createConventions } from '../../importing/conventions.js';
-import { readDay, readStamp } from '../../importing/dates.js';
-import { isMissing, readNumber } from '../../importing/numbers.js';
-import { headingKey, readTable } from '../../importing/table.js';
-import { putRecords, recordId } from '../records.js';
+import { createLocalTime } from '../../importing/local-time.js';
+import { readTable } from '../../importing/table.js';
+import { clearSection, listRecords, putRecords, recordId } from '../records.js';
 import { findCompanyId } from './company.js';
+import { LAYOUTS, need } from './layouts.js';
 
 const MOST_ROWS = 50_000;
-const COMPANY = ['companyId', 'company', 'ric', 'cik'];
+const COMPANY = ['companyId', 'ric', 'cik', 'ticker', 'symbol', 'company'];
 
-function need(value, reason) {
-  if (value == null || value === '') throw invalid(reason);
-  return value;
-}
-
-const needDay = (text, { dateOrder }) => need(readDay(text, dateOrder), 'The date cannot be read.');
-
-function needType(text = '', types) {
-  const names = Object.keys(types);
-  const type = names.find((name) => [name, types[name]].map(headingKey).includes(headingKey(text)));
-  return need(type, `The type must be one of ${names.join(', ')}.`);
-}
-
-function needAmount(text, { decimalMark }, most = Infinity) {
-  const amount = need(readNumber(text, decimalMark), 'The figure is not a number.');
-  if (amount < 0 || amount > most) throw invalid('The figure is out of range.');
-  return amount;
-}
-
-/** A day alone stays a day, for an all-day event. A time must say its zone. */
-function needMoment(text, { dateOrder }) {
-  const { day, clock, offset } = need(readStamp(text, dateOrder), 'The date cannot be read.');
-  if (clock === null) return day;
-  need(offset, 'The time needs a zone, such as Z or -05:00.');
-  return toInstant(Date.parse(day) + clock - offset);
-}
-
-/** `read` gives a row's record and the `key` that tells it from the company's others. */
-const TABLES = {
-  holders: {
-    columns: {
-      holderName: ['holderName', 'holder', 'name'],
-      pctHeld: ['pctHeld', '% held', 'percent'],
-      asOf: ['asOf', 'date'],
-    },
-    required: ['holderName', 'pctHeld', 'asOf'],
-    dates: ['asOf'],
-    figures: ['pctHeld'],
-    read(row, style) {
-      const holderName = need(row.holderName, 'The holder has no name.');
-      const asOf = needDay(row.asOf, style);
-      return {
-        key: [holderName, asOf],
-        holderName,
-        pctHeld: needAmount(row.pctHeld, style, 100),
-        asOf,
-      };
-    },
-  },
-  deals: {
-    columns: {
-      id: ['id'],
-      type: ['type'],
-      announced: ['announced', 'date'],
-      valueUsd: ['valueUsd', 'value'],
-      status: ['status'],
-      title: ['title'],
-    },
-    required: ['type', 'announced', 'status'],
-    dates: ['announced'],
-    figures: ['valueUsd'],
-    read(row, style) {
-      const type = needType(row.type, DEAL_TYPES);
-      const announced = needDay(row.announced, style);
-      const title = row.title || null;
-      const valueUsd = isMissing(row.valueUsd) ? null : needAmount(row.valueUsd, style);
-      const status = need(row.status, 'The deal has no status.');
-      return { key: row.id || [type, announced, title], type, announced, valueUsd, status, title };
-    },
-  },
-  events: {
-    columns: {
-      id: ['id'],
-      type: ['type'],
-      start: ['start', 'date'],
-      end: ['end'],
-      title: ['title'],
-    },
-    required: ['type', 'start', 'title'],
-    dates: ['start', 'end'],
-    figures: [],
-    read(row, style) {
-      const type = needType(row.type, EVENT_TYPES);
-      const title = need(row.title, 'The event has no title.');
-      const start = needMoment(row.start, style);
-      const end = isMissing(row.end) ? null : needMoment(row.end, style);
-      if (end && (end.length !== start.length || end < start)) {
-        throw invalid('The end must follow the start, and both be days or both be times.');
-      }
-      const allDay = !start.includes('T');
-      return { key: row.id || [type, title, start.slice(0, 10)], type, start, end, allDay, title };
-    },
-  },
-};
-
-/** Imports holders, deals or events from CSV: all readable rows, in one transaction. */
-export async function importSection({ store }, section, file, options, report) {
-  const { columns, required, dates, figures, read } = TABLES[section];
+async function readRows(file, { columns, required }) {
   const rows = [];
   const layout = { columns: { company: COMPANY, ...columns }, required: ['company', ...required] };
   for await (const row of readTable(file, layout)) {
     if (rows.push(row) > MOST_ROWS) throw invalid('It has more than 50,000 rows. Split it.');
   }
-  const cellsOf = (fields) => rows.flatMap(({ values }) => fields.map((field) => values[field]));
-  const conventions = createConventions();
-  for (const cell of cellsOf(dates)) conventions.seeDate(cell ?? '');
-  for (const cell of cellsOf(figures)) conventions.seeNumber(cell);
-  const style = conventions.settle(options);
+  return rows;
+}
 
+/** How this file spells its dates, figures and times. */
+function settleStyle(rows, { dates, figures }, options) {
+  const conventions = createConventions();
+  for (const { values, separator } of rows) {
+    for (const field of dates) conventions.seeDate(values[field] ?? '');
+    for (const field of figures) conventions.seeNumber(values[field], separator);
+  }
+  const local = createLocalTime(options.tz ?? 'UTC');
+  function instantOf(stamp) {
+    if (!options.tz) need(stamp.offset, 'The time needs a zone, such as Z or -05:00, or use --tz.');
+    return local.instantOf(stamp);
+  }
+  return { ...conventions.settle(options), instantOf };
+}
+
+/** Numbers the different rows that share an id, such as two bonds announced on one day. */
+function createTwinIds() {
+  const seen = new Map();
+  return (first, fields) => {
+    if (!seen.has(first)) seen.set(first, new Map());
+    const twins = seen.get(first);
+    const content = JSON.stringify(fields);
+    if (!twins.has(content)) twins.set(content, twins.size ? recordId(first, twins.size) : first);
+    return twins.get(content);
+  };
+}
+
+async function readRecords(db, rows, layout, style, report) {
   const companyIds = new Map();
+  const tellApart = createTwinIds();
   const records = [];
-  for (const { line, values } of rows) {
+  for (const { line, values, cells, headings } of rows) {
     try {
+      if (cells.slice(headings.length).some(Boolean)) {
+        throw invalid('It has more cells than the header. Quote a cell that holds the separator.');
+      }
       const name = need(values.company?.replaceAll('\0', ''), 'It names no company.');
-      if (!companyIds.has(name)) companyIds.set(name, await findCompanyId(store.db, name));
+      if (!companyIds.has(name)) companyIds.set(name, await findCompanyId(db, name));
       const companyId = need(companyIds.get(name), `There is no company ${name}.`);
-      const { key, ...fields } = read(values, style);
-      records.push({ id: recordId(companyId, key), companyId, ...fields });
+      const { key, ...fields } = layout.read(values, style);
+      const id = recordId(companyId, key);
+      const mayRepeat = layout.twins && !values.id;
+      records.push({ id: mayRepeat ? tellApart(id, fields) : id, companyId, ...fields });
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       report.skip(`line ${line}`, error.message);
     }
   }
+  return records;
+}
+
+/** A holder has one stake, the newest, whichever order the rows and files come in. */
+async function newestStakes(trx, stakes, companyIds) {
+  const days = new Map();
+  for (const companyId of companyIds) {
+    const held = await listRecords(trx, 'holders', companyId, { limit: 1e9 });
+    for (const { id, asOf } of held) days.set(id, asOf);
+  }
+  return stakes.filter(({ id, asOf }) => asOf >= (days.get(id) ?? '') && days.set(id, asOf));
+}
+
+/** Imports holders, deals or events from CSV: all readable rows, in one transaction. */
+export async function importSection({ store }, section, file, options, report) {
+  const layout = LAYOUTS[section];
+  const rows = await readRows(file, layout);
+  const style = settleStyle(rows, layout, options);
+  const records = await readRecords(store.db, rows, layout, style, report);
+  const skipped = rows.length - records.length;
   if (!records.length) throw invalid('No row could be read.');
-  const stored = await store.write((trx) => putRecords(trx, section, records));
-  return { read: rows.length, stored, skipped: rows.length - records.length };
+  if (skipped && options.replace) {
+    throw invalid('Nothing was replaced, as the skipped rows would be lost. Mend them first.');
+  }
+
+  const companyIds = new Set(records.map(({ companyId }) => companyId));
+  const stored = await store.write(async (trx) => {
+    if (options.replace) for (const id of companyIds) await clearSection(trx, section, id);
+    const current = section === 'holders' ? await newestStakes(trx, records, companyIds) : records;
+    return putRecords(trx, section, current);
+  });
+  return { read: rows.length, stored, skipped };
 }

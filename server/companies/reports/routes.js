@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 import { Refusal } from '@fmd/core/errors.js';
 import { MINUTE } from '@fmd/core/time.js';
 import { requireEntitlement, requireSubscription } from '../../accounts/entitlements.js';
@@ -8,17 +6,6 @@ import { byId } from '../routes.js';
 import { readReportFile } from './store.js';
 
 const LINK_LIFE = 5 * MINUTE;
-const PAGE_POLICY =
-  "default-src 'none'; script-src 'self'; worker-src 'self'; connect-src 'self'; " +
-  "style-src 'unsafe-inline'; img-src blob: data:; font-src blob: data:; frame-ancestors 'self'";
-
-const { resolve } = createRequire(import.meta.url);
-const VIEWER_FILES = {
-  'index.html': new URL('viewer/index.html', import.meta.url),
-  'viewer.js': new URL('viewer/viewer.js', import.meta.url),
-  'pdf.js': resolve('pdfjs-dist/legacy/build/pdf.min.mjs'),
-  'worker.js': resolve('pdfjs-dist/legacy/build/pdf.worker.min.mjs'),
-};
 const tags = ['Research'];
 
 /** A web view cannot send a bearer token, so it gets a ticket for one report that soon expires. */
@@ -54,6 +41,7 @@ export function reportRoutes(app, { store, clock }, accounts) {
     '/report-viewer/pdf',
     {
       config: { access: 'open' },
+      compress: false,
       schema: {
         summary: 'The PDF that a ticket names',
         tags,
@@ -68,23 +56,6 @@ export function reportRoutes(app, { store, clock }, accounts) {
       requireEntitlement(user, 'research');
       reply.type('application/pdf').header('cache-control', 'no-store');
       return readReportFile(store.db, ticket.id);
-    },
-  );
-
-  app.get(
-    '/report-viewer/:file',
-    {
-      config: { access: 'open' },
-      schema: {
-        summary: 'The page that draws a report, and its scripts',
-        tags,
-        params: { type: 'object', properties: { file: { enum: Object.keys(VIEWER_FILES) } } },
-      },
-    },
-    ({ params: { file } }, reply) => {
-      reply.type(file.endsWith('.html') ? 'text/html; charset=utf-8' : 'text/javascript');
-      reply.headers({ 'content-security-policy': PAGE_POLICY, 'cache-control': 'max-age=3600' });
-      return readFile(VIEWER_FILES[file]);
     },
   );
 }

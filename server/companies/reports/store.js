@@ -1,9 +1,9 @@
-import { putRecords, recordId } from '../records.js';
+import { putRecords } from '../records.js';
 
 export async function saveReport(trx, details, bytes) {
-  const id = recordId(details.companyId, details.broker, details.title, details.published);
+  const { id } = details;
   const base64 = Buffer.from(bytes).toString('base64');
-  await putRecords(trx, 'reports', [{ id, ...details, entitlement: 'research' }]);
+  await putRecords(trx, 'reports', [{ ...details, entitlement: 'research' }]);
   await trx
     .insertInto('reportFiles')
     .values({ id, base64 })

@@ -17,6 +17,7 @@ export async function up(db) {
     .addColumn('section', 'text', required)
     .addColumn('id', 'text', required)
     .addColumn('companyId', 'text', required)
+    .addColumn('kind', 'text')
     .addColumn('position', 'text', required)
     .addColumn('record', 'text', required)
     .addPrimaryKeyConstraint('companyRecordsKey', ['section', 'id'])
@@ -24,7 +25,7 @@ export async function up(db) {
   await db.schema
     .createIndex('companyRecordsByCompany')
     .on('companyRecords')
-    .columns(['companyId', 'section', 'position'])
+    .columns(['companyId', 'section', 'position', 'id'])
     .execute();
 
   await db.schema

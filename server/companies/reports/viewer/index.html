@@ -1,37 +1,20 @@
 <!doctype html>
-<html lang="en">
+<html lang="en" dir="ltr">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=5" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Research report</title>
-    <style>
-      body {
-        margin: 0;
-        background: #52565e;
-        color: #fff;
-        font:
-          16px system-ui,
-          sans-serif;
-      }
-      main {
-        max-width: 900px;
-        margin: auto;
-        padding: 8px;
-      }
-      p {
-        margin: 48px 16px;
-        text-align: center;
-      }
-      canvas {
-        display: block;
-        width: 100%;
-        margin-bottom: 8px;
-        background: #fff;
-      }
-    </style>
+    <link rel="stylesheet" href="pdfjs/legacy/web/pdf_viewer.css" />
+    <link rel="stylesheet" href="viewer.css" />
     <script type="module" src="viewer.js"></script>
   </head>
   <body>
-    <main><p role="status">Opening the report…</p></main>
+    <div id="pages" role="main" aria-label="Pages" tabindex="0"><div class="pdfViewer"></div></div>
+    <p id="opening" role="status">Opening the report…</p>
+    <nav id="tools" aria-label="Zoom and page" hidden>
+      <button id="out" aria-label="Zoom out">−</button>
+      <output id="place" aria-label="Page"></output>
+      <button id="in" aria-label="Zoom in">+</button>
+    </nav>
   </body>
 </html>
