@@ -1,16 +1,26 @@
+const INDIGO = '#210F47';
+// The icon's drawing alone, inside the circle that Android's masks leave.
+const MARK = './assets/mark.png';
+
 module.exports = {
   name: 'Financial Market Data',
   slug: 'financial-market-data',
   version: '1.0.0',
   scheme: 'fmd',
+  orientation: 'portrait',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: 'app.financialmarketdata', supportsTablet: true },
   android: {
     package: 'app.financialmarketdata',
     allowBackup: false,
-    adaptiveIcon: { foregroundImage: './assets/icon.png', backgroundColor: '#210F47' },
+    adaptiveIcon: { foregroundImage: MARK, monochromeImage: MARK, backgroundColor: INDIGO },
+    // Libraries ask for these, for features that the app does not use.
     blockedPermissions: [
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -29,11 +39,15 @@ module.exports = {
         },
       },
     ],
-    ['expo-splash-screen', { image: './assets/icon.png', backgroundColor: '#210F47' }],
+    ['expo-splash-screen', { image: MARK, imageWidth: 240, backgroundColor: INDIGO }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-calendar',
-      { calendarPermission: 'Adds company events to your calendar.', remindersPermission: false },
+      {
+        calendarPermission:
+          'Adds the company events that you choose to your calendar, and updates them.',
+        remindersPermission: false,
+      },
     ],
   ],
 };

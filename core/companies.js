@@ -48,4 +48,5 @@ export const FILING_KINDS = {
 
 /** A key of FILING_KINDS, or null. An amendment is of its form's kind. */
 export const kindOfForm = (form) =>
-  Object.keys(FILING_KINDS).find((kind) => FILING_KINDS[kind].forms.includes(form.split('/')[0])) ?? null;
+  Object.keys(FILING_KINDS).find((kind) => FILING_KINDS[kind].forms.includes(form.split('/')[0])) ??
+  null;

@@ -48,7 +48,6 @@ test('adding twice to the office calendar mails the same event', async (t) => {
   assert.ok(sequences[1] > sequences[0]);
 });
 
-
 test('a title stays text in the calendar file', async (t) => {
   const { load, list, user } = await startWithCompany(t);
   await load('events', 'company,type,start,title\ntarn,agm,2090-03-05,"A; b, c\\nEND:VEVENT"');
@@ -59,7 +58,9 @@ test('a title stays text in the calendar file', async (t) => {
 test('with no mail, the office calendar says to use the device', async (t) => {
   const { load, list, user } = await startWithCompany(t);
   await load('events', EVENTS);
-  const { status, body } = await user.post('/calendar/events', { eventId: (await list('events'))[0].id });
+  const { status, body } = await user.post('/calendar/events', {
+    eventId: (await list('events'))[0].id,
+  });
   assert.equal(status, 409);
   assert.match(body.message, /device calendar/);
 });
@@ -68,7 +69,10 @@ test('an event is listed until it has ended everywhere', async (t) => {
   const { server, load, list } = await startWithCompany(t, { now: '2090-03-05T15:00:00Z' });
   await load('events', `${EVENTS}\ntarn,conference,2090-03-05T13:00Z,,Over`);
   await server.clock.jumpTo('2090-03-06T07:00:00Z');
-  assert.deepEqual((await list('events')).map(({ title }) => title), ['Annual meeting']);
+  assert.deepEqual(
+    (await list('events')).map(({ title }) => title),
+    ['Annual meeting'],
+  );
   await server.clock.jumpTo('2090-03-06T12:00:00Z');
   assert.deepEqual(await list('events'), []);
 });

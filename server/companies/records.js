@@ -46,7 +46,12 @@ export async function putRecords(trx, section, records) {
 }
 
 /** The section from its greatest position down or, given `from`, from that position up. */
-export async function listRecords(db, section, companyId, { from, kind, limit = LONGEST_LIST } = {}) {
+export async function listRecords(
+  db,
+  section,
+  companyId,
+  { from, kind, limit = LONGEST_LIST } = {},
+) {
   const direction = from ? 'asc' : 'desc';
   const rows = await db
     .selectFrom('companyRecords')

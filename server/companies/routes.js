@@ -62,7 +62,10 @@ export function companyRoutes(app, { store, clock }, { listingsOf, fundamentals,
     deals: await list('deals', company),
   }));
 
-  route('/filings', 'Filings, newest first', async (company, { query: { kind } }) => ({ filings: await list('filings', company, { kind }) }),
+  route(
+    '/filings',
+    'Filings, newest first',
+    async (company, { query: { kind } }) => ({ filings: await list('filings', company, { kind }) }),
     { querystring: { type: 'object', properties: { kind: { enum: Object.keys(FILING_KINDS) } } } },
   );
 

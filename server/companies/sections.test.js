@@ -38,7 +38,10 @@ test('an older register changes nothing, and a stake of 0 ends a holding', async
   const stakes = (...rows) => load('holders', ['company,holder,pctHeld,asOf', ...rows].join('\n'));
   await stakes('tarn,Ossory,4,2025-09-30', 'tarn,Hollin,10,2025-09-30');
   await stakes('tarn,OSSORY,9,2025-06-30', 'tarn,Hollin,0,2025-12-31');
-  assert.deepEqual((await list('holders')).map(({ pctHeld }) => pctHeld), ['4']);
+  assert.deepEqual(
+    (await list('holders')).map(({ pctHeld }) => pctHeld),
+    ['4'],
+  );
 });
 
 test('two deals of one type and day are both kept, however often they are imported', async (t) => {
@@ -46,13 +49,22 @@ test('two deals of one type and day are both kept, however often they are import
   const text = `${DEALS}\ntarn,debt,2025-04-03,Priced,500M\ntarn,debt,2025-04-03,Priced,750M`;
   await load('deals', text);
   await load('deals', text.replaceAll('Priced', 'Completed'));
-  assert.deepEqual((await list('deals')).map((deal) => `${deal.valueUsd} ${deal.status}`).sort(), ['500000000 Completed', '750000000 Completed']);
+  assert.deepEqual((await list('deals')).map((deal) => `${deal.valueUsd} ${deal.status}`).sort(), [
+    '500000000 Completed',
+    '750000000 Completed',
+  ]);
 });
 
 test('a value that slipped over cells, or is not in dollars, is skipped and named', async (t) => {
   const { load, skips } = await startWithCompany(t);
-  const rows = ['1,500,000', '€2M', 'Undisclosed'].map((value) => `tarn,ipo,2025-04-03,Done,${value}`);
-  assert.deepEqual(await load('deals', [DEALS, ...rows].join('\n')), { read: 3, stored: 1, skipped: 2 });
+  const rows = ['1,500,000', '€2M', 'Undisclosed'].map(
+    (value) => `tarn,ipo,2025-04-03,Done,${value}`,
+  );
+  assert.deepEqual(await load('deals', [DEALS, ...rows].join('\n')), {
+    read: 3,
+    stored: 1,
+    skipped: 2,
+  });
   assert.match(skips.join(), /line 2: It has more cells.*line 3: The value must be in US dollars/);
 });
 
@@ -66,7 +78,11 @@ test('a time in a column of its own is read in the zone given', async (t) => {
 test('--replace drops what the file no longer has, unless a row is unreadable', async (t) => {
   const { load, list } = await startWithCompany(t);
   const events = (days, flags) =>
-    load('events', ['company,type,title,start', ...days.map((day) => `tarn,agm,AGM,${day}`)].join('\n'), flags);
+    load(
+      'events',
+      ['company,type,title,start', ...days.map((day) => `tarn,agm,AGM,${day}`)].join('\n'),
+      flags,
+    );
   const listed = async () => (await list('events')).map(({ start }) => start);
   await events(['2090-03-05']);
   await assert.rejects(events(['2090-03-12', 'soon'], { replace: true }), /Nothing was replaced/);
@@ -77,7 +93,21 @@ test('--replace drops what the file no longer has, unless a row is unreadable', 
 
 test('malformed rows are skipped or refused, never a crash', async (t) => {
   const { load, list } = await startWithCompany(t);
-  const cell = fc.oneof(fc.string(), fc.constantFrom('agm', 'ipo', '2090-01-31', '2090-02-30', '2090-01-31T23:00+99', '1.5', '-1', '1e99', '"', '\0'));
+  const cell = fc.oneof(
+    fc.string(),
+    fc.constantFrom(
+      'agm',
+      'ipo',
+      '2090-01-31',
+      '2090-02-30',
+      '2090-01-31T23:00+99',
+      '1.5',
+      '-1',
+      '1e99',
+      '"',
+      '\0',
+    ),
+  );
   const headers = {
     holders: 'holder,pctHeld,asOf',
     deals: 'type,announced,status,value',
@@ -126,13 +156,23 @@ test('filings filter by kind, and one with no real date is skipped', async (t) =
 test('malformed submissions are skipped or refused in words, never a crash', async (t) => {
   const { server, file, report, list } = await startWithCompany(t);
   const cell = fc.oneof(fc.jsonValue({ maxDepth: 1 }), fc.constantFrom('2025-01-31', '10-K', '\0'));
-  const column = fc.oneof({ arbitrary: fc.tuple(cell, cell, cell), weight: 9 }, { arbitrary: cell, weight: 1 });
-  const recent = fc.record({ accessionNumber: column, form: column, filingDate: column, reportDate: column });
-  const property = fc.asyncProperty(fc.oneof(recent.map(submissions), fc.json(), fc.string()), (text) =>
-    importFilings(server, file(text), report).then(
-      async ({ companyId }) => assert.ok(Array.isArray(await list('filings', companyId))),
-      ({ message }) => assert.match(message, /^(Its?|No filing) /),
-    ),
+  const column = fc.oneof(
+    { arbitrary: fc.tuple(cell, cell, cell), weight: 9 },
+    { arbitrary: cell, weight: 1 },
+  );
+  const recent = fc.record({
+    accessionNumber: column,
+    form: column,
+    filingDate: column,
+    reportDate: column,
+  });
+  const property = fc.asyncProperty(
+    fc.oneof(recent.map(submissions), fc.json(), fc.string()),
+    (text) =>
+      importFilings(server, file(text), report).then(
+        async ({ companyId }) => assert.ok(Array.isArray(await list('filings', companyId))),
+        ({ message }) => assert.match(message, /^(Its?|No filing) /),
+      ),
   );
   await fc.assert(property, { seed: 8, numRuns: 300 });
 });

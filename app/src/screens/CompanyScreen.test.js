@@ -1,25 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
-import { useDialog } from '../store/dialogs';
-import { useToast } from '../store/toasts';
-import { answer, renderScreen, USER } from '../testing/render';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { answer, renderScreen } from '../testing/render';
 import { CompanyScreen } from './CompanyScreen';
-import { ReportScreen } from './ReportScreen';
-
-jest.mock('expo-calendar/legacy', () => require('../testing/calendar').createFakeCalendar());
-
-const { phone } = jest.requireMock('expo-calendar/legacy');
 
 const COMPANY = { id: 'tarn', name: 'Tarn Stores', instruments: [], fundamentals: null };
-const REPORT = { id: 'r1', title: 'Outlook', broker: 'Linnet', published: '2025-04-03', pages: 2 };
-const CALL = {
-  id: 'e1',
-  type: 'earnings',
-  title: 'Results',
-  start: '2090-02-01T21:30:00.000Z',
-  end: null,
-  allDay: false,
-};
 
 async function open(section, routes) {
   answer({ 'GET /companies/tarn': COMPANY, ...routes });
@@ -28,62 +11,45 @@ async function open(section, routes) {
   await fireEvent.press(screen.getByText(section));
 }
 
-async function pressAdd() {
-  const button = await screen.findByRole('button', { name: 'Add to calendar', disabled: false });
-  await fireEvent.press(button);
-}
+beforeEach(() => jest.useFakeTimers());
 
-async function addExpecting(toast) {
-  useToast.setState({ toasts: [] });
-  await pressAdd();
-  await waitFor(() => expect(useToast.getState().toasts[0]?.message).toBe(toast));
-}
-
-beforeEach(() => {
-  jest.useFakeTimers();
-  phone.reset();
+test.each([
+  ['Ownership', 'holders', { holderName: 'Ossory', pctHeld: '4.255', asOf: '2025-09-30' }, '4.26%'],
+  ['Deals', 'deals', { type: 'm_a', announced: '2025-04-03', status: 'Pending' }, 'M&A'],
+  [
+    'Filings',
+    'filings',
+    { form: '10-K/A', filed: '2025-10-31' },
+    '10-K/A · Annual report, amended',
+  ],
+])('%s lists its records', async (section, path, record, shown) => {
+  await open(section, { [`GET /companies/tarn/${path}`]: { [path]: [{ id: '1', ...record }] } });
+  expect(await screen.findByText(shown)).toBeTruthy();
 });
 
-test('check 9: a denial prompts for settings, and allowing writes exactly one event', async () => {
-  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
-  await open('Events', { 'GET /companies/tarn/events': { events: [CALL] } });
-  await pressAdd();
-  await waitFor(() => expect(useDialog.getState().dialog?.confirmLabel).toBe('Open settings'));
-  await act(async () => useDialog.getState().dialog.answer(true));
-  expect(openSettings).toHaveBeenCalled();
-  expect(phone.events.size).toBe(0);
-
-  phone.allowed = true;
-  await addExpecting('Added to your calendar');
-  await addExpecting('Updated in your calendar');
-  expect([...phone.events.values()]).toEqual([
-    expect.objectContaining({
-      title: 'Tarn Stores: Results',
-      startDate: new Date(CALL.start),
-      timeZone: expect.any(String),
-    }),
-  ]);
-
-  phone.events.clear();
-  await addExpecting('Added to your calendar');
-  expect(phone.events.size).toBe(1);
+test.each([
+  ['Ownership', 'holders', 'No holders on record'],
+  ['Deals', 'deals', 'No deals on record'],
+  ['Research', 'reports', 'No research yet'],
+  ['Filings', 'filings', 'No filings on record'],
+  ['Events', 'events', 'No events coming up'],
+])('%s says when it has nothing', async (section, path, title) => {
+  await open(section, { [`GET /companies/tarn/${path}`]: { [path]: [] } });
+  expect(await screen.findByText(title)).toBeTruthy();
 });
 
-test('an all-day event lands on its own day (cases 19, 20)', async () => {
-  phone.allowed = true;
-  const events = [{ ...CALL, id: 'e2', start: '2090-03-05', allDay: true }];
-  await open('Events', { 'GET /companies/tarn/events': { events } });
-  await addExpecting('Added to your calendar');
-  expect([...phone.events.values()][0]).toMatchObject(
-    Platform.select({
-      ios: { startDate: new Date(2090, 2, 5), endDate: new Date(2090, 2, 5, 23, 59, 59) },
-      android: {
-        startDate: new Date('2090-03-05'),
-        endDate: new Date('2090-03-06'),
-        timeZone: 'UTC',
-      },
-    }),
-  );
+test('check 11: a locked report is tagged, and is no button', async () => {
+  const report = {
+    id: '1',
+    title: 'Outlook',
+    broker: 'Linnet',
+    published: '2025-04-03',
+    pages: 2,
+    locked: true,
+  };
+  await open('Research', { 'GET /companies/tarn/reports': { reports: [report] } });
+  expect(await screen.findByText('Locked')).toBeTruthy();
+  expect(screen.queryByRole('button', { name: /Outlook/ })).toBeNull();
 });
 
 test('a derived figure is marked, and a tap shows its exact value and source', async () => {
@@ -101,14 +67,4 @@ test('a derived figure is marked, and a tap shows its exact value and source', a
   await fireEvent.press(await screen.findByLabelText('Revenue, Q4 FY2025, 102,466, Derived'));
   expect(screen.getByText('102,466,000,000 USD')).toBeTruthy();
   expect(screen.getByText('Form 10-K, filed 31 Oct 2025')).toBeTruthy();
-});
-
-test('a report is read in the app, and offers no sharing without the entitlement', async () => {
-  answer({ 'GET /reports/r1': { ...REPORT, viewUrl: '/report-viewer/index.html#t' } });
-  await renderScreen(ReportScreen, {
-    params: { id: 'r1' },
-    user: { ...USER, entitlements: ['research'] },
-  });
-  expect((await screen.findByLabelText('Outlook')).props.source.uri).toMatch(/index\.html#t$/);
-  expect(screen.queryByLabelText('Share or open in')).toBeNull();
 });

@@ -21,8 +21,11 @@ export function register(parent) {
   );
 
   for (const section of ['holders', 'deals', 'events']) {
-    const command = importCommand(parent, section, `company ${section} from CSV`, async (platform, ...rest) =>
-      (await load('tables')).importSection(platform, section, ...rest),
+    const command = importCommand(
+      parent,
+      section,
+      `company ${section} from CSV`,
+      async (platform, ...rest) => (await load('tables')).importSection(platform, section, ...rest),
     )
       .addOption(
         new Option('--date-order <order>', 'how to read 03/04/2025').choices(['dmy', 'mdy']),

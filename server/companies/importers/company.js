@@ -44,4 +44,6 @@ export async function companyOfCik(store, cik, name) {
 
 /** `Date.parse` alone would take 30 February. */
 export const isDay = (text) =>
-  typeof text === 'string' && /^\d{4}-\d\d-\d\d$/.test(text) && toUtcDay(Date.parse(text) || 0) === text;
+  typeof text === 'string' &&
+  /^\d{4}-\d\d-\d\d$/.test(text) &&
+  toUtcDay(Date.parse(text) || 0) === text;

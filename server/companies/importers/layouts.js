@@ -14,7 +14,12 @@ export function need(value, reason) {
 
 function readText(text = '') {
   if (text.length > LONGEST_TEXT) throw invalid(`A cell is over ${LONGEST_TEXT} characters.`);
-  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim().normalize('NFC') || null;
+  return (
+    text
+      .replace(/[\s\p{Cc}]+/gu, ' ')
+      .trim()
+      .normalize('NFC') || null
+  );
 }
 
 const needDay = (text, { dateOrder }) => need(readDay(text, dateOrder), 'The date cannot be read.');

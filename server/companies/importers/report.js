@@ -17,7 +17,10 @@ async function countPages(bytes) {
     return pdf.numPages;
   } catch (cause) {
     const locked = cause.name === 'PasswordException';
-    throw new Error(locked ? 'It needs a password to open.' : 'It is not a PDF, or it is damaged.', { cause });
+    throw new Error(
+      locked ? 'It needs a password to open.' : 'It is not a PDF, or it is damaged.',
+      { cause },
+    );
   } finally {
     await opening.destroy();
   }

@@ -96,10 +96,19 @@ test('a damaged PDF is stored with its pages or refused, never a crash', async (
 test('the viewer serves what pdf.js fetches on demand, and nothing else', async (t) => {
   const { server } = await startWithCompany(t);
   const status = async (path) => (await server.anonymous.get(`/report-viewer/${path}`)).status;
-  for (const path of ['cmaps/UniJIS-UCS2-H.bcmap', 'standard_fonts/FoxitSymbol.pfb', 'wasm/openjpeg.wasm']) {
+  for (const path of [
+    'cmaps/UniJIS-UCS2-H.bcmap',
+    'standard_fonts/FoxitSymbol.pfb',
+    'wasm/openjpeg.wasm',
+  ]) {
     assert.equal(await status(`pdfjs/${path}`), 200, path);
   }
-  for (const path of ['pdfjs/package.json', 'pdfjs/cmaps/..%2Fpackage.json', '..%2Fstore.js', 'pdfjs/cmaps/none']) {
+  for (const path of [
+    'pdfjs/package.json',
+    'pdfjs/cmaps/..%2Fpackage.json',
+    '..%2Fstore.js',
+    'pdfjs/cmaps/none',
+  ]) {
     assert.equal(await status(path), 404, path);
   }
 });

@@ -23,4 +23,3 @@ export async function startWithCompany(t, options) {
     (await user.get(`/companies/${id}/${section}`)).body[section];
   return { server, user, skips, report, file, load, list };
 }
-

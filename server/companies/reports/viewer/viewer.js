@@ -47,7 +47,8 @@ function show(pdf, pdfjs) {
     removePageBorders: true,
     maxCanvasPixels: MOST_PIXELS_A_PAGE,
   });
-  const showPlace = () => (element('place').value = `${viewer.currentPageNumber} / ${pdf.numPages}`);
+  const showPlace = () =>
+    (element('place').value = `${viewer.currentPageNumber} / ${pdf.numPages}`);
 
   eventBus.on('pagechanging', showPlace);
   eventBus.on('pagesinit', () => {
