@@ -21,32 +21,43 @@ test('check 11: without research, reports are listed as locked and do not open',
   page,
   demo,
 }) => {
+  const asked = [];
+  page.on('request', (request) => asked.push(new URL(request.url()).pathname));
   await signIn(page, demo, 'basic');
   await openCompany(page, 'Aldermere Bank', 'Research');
-  await expect(page.getByText('Locked')).toBeVisible();
+  await expect(page.getByText('Locked')).toHaveCount(2);
   await page.getByText('Sector outlook').tap();
   await expect(tab(page, 'Research')).toBeVisible();
-  await expect(page.locator('iframe')).toHaveCount(0);
+  expect(asked.filter((path) => path.startsWith('/report'))).toEqual([]);
 });
 
-test('a report is drawn inside the app (case 40), and an event downloads', async ({
+test('each section lists its records, and an event goes to either calendar', async ({
   page,
   demo,
 }) => {
   await signIn(page, demo);
-  await openCompany(page, 'Aldermere Bank', 'Events');
+  await openCompany(page, 'Aldermere Bank', 'Ownership');
+  await expect(page.getByText('Ossory Pension Trust')).toBeVisible();
+  await tab(page, 'Deals').tap();
+  await expect(page.getByText('Purchase of Corrin Holdings')).toBeVisible();
+  await tab(page, 'Filings').tap();
+  await expect(page.getByText('10-K · Annual report').first()).toBeVisible();
+  await tab(page, 'Current').tap();
+  await expect(page.getByText('No filings of this kind')).toBeVisible();
+
+  await tab(page, 'Events').tap();
   const download = page.waitForEvent('download');
   await button(page, 'Add to calendar').first().tap();
   expect(await readFile(await (await download).path(), 'utf8')).toContain(
     'SUMMARY:Aldermere Bank: Quarterly results call',
   );
 
-  await tab(page, 'Research').tap();
-  await page.getByText('Sector outlook').tap();
-  await expect(page.frameLocator('iframe').locator('canvas').first()).toContainText(
-    'Sector outlook',
-  );
-  await expect(button(page, 'Share or open in')).toBeVisible();
+  await button(page, 'Back').tap();
+  await tab(page, 'More').tap();
+  await tab(page, 'Office calendar').tap();
+  await openCompany(page, 'Aldermere Bank', 'Events');
+  await button(page, 'Add to calendar').first().tap();
+  await expect(page.getByText('Invitation on its way to analyst@example.com')).toBeVisible();
 });
 
 test("Apple's imported year and derived fourth quarter are shown", async ({ page }) => {

@@ -1,5 +1,12 @@
+import { readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { simpleParser } from 'mailparser';
 import { DEMO_PASSWORD } from '../server/demo/accounts.js';
+import { fmd, launch } from '../server/testing/cli.js';
+import { temporaryFolder } from '../server/testing/files.js';
 import { button, enterCredentials, expect, signIn, tab, test } from './support/fixtures.js';
+
+test.use({ still: true });
 
 test('check 2: an account with no subscription sees No-access and asks for no data', async ({
   page,
@@ -66,4 +73,80 @@ test("a tab never acts with another user's cookie", async ({ page, demo }) => {
   await page.request.post(`${demo.url}/auth/token`, { data });
   await page.reload();
   await expect(page.getByLabel('User ID')).toHaveValue('analyst');
+});
+
+test("closing the organisation's page cancels, and it can be opened again", async ({
+  page,
+  demo,
+}) => {
+  await page.goto(demo.url);
+  await page.getByLabel('User ID').fill('sso');
+  const [first] = await Promise.all([page.waitForEvent('popup'), button(page, 'Next').tap()]);
+  await first.getByLabel('Account').waitFor();
+  await first.close();
+  await expect(page.getByText('Sign-in was cancelled.')).toBeVisible();
+  const [second] = await Promise.all([
+    page.waitForEvent('popup'),
+    button(page, 'Open sign-in page').tap(),
+  ]);
+  await button(second, 'Continue').click({ noWaitAfter: true });
+  await expect(tab(page, 'Watchlists')).toBeVisible();
+});
+
+test('a wrong code is named, and the mailed one signs in', async ({ page, demo }) => {
+  const folder = /Mail is written to (.+)/.exec(demo.output)[1];
+  async function mailedCode() {
+    const [name] = await readdir(folder).catch(() => []);
+    const mail = name && (await simpleParser(await readFile(join(folder, name))));
+    return /code is (\w{4})/.exec(mail?.text)?.[1];
+  }
+  await page.goto(demo.url);
+  await page.getByLabel('User ID').fill('otp');
+  await button(page, 'Next').tap();
+  const field = page.getByLabel('Code from your email');
+  await field.pressSequentially('0000');
+  await expect(page.getByText('That code is not right.')).toBeVisible();
+  await expect.poll(mailedCode).toBeTruthy();
+  await field.pressSequentially((await mailedCode()).toLowerCase());
+  await expect(tab(page, 'Watchlists')).toBeVisible();
+});
+
+test('a sign-out that did not reach the server ends the session at the next start', async ({
+  page,
+  demo,
+}) => {
+  const refresh = async () =>
+    (await page.request.post(`${demo.url}/auth/refresh`, { data: { cookie: true } })).status();
+  await signIn(page, demo);
+  await page.route('**/auth/sign-out', (route) => route.abort());
+  await tab(page, 'More').tap();
+  await button(page, 'Sign out').tap();
+  await expect(page.getByLabel('User ID')).toHaveValue('');
+  expect(await refresh()).toBe(200);
+  await page.unrouteAll();
+  await page.reload();
+  await expect.poll(refresh).toBe(401);
+});
+
+test('a suspension while the app is open leads to No-access, and a renewal back', async ({
+  page,
+}) => {
+  const data = ['--data', temporaryFolder()];
+  const setStatus = (status) => fmd(['user', 'set', 'analyst', '--status', status, ...data]);
+  await fmd(['user', 'add', 'analyst', '--password-stdin', ...data], { input: DEMO_PASSWORD });
+  const server = await launch(['serve', ...data]);
+  try {
+    await signIn(page, server);
+    await setStatus('suspended');
+    await expect(page.getByText('The subscription of analyst is suspended')).toBeVisible();
+    await setStatus('active');
+    await expect(async () => {
+      await button(page, 'Check again')
+        .tap({ timeout: 1000 })
+        .catch(() => {});
+      await expect(tab(page, 'Watchlists')).toBeVisible({ timeout: 2000 });
+    }).toPass();
+  } finally {
+    await server.stop('SIGKILL');
+  }
 });
