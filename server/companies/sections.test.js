@@ -57,15 +57,17 @@ test('two deals of one type and day are both kept, however often they are import
 
 test('a value that slipped over cells, or is not in dollars, is skipped and named', async (t) => {
   const { load, skips } = await startWithCompany(t);
-  const rows = ['1,500,000', '€2M', 'Undisclosed'].map(
+  const rows = ['1,500,000', '€2M', 'EUR 2', 'C$2', 'Undisclosed', 'US$2'].map(
     (value) => `tarn,ipo,2025-04-03,Done,${value}`,
   );
   assert.deepEqual(await load('deals', [DEALS, ...rows].join('\n')), {
-    read: 3,
-    stored: 1,
-    skipped: 2,
+    read: 6,
+    stored: 2,
+    skipped: 4,
   });
   assert.match(skips.join(), /line 2: It has more cells.*line 3: The value must be in US dollars/);
+  const scaled = 'company,type,announced,status,Value (USD m)\ntarn,ipo,2025-04-03,Done,15';
+  await assert.rejects(load('deals', scaled), /whole US dollars/);
 });
 
 test('a time in a column of its own is read in the zone given', async (t) => {

@@ -12,6 +12,7 @@ export async function findCompanyId(db, name) {
     (await first('companies', 'id', 'id', name)) ??
     (await first('instruments', 'companyId', 'ric', name)) ??
     (await first('instruments', 'companyId', 'ric', name.toUpperCase())) ??
+    (await first('companies', 'id', 'id', name.toLowerCase())) ??
     (await first('companies', 'id', 'cik', padCik(name)));
   return found?.id ?? null;
 }

@@ -3,7 +3,13 @@ import { companyOfCik, isDay, readSecFile } from './company.js';
 
 const USED = ['form', 'filingDate', 'reportDate', 'primaryDocument', 'primaryDocDescription'];
 
-const textOrNull = (value) => (typeof value === 'string' && value.trim().slice(0, 200)) || null;
+const textOrNull = (value) =>
+  (typeof value === 'string' &&
+    value
+      .replace(/\p{Cc}+/gu, ' ')
+      .trim()
+      .slice(0, 200)) ||
+  null;
 
 /** Reads SEC submissions JSON. Its acceptance times claim UTC and often are not, so days are kept. */
 export async function importFilings({ store }, file, report) {
@@ -20,7 +26,10 @@ export async function importFilings({ store }, file, report) {
   const filings = columns.accessionNumber.flatMap((_, index) => {
     const cell = (name) => textOrNull(Array.isArray(columns[name]) && columns[name][index]);
     if (!cell('accessionNumber') || !cell('form') || !isDay(cell('filingDate'))) {
-      report.skip(`filing ${index + 1}`, 'It lacks an accession number, a form or a filing date.');
+      report.skip(
+        `filing ${index + 1}`,
+        'It lacks an accession number, a form or a YYYY-MM-DD filing date.',
+      );
       return [];
     }
     return {

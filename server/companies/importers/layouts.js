@@ -13,6 +13,7 @@ export function need(value, reason) {
 }
 
 function readText(text = '') {
+  if (text.includes('\uFFFD')) throw invalid('A letter cannot be read. Save the file as UTF-8.');
   if (text.length > LONGEST_TEXT) throw invalid(`A cell is over ${LONGEST_TEXT} characters.`);
   return (
     text
@@ -38,8 +39,20 @@ function needAmount(text, { decimalMark }, most = Infinity) {
 
 function readDollars(text, style) {
   if (isMissing(text) || /^undisclosed$/i.test(text)) return null;
-  if (/(?!\$)\p{Sc}/u.test(text)) throw invalid('The value must be in US dollars.');
-  return needAmount(text, style);
+  const amount = needAmount(text, style);
+  const otherCurrency = /\p{Sc}|[A-Z]{3}/u.test(text.replace(/^(US)?\$|(?<![A-Z])\$$|USD/g, ''));
+  if (otherCurrency) throw invalid('The value must be in US dollars.');
+  return amount;
+}
+
+/** `Value (USD m)` or `Value (EUR)` would be stored as that many dollars, or not at all. */
+function checkValueHeading(headings) {
+  const values = headings.filter((heading) => /value/i.test(heading));
+  const isDollars = (heading) =>
+    /^(deal)?value(in)?(usd?)?$/.test(headingKey(heading)) && !/(?!\$)\p{Sc}/u.test(heading);
+  if (values.length > 0 && !values.some(isDollars)) {
+    throw invalid(`The column "${values[0]}" must be in whole US dollars, and be named valueUsd.`);
+  }
 }
 
 /** A day alone stays a day, for an all-day event. A time must say its zone, or `--tz` must. */
@@ -74,13 +87,14 @@ export const LAYOUTS = {
       id: ['id', 'deal id'],
       type: ['type', 'deal type'],
       announced: ['announced', 'date announced', 'date'],
-      valueUsd: ['valueUsd', 'deal value usd', 'deal value', 'value'],
+      valueUsd: ['valueUsd', 'value in usd', 'deal value usd', 'deal value', 'value'],
       status: ['status'],
       title: ['title', 'description'],
     },
     required: ['type', 'announced', 'status'],
     dates: ['announced'],
     figures: ['valueUsd'],
+    checkHeadings: checkValueHeading,
     twins: true,
     read(row, style) {
       const type = needType(row.type, DEAL_TYPES);

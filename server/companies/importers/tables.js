@@ -21,9 +21,9 @@ async function readRows(file, { columns, required }) {
 /** How this file spells its dates, figures and times. */
 function settleStyle(rows, { dates, figures }, options) {
   const conventions = createConventions();
-  for (const { values, separator } of rows) {
-    for (const field of dates) conventions.seeDate(values[field] ?? '');
-    for (const field of figures) conventions.seeNumber(values[field], separator);
+  for (const { line, values, separator } of rows) {
+    for (const field of dates) conventions.seeDate(values[field] ?? '', line);
+    for (const field of figures) conventions.seeNumber(values[field], separator, line);
   }
   const local = createLocalTime(options.tz ?? 'UTC');
   function instantOf(stamp) {
@@ -83,6 +83,7 @@ async function newestStakes(trx, stakes, companyIds) {
 export async function importSection({ store }, section, file, options, report) {
   const layout = LAYOUTS[section];
   const rows = await readRows(file, layout);
+  if (rows.length) layout.checkHeadings?.(rows[0].headings);
   const style = settleStyle(rows, layout, options);
   const records = await readRecords(store.db, rows, layout, style, report);
   const skipped = rows.length - records.length;
