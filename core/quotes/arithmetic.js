@@ -2,25 +2,45 @@ import { Decimal, compareDecimals, placesOf, toPlaces } from '../decimal.js';
 
 const MAX_PLACES = 18;
 
+// Change, percent and mid are worked out for every price that moves, so they use whole numbers of
+// the last decimal place, which are as exact as decimal.js and several times as fast.
+const placesOfBoth = (a, b) => Math.max(placesOf(a), placesOf(b));
+const magnitude = (units) => (units < 0n ? -units : units);
+
+const toUnits = (value, places) =>
+  BigInt(value.replace('.', '') + '0'.repeat(places - placesOf(value)));
+
+function fromUnits(units, places) {
+  const digits = String(magnitude(units)).padStart(places + 1, '0');
+  const text = places === 0 ? digits : `${digits.slice(0, -places)}.${digits.slice(-places)}`;
+  return units < 0n ? `-${text}` : text;
+}
+
+/** Rounds half away from zero. `divisor` is above zero. */
+const divide = (units, divisor) =>
+  (2n * units + (units < 0n ? -divisor : divisor)) / (2n * divisor);
+
 export function change(last, previousClose) {
   if (last == null || previousClose == null) return null;
-  const places = Math.max(placesOf(last), placesOf(previousClose));
-  return toPlaces(new Decimal(last).minus(previousClose), places);
+  const places = placesOfBoth(last, previousClose);
+  return fromUnits(toUnits(last, places) - toUnits(previousClose, places), places);
 }
 
 /** Divides by the absolute base, so that a rise is positive from a negative close too. */
 export function pctChange(last, previousClose) {
   if (last == null || previousClose == null) return null;
-  const base = new Decimal(previousClose);
-  if (base.isZero()) return null;
-  return toPlaces(new Decimal(last).minus(base).times(100).dividedBy(base.abs()), 2);
+  const places = placesOfBoth(last, previousClose);
+  const base = toUnits(previousClose, places);
+  if (base === 0n) return null;
+  return fromUnits(divide((toUnits(last, places) - base) * 10000n, magnitude(base)), 2);
 }
 
 export function mid(bid, ask) {
   if (bid == null || ask == null) return null;
-  const middle = new Decimal(bid).plus(ask).times('0.5');
-  const places = Math.max(placesOf(bid), placesOf(ask), middle.decimalPlaces());
-  return toPlaces(middle, Math.min(places, MAX_PLACES));
+  const places = placesOfBoth(bid, ask);
+  const sum = toUnits(bid, places) + toUnits(ask, places);
+  const fits = sum % 2n === 0n || places >= MAX_PLACES;
+  return fits ? fromUnits(divide(sum, 2n), places) : fromUnits(sum * 5n, places + 1);
 }
 
 /** An FX instrument's `currency` is the one that it is quoted in. */

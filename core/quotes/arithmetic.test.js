@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 import fc from 'fast-check';
-import { Decimal, compareDecimals, isDecimal, parseTypedDecimal } from '../decimal.js';
+import {
+  Decimal,
+  compareDecimals,
+  isDecimal,
+  parseTypedDecimal,
+  placesOf,
+  toPlaces,
+} from '../decimal.js';
 import { change, mid, pctChange, spreadInPips } from './arithmetic.js';
 import { isNewer } from './order.js';
 
@@ -42,6 +49,20 @@ test('order and mids are exact, also where floats cannot tell two prices apart',
     }
   });
   fc.assert(exact, { seed: 3 });
+});
+
+test('change and percent agree with decimal.js', () => {
+  const decimal = fc.oneof(
+    fc.stringMatching(/^-?\d{1,18}(\.\d{1,18})?$/),
+    fc.stringMatching(/^-?[0-4](\.[05]{1,5})?$/),
+  );
+  const agree = fc.property(decimal, decimal, (last, close) => {
+    const move = new Decimal(last).minus(close);
+    const percent = move.times(100).dividedBy(new Decimal(close).abs());
+    assert.equal(change(last, close), toPlaces(move, Math.max(placesOf(last), placesOf(close))));
+    assert.equal(pctChange(last, close), percent.isFinite() ? toPlaces(percent, 2) : null);
+  });
+  fc.assert(agree, { seed: 3, numRuns: 2000 });
 });
 
 test('the later price wins, and the sequence breaks a tie', () => {

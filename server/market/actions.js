@@ -1,12 +1,13 @@
 import { Refusal, invalid, validate } from '@fmd/core/errors.js';
 import { dayField, positiveField, ricField } from '@fmd/core/instruments.js';
-import { DAY, toUtcDay } from '@fmd/core/time.js';
+import { MINUTE } from '@fmd/core/time.js';
 import { object, string } from 'yup';
-import { applyLateSplit } from './quote-state.js';
+import { quoteFromCloses } from './closes.js';
 import { UNKNOWN_RIC } from './ticks.js';
 
-const NO_SPLITS = [];
-const NOTICE = 4 * DAY;
+// Alert levels must be in the new shares before the first tick of the split's day arrives.
+const LEAD = MINUTE;
+const FOLLOW_SYMBOL = ['quotes', 'minuteBars', 'dailyBars', 'splits', 'announcedSplits'];
 
 const SCHEMAS = new Map(
   Object.entries({
@@ -15,98 +16,117 @@ const SCHEMAS = new Map(
       sharesAfter: positiveField.required(),
       day: dayField.required(),
     },
+    split_cancelled: { day: dayField.required() },
     symbol_change: { newRic: ricField },
   }).map(([type, fields]) => [type, object({ type: string(), ric: ricField, ...fields })]),
 );
 
-/** Every split, in memory by ric and oldest first. */
-export async function loadSplits(store) {
-  const byRic = new Map();
-  async function reload() {
-    const rows = await store.db.selectFrom('splits').selectAll().orderBy('day').execute();
-    byRic.clear();
-    for (const row of rows) byRic.set(row.ric, [...(byRic.get(row.ric) ?? []), row]);
-  }
-  await reload();
-  return { reload, of: (ric) => byRic.get(ric) ?? NO_SPLITS };
-}
-
 const findInstrument = (trx, ric) =>
-  trx.selectFrom('instruments').select('ric').where('ric', '=', ric).executeTakeFirst();
-
-/** Says whether the split is new, so that one sent twice is applied once. */
-async function storeSplit(trx, { ric, day, sharesBefore, sharesAfter }) {
-  const known = await trx
-    .selectFrom('splits')
-    .selectAll()
+  trx
+    .selectFrom('instruments')
+    .select(['assetClass', 'exchange'])
     .where('ric', '=', ric)
-    .where('day', '=', day)
     .executeTakeFirst();
-  if (known && (known.sharesBefore !== sharesBefore || known.sharesAfter !== sharesAfter)) {
-    throw invalid('A different split is already stored for that day.');
-  }
-  if (!known)
-    await trx.insertInto('splits').values({ ric, day, sharesBefore, sharesAfter }).execute();
-  return !known;
-}
 
-async function moveSymbol(trx, announce, { ric, newRic }) {
-  if (await findInstrument(trx, newRic)) throw invalid('newRic is already an instrument.');
-  for (const table of ['instruments', 'quotes', 'minuteBars', 'dailyBars', 'splits']) {
-    await trx.deleteFrom(table).where('ric', '=', newRic).execute();
-    await trx.updateTable(table).set({ ric: newRic }).where('ric', '=', ric).execute();
-  }
-  await announce('instruments.changed', { rics: [ric, newRic] });
-}
+const sameSplit = (query, { ric, day }) => query.where('ric', '=', ric).where('day', '=', day);
+
+const findSplit = (trx, table, split) =>
+  sameSplit(trx.selectFrom(table).selectAll(), split).executeTakeFirst();
 
 /** Splits and symbol changes. Other subjects follow them inside the same transaction. */
-export function createActions({
-  store,
-  bus,
-  clock,
-  splits,
-  live,
-  delayed,
-  delayLine,
-  persistence,
-}) {
+export function createActions(parts) {
+  const { store, bus, clock, sequence, instruments, calendars, splits, symbolChanges } = parts;
+  const { sampler, live, delayed } = parts;
   const followers = [];
+  const isDue = ({ day }, instrument) => day <= calendars.dayOf(instrument, clock.now() + LEAD);
+
+  async function takeEffect(trx, announce, action) {
+    await announce('market.action', action);
+    for (const follow of followers) await follow(trx, announce, action);
+  }
+
+  async function changeSymbol(trx, announce, action) {
+    const { ric, newRic } = action;
+    if (await findInstrument(trx, newRic)) throw invalid('newRic is already an instrument.');
+    for (const table of ['instruments', ...FOLLOW_SYMBOL]) {
+      await trx.deleteFrom(table).where('ric', '=', newRic).execute();
+      await trx.updateTable(table).set({ ric: newRic }).where('ric', '=', ric).execute();
+    }
+    sampler.seal();
+    await trx.insertInto('symbolChanges').values({ seq: sequence.next(), ric, newRic }).execute();
+    await announce('instruments.changed', { rics: [ric, newRic] });
+    await takeEffect(trx, announce, action);
+  }
+
+  /** Until its day a split only waits, and a later word on the same day replaces it. */
+  async function changeSplit(trx, announce, { type, ...split }, instrument) {
+    const known = await findSplit(trx, 'splits', split);
+    if (known) {
+      if (known.sharesBefore === split.sharesBefore && known.sharesAfter === split.sharesAfter)
+        return;
+      throw invalid("That day's split has taken effect, and cannot be changed.");
+    }
+    await sameSplit(trx.deleteFrom('announcedSplits'), split).execute();
+    const due = type === 'split' && isDue(split, instrument);
+    if (type === 'split') {
+      await trx
+        .insertInto(due ? 'splits' : 'announcedSplits')
+        .values(split)
+        .execute();
+    }
+    await (due ? takeEffect(trx, announce, { type, ...split }) : announce('market.announced'));
+  }
 
   async function apply(input) {
     const schema = SCHEMAS.get(input?.type);
-    if (!schema) throw invalid('type must be split or symbol_change.');
+    if (!schema) throw invalid('type must be split, split_cancelled or symbol_change.');
     const action = validate(schema, input);
-    if (action.day > toUtcDay(clock.now() + NOTICE)) {
-      throw invalid('Send a split after the last session before its day has closed.');
-    }
-    await persistence.save();
     await store.write(async (trx, announce) => {
-      if (!(await findInstrument(trx, action.ric))) throw invalid(UNKNOWN_RIC);
-      if (action.type === 'symbol_change') await moveSymbol(trx, announce, action);
-      else if (!(await storeSplit(trx, action))) return;
-      await announce('market.action', action);
-      for (const follow of followers) await follow(trx, announce, action);
+      const instrument = await findInstrument(trx, action.ric);
+      if (!instrument) throw invalid(UNKNOWN_RIC);
+      const change = action.type === 'symbol_change' ? changeSymbol : changeSplit;
+      await change(trx, announce, action, instrument);
     });
     await bus.settle();
   }
 
-  bus.subscribe('market.action', async (action) => {
-    await splits.reload();
-    const entry = live.entries.get(action.ric);
-    if (action.type === 'symbol_change') {
-      for (const holder of [delayLine, live, delayed]) holder.rename(action.ric, action.newRic);
-    } else if (entry?.state.day === action.day) {
-      applyLateSplit(entry.state, action);
-      delayLine.record(entry, entry.state.tickAt, null);
-      live.commit(entry);
-    } else {
-      // A split for a later day is applied when each book rolls into that day.
-      for (const book of [live, delayed]) book.refresh(action.ric);
+  async function onAction({ type, ric, newRic }) {
+    await Promise.all([splits.reload(), symbolChanges.reload()]);
+    sampler.seal();
+    for (const book of [live, delayed]) {
+      const entry = book.entries.get(ric);
+      if (!entry) continue;
+      if (type === 'symbol_change') book.rename(entry, newRic);
+      // A split for a later day than the book's is applied when the book rolls into that day.
+      else splits.settle(entry);
+      book.commit(entry);
     }
-  });
+    if (type === 'split') await quoteFromCloses(parts, [ric]);
+  }
+
+  bus.subscribe('market.announced', splits.reload);
+  bus.subscribe('market.action', onAction);
 
   return {
     onAction: (follow) => followers.push(follow),
+
+    /** Every server tries, and the first to commit does it for all. */
+    async startDueSplits() {
+      const due = splits.announced.filter((split) => {
+        const instrument = instruments.get(split.ric);
+        return instrument && isDue(split, instrument);
+      });
+      if (due.length === 0) return;
+      await store.write(async (trx, announce) => {
+        for (const one of due) {
+          const split = await findSplit(trx, 'announcedSplits', one);
+          const action = { type: 'split', ...split };
+          if (split) await changeSplit(trx, announce, action, instruments.get(split.ric));
+        }
+      });
+      await splits.reload();
+      await bus.settle();
+    },
 
     async ingestActions(actions) {
       const rejected = [];

@@ -4,18 +4,43 @@ import { blankState, isValued, rollTo } from './quote-state.js';
 
 const STALE_AFTER = 15 * MINUTE;
 
+const blankEntry = (ric) => ({
+  ric,
+  state: blankState(),
+  unsaved: false,
+  // What is being built from the ticks.
+  sample: null,
+  bar: null,
+  dayBar: null,
+  // The quote as last read, and what time alone had made of it then.
+  quote: null,
+  newDay: null,
+  marketState: null,
+  stale: false,
+  feedDown: false,
+});
+
 function subscribe(listeners, listener) {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }
 
+/** What `onPrice` listeners are told: a trade, or a second's trades from `tickLow` to `tickHigh`. */
+export const toPrice = ({ ric, state }, tickLow, tickHigh) => ({
+  ric,
+  last: state.last,
+  tickLow,
+  tickHigh,
+  previousClose: state.previousClose,
+  asOf: state.asOf,
+  tradingDay: state.day,
+});
+
 /** The quotes of the market as it stood `delay` ms ago. */
-export function createBook({ clock, log, instruments, calendars, splits, feeds, nextSeq }, delay) {
+export function createBook({ clock, log, instruments, calendars, splits, feeds, sequence }, delay) {
   const entries = new Map();
-  const unsaved = new Set();
   const changeListeners = new Set();
   const priceListeners = new Set();
-  const price = {};
 
   // One listener's fault must not cost the rest of a batch its prices.
   function notify(listeners, first, second) {
@@ -30,21 +55,24 @@ export function createBook({ clock, log, instruments, calendars, splits, feeds, 
 
   function changed(entry) {
     entry.quote = null;
-    entry.seq = nextSeq();
     notify(changeListeners, entry.ric, entry);
   }
 
   /** Brings up to date what time alone changes. Says whether anything did. */
   function age(entry, instrument) {
     const { state } = entry;
-    const shown = clock.now() - Math.max(delay, instrument.delayMinutes * MINUTE);
+    const now = clock.now();
+    const sourceDelay = instrument.delayMinutes * MINUTE;
+    const shown = now - Math.max(delay, sourceDelay);
     const venue = calendars.venue(instrument.exchange);
-    const { day, state: marketState } = venue.at(shown);
+    const { day, state: marketState, certain } = venue.at(shown);
     const dated = state.imported || isValued(instrument);
-    const newDay = !dated && venue.known && day > state.day ? day : null;
+    const newDay = !dated && certain && day > state.day ? day : null;
     const trading = !dated && marketState === 'open';
     const stale = trading && shown - state.asOf > STALE_AFTER;
-    const feedDown = trading && feeds.isDown(state.feed);
+    // A feed may rest after the close, while the delayed book is still in the session.
+    const feedDown =
+      trading && feeds.isDown(state.feed) && venue.at(now - sourceDelay).state === 'open';
     const same =
       newDay === entry.newDay &&
       marketState === entry.marketState &&
@@ -57,7 +85,7 @@ export function createBook({ clock, log, instruments, calendars, splits, feeds, 
     return !same;
   }
 
-  function toQuote({ ric, state: held, newDay, marketState, stale, feedDown, seq }, instrument) {
+  function toQuote({ ric, state: held, newDay, marketState, stale, feedDown }, instrument) {
     // Only a tick rolls the state itself, so the last ticks of a day may still arrive after its end.
     const state = newDay ? { ...held } : held;
     if (newDay) rollTo(state, newDay, splits.of(ric));
@@ -82,14 +110,22 @@ export function createBook({ clock, log, instruments, calendars, splits, feeds, 
       suspect,
       feedDown,
       dated: state.imported || isValued(instrument),
-      seq,
+      seq: sequence.next(),
     };
   }
+
+  function commit(entry) {
+    entry.unsaved = true;
+    changed(entry);
+  }
+
+  const announcePrice = (entry, low, high) => notify(priceListeners, toPrice(entry, low, high));
 
   return {
     delay,
     entries,
-    unsaved,
+    commit,
+    announcePrice,
     onChange: (listener) => subscribe(changeListeners, listener),
     onPrice: (listener) => subscribe(priceListeners, listener),
 
@@ -97,59 +133,47 @@ export function createBook({ clock, log, instruments, calendars, splits, feeds, 
       const entry = entries.get(ric);
       const instrument = entry && instruments.get(ric);
       if (!instrument) return null;
-      const heard = entry.quote !== null;
-      if (age(entry, instrument) && heard) changed(entry);
+      if (age(entry, instrument) && entry.quote) changed(entry);
       return (entry.quote ??= toQuote(entry, instrument));
     },
 
     /** The entry of `ric`, made if new. Whoever changes its state then calls `commit`. */
     open(ric) {
       let entry = entries.get(ric);
-      if (!entry) {
-        const status = { newDay: null, marketState: null, stale: false, feedDown: false };
-        entry = { ric, state: blankState(), bar: null, quote: null, seq: nextSeq(), ...status };
-        entries.set(ric, entry);
-      }
+      if (!entry) entries.set(ric, (entry = blankEntry(ric)));
       return entry;
     },
 
-    commit(entry) {
-      unsaved.add(entry);
-      changed(entry);
+    takeSample(entry, { state, first, low, high }) {
+      entry.state = state;
+      commit(entry);
+      if (first !== null) announcePrice(entry, low, high);
     },
 
-    announcePrice({ ric, state }, tickLow, tickHigh) {
-      price.ric = ric;
-      price.last = state.last;
-      price.tickLow = tickLow;
-      price.tickHigh = tickHigh;
-      price.previousClose = state.previousClose;
-      price.asOf = state.asOf;
-      price.tradingDay = state.day;
-      notify(priceListeners, price);
+    /** The entries that have changed since the last call. */
+    takeUnsaved() {
+      const unsaved = [...entries.values()].filter((entry) => entry.unsaved);
+      for (const entry of unsaved) entry.unsaved = false;
+      return unsaved;
     },
 
     /** Tells listeners of quotes that have gone stale, lost their feed or begun a session. */
     sweep() {
       for (const entry of entries.values()) {
-        const instrument = instruments.get(entry.ric);
-        const heard = entry.quote !== null;
-        if (instrument && age(entry, instrument) && heard) changed(entry);
+        const instrument = entry.quote && instruments.get(entry.ric);
+        if (instrument && age(entry, instrument)) changed(entry);
       }
     },
 
-    /** For a change of the instrument itself, such as its delay or a split. */
+    /** For a change of the instrument itself, such as its delay. */
     refresh(ric) {
       if (entries.has(ric)) changed(entries.get(ric));
     },
 
-    rename(ric, newRic) {
-      const entry = entries.get(ric);
-      if (!entry) return;
-      entries.delete(ric);
+    rename(entry, newRic) {
+      entries.delete(entry.ric);
       entry.ric = newRic;
       entries.set(newRic, entry);
-      changed(entry);
     },
   };
 }

@@ -5,8 +5,10 @@ import { validate } from '@fmd/core/errors.js';
 import { dayField } from '@fmd/core/instruments.js';
 import { DAY, toUtcDay } from '@fmd/core/time.js';
 import { array, number, object, string, tuple } from 'yup';
+import { isValued } from './quote-state.js';
 
 const LONGEST_CLOSURE_DAYS = 60;
+const WARNING_DAYS = 60;
 const UNKNOWN_VENUE = { timeZone: 'UTC', hours: [['00:00', '24:00']], weekend: [] };
 
 const time = string().matches(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, '${path} must be HH:MM.');
@@ -40,6 +42,8 @@ function readCalendars(file) {
 function createVenue(rules) {
   const { timeZone, hours, weekend = [0, 6], holidays = [], halfDays = [] } = rules;
   const phasesByDay = new Map();
+  const lastYear = holidays.toSorted().at(-1)?.slice(0, 4);
+  const endsOn = lastYear ? `${lastYear}-12-31` : '9999';
   let recent = [];
 
   function instant(midnight, clockTime) {
@@ -87,14 +91,19 @@ function createVenue(rules) {
 
   return {
     timeZone,
-    known: rules !== UNKNOWN_VENUE,
+    endsOn,
     neverCloses: weekend.length === 0,
 
-    /** `{ day, dayStart, state }`. A trading day lasts until the next one begins. */
+    /**
+     * `{ day, dayStart, state, from, until, certain }`. A trading day lasts until the next one
+     * begins. It is not `certain` to be one where no calendar lists that year's holidays.
+     */
     at(ms) {
       for (const span of recent) if (span.from <= ms && ms < span.until) return span;
-      recent = [findSpan(ms), ...recent.slice(0, 2)];
-      return recent[0];
+      const span = findSpan(ms);
+      span.certain = rules !== UNKNOWN_VENUE && span.day <= endsOn;
+      recent = [span, ...recent.slice(0, 3)];
+      return span;
     },
   };
 }
@@ -131,5 +140,16 @@ export function loadCalendars(dataDir) {
     timeZone: (exchange) => venue(exchange).timeZone,
     tradingDay: (exchange, ms) => venue(exchange).at(ms).day,
     session: (exchange, ms) => venue(exchange).at(ms).state,
+    /** The day that a price belongs to. A valuation's is its UTC day, whatever the venue. */
+    dayOf: (instrument, ms) =>
+      isValued(instrument) ? toUtcDay(ms) : venue(instrument.exchange).at(ms).day,
   };
+}
+
+export function warnOfEndingCalendars({ clock, log, instruments, calendars }) {
+  const soon = toUtcDay(clock.now() + WARNING_DAYS * DAY);
+  const inUse = new Set(instruments.all().map(({ exchange }) => exchange));
+  const exchanges = [...inUse].filter((exchange) => calendars.venue(exchange).endsOn < soon);
+  if (exchanges.length === 0) return;
+  log.warn({ exchanges }, "Add next year's holidays to calendars.json in the data folder");
 }

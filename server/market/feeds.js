@@ -6,7 +6,7 @@ const SILENCE_LIMIT = 30 * SECOND;
 export function createFeedWatch(clock) {
   const lastHeard = new Map();
   return {
-    heard: (name) => lastHeard.set(name, clock.now()),
+    heard: (name, at) => lastHeard.set(name, Math.max(at, lastHeard.get(name) ?? at)),
     isDown: (name) => clock.now() - (lastHeard.get(name) ?? -Infinity) >= SILENCE_LIMIT,
   };
 }

@@ -1,9 +1,9 @@
 import { hasEntitlement } from '@fmd/core/accounts.js';
-import { HOUR, MINUTE, SECOND } from '@fmd/core/time.js';
-import { createActions, loadSplits } from './actions.js';
+import { DAY, HOUR, MINUTE, SECOND } from '@fmd/core/time.js';
+import { createActions } from './actions.js';
 import { createBars } from './bars.js';
 import { createBook } from './book.js';
-import { loadCalendars } from './calendars.js';
+import { loadCalendars, warnOfEndingCalendars } from './calendars.js';
 import { createCatchUp } from './catch-up.js';
 import { quoteFromCloses } from './closes.js';
 import { createDelayLine } from './delay.js';
@@ -11,34 +11,46 @@ import { createFeedWatch } from './feeds.js';
 import { acceptFeeds } from './ingest-socket.js';
 import { loadInstruments } from './instruments.js';
 import { createIntraday } from './intraday.js';
+import { createJournal } from './journal.js';
 import { createPersistence } from './persistence.js';
 import { createPipeline } from './pipeline.js';
+import { createPriceReplay } from './replay-prices.js';
 import { marketRoutes } from './routes.js';
+import { createSampler } from './sampler.js';
+import { createSequence } from './sequence.js';
+import { loadSplits } from './splits.js';
+import { loadSymbolChanges } from './symbol-changes.js';
 
 export const DELAY = 15 * MINUTE;
 
-/** Counts up from the time in microseconds, so that it keeps rising across a restart. */
-function createSequence(clock) {
-  let seq = 0;
-  return () => (seq = Math.max(seq + 1, clock.now() * 1000));
+/** Each part is given those before it. */
+async function assemble(platform) {
+  const parts = { ...platform };
+  parts.sequence = createSequence(platform.clock);
+  parts.feeds = createFeedWatch(platform.clock);
+  parts.calendars = loadCalendars(platform.config.dataDir);
+  parts.instruments = await loadInstruments(parts);
+  parts.splits = await loadSplits(parts);
+  parts.symbolChanges = await loadSymbolChanges(parts);
+  parts.live = createBook(parts, 0);
+  parts.delayed = createBook(parts, DELAY);
+  parts.bars = createBars();
+  parts.journal = createJournal(parts, DELAY);
+  parts.delayLine = createDelayLine(parts);
+  parts.sampler = createSampler(parts, (batch) => {
+    parts.journal.add(batch);
+    parts.delayLine.enqueue(batch);
+  });
+  parts.catchUp = createCatchUp(parts);
+  parts.persistence = createPersistence(parts);
+  return parts;
 }
 
 export async function createMarket(platform) {
-  const { config, store, bus, clock, duties } = platform;
-  const basics = {
-    ...platform,
-    instruments: await loadInstruments(platform),
-    splits: await loadSplits(store),
-    calendars: loadCalendars(config.dataDir),
-    feeds: createFeedWatch(clock),
-    nextSeq: createSequence(clock),
-  };
-  const live = createBook(basics, 0);
-  const delayed = createBook(basics, DELAY);
-  const delayLine = createDelayLine(basics, delayed);
-  const parts = { ...basics, live, delayed, delayLine, bars: createBars() };
-  const persistence = createPersistence(parts);
-  const catchUp = createCatchUp(parts);
+  const { config, bus, clock, duties } = platform;
+  const parts = await assemble(platform);
+  const { instruments, calendars, live, delayed, delayLine, persistence } = parts;
+  const { startDueSplits, ...actions } = createActions(parts);
   let stops = [];
 
   await persistence.restore();
@@ -48,25 +60,18 @@ export async function createMarket(platform) {
     for (const book of [live, delayed]) rics.forEach(book.refresh);
   });
 
-  function age() {
-    delayLine.seal();
-    delayLine.release();
-    live.sweep();
-    delayed.sweep();
-  }
-
   const market = {
-    instruments: basics.instruments,
-    calendars: basics.calendars,
+    instruments,
+    calendars,
     live,
     delayed,
     bookFor: (user) => (hasEntitlement(user, 'realtime') ? live : delayed),
     ingestTicks: createPipeline(parts),
+    replayPrices: createPriceReplay(parts),
     save: persistence.save,
-    catchUp,
-    age,
-    ...createIntraday({ ...parts, persistence }),
-    ...createActions({ ...parts, persistence }),
+    catchUp: persistence.catchUp,
+    ...createIntraday(parts),
+    ...actions,
 
     routes(app) {
       marketRoutes(app, platform, market);
@@ -74,16 +79,26 @@ export async function createMarket(platform) {
     },
 
     async start() {
-      age();
-      // Every server saves what it has seen, so that no tick depends on one server staying up.
-      stops = [clock.every(SECOND, age), clock.every(SECOND, persistence.save)];
-      if (config.databaseUrl) stops.push(clock.every(5 * SECOND, catchUp));
-      await duties.hold('market.prune', () => clock.every(HOUR, persistence.prune));
+      await startDueSplits();
+      await delayLine.release();
+      warnOfEndingCalendars(parts);
+      // Apart, so that what needs no database goes on while the database is out of reach.
+      stops = [
+        clock.every(SECOND, startDueSplits),
+        clock.every(SECOND / 2, persistence.saveEndedSeconds),
+        clock.every(SECOND, delayLine.release),
+        clock.every(SECOND, () => [live, delayed].forEach((book) => book.sweep())),
+        clock.every(MINUTE, persistence.save),
+        clock.every(DAY, () => warnOfEndingCalendars(parts)),
+      ];
+      if (config.databaseUrl) stops.push(clock.every(2 * SECOND, persistence.catchUp));
+      await duties.hold('market.checkpoint', persistence.keep);
+      await duties.hold('market.prune', () => clock.every(HOUR, persistence.pruneMinuteBars));
     },
 
     stop() {
       for (const stop of stops) stop();
-      return persistence.save();
+      return persistence.saveAllSeconds();
     },
   };
   return market;

@@ -1,62 +1,77 @@
 import { DAY, toUtcDay } from '@fmd/core/time.js';
 import { readBatch } from './batch.js';
 import { blankState, isSuspect, isValued, rollTo, takeTick } from './quote-state.js';
+import { onSplitDay } from './share-base.js';
 import { createTickReader } from './ticks.js';
 
 const CLOSE_LASTS = 7 * DAY;
+const REFERENCE_EVENTS = { after: ['instruments.changed', 'market.action'] };
 
-/** Gives `ingestTicks(feedName, ticks)`: the one way into the books, the bars and the delay line. */
+/** Gives `ingestTicks(feedName, ticks)`: the one way into the books, the bars and the journal. */
 export function createPipeline(parts) {
-  const { clock, bus, instruments, calendars, splits, feeds, live, delayLine, bars } = parts;
+  const { clock, bus, sequence, instruments, calendars, splits, feeds, live, delayed } = parts;
+  const { journal, sampler, delayLine, bars } = parts;
   const readTick = createTickReader(instruments);
 
-  function apply(feed, tick) {
-    const instrument = instruments.get(tick.ric);
+  /** `entered` orders ticks of equal time alike on every server; `seq` is this server's own. */
+  function apply(tick, feed, entered, seq) {
+    const { ric, asOf } = tick;
+    const instrument = instruments.get(ric);
     if (!instrument) return;
-    const entry = live.open(tick.ric);
-    if (tick.asOf < entry.state.asOf) return;
-    // An imported close from long ago is no previous close, and no measure of a jump.
-    if (entry.state.imported && tick.asOf - entry.state.asOf > CLOSE_LASTS)
-      entry.state = blankState();
-
-    const { state } = entry;
+    const entry = live.open(ric);
+    const held = entry.state;
+    if (asOf < held.asOf || (asOf === held.asOf && entered < held.entered)) return;
     const venue = calendars.venue(instrument.exchange);
-    const span = venue.at(tick.asOf);
+    const span = venue.at(asOf);
     const valued = isValued(instrument);
-    const day = valued ? toUtcDay(tick.asOf) : span.day;
-    // The closing trade is stamped with the very instant of the close.
-    const regular = valued || span.state === 'open' || venue.at(tick.asOf - 1).state === 'open';
-    if (day < state.day) return;
-    if (day > state.day) rollTo(state, day, splits.of(tick.ric));
-    state.feed = feed;
+    // Only a new valuation begins a fund's day, or it would read as flat until that came.
+    const day = valued ? (!tick.last && held.day) || toUtcDay(asOf) : span.day;
+    if (day < held.day) return;
 
-    let price = null;
-    if (isSuspect(state, tick, instrument)) {
+    sampler.open(entry, asOf);
+    // An imported close from long ago is no previous close, and no measure of a jump.
+    if (held.imported && asOf - held.asOf > CLOSE_LASTS) entry.state = blankState();
+    const { state } = entry;
+    if (day !== state.day) rollTo(state, day, splits.of(ric));
+    const split = day === state.splitDay && splits.of(ric).find((one) => one.day === day);
+    const figures = split ? onSplitDay(state, tick, split) : tick;
+    state.feed = feed;
+    if (entered > state.entered) state.entered = entered;
+    if (isSuspect(state, figures, instrument)) {
       state.suspect = true;
-    } else {
-      const volumeBefore = state.volume;
-      price = takeTick(state, tick, instrument, regular);
-      if (price !== null) bars.record(entry, volumeBefore, regular);
+      return live.commit(entry);
     }
-    delayLine.record(entry, tick.asOf, price);
+
+    const trading = !valued && span.state === 'open';
+    // The closing trade is stamped with the very instant of the close.
+    const regular = trading || valued || venue.at(asOf - 1).state === 'open';
+    const price = takeTick(state, figures, instrument, regular);
     live.commit(entry);
-    if (price !== null) live.announcePrice(entry, price, price);
+    if (price === null) return;
+    sampler.trade(entry, price);
+    bars.recordMinute(entry, price, seq);
+    if (regular) bars.recordDay(entry, trading ? span.until : 0, seq);
+    live.announcePrice(entry, price, price);
   }
 
-  bus.subscribe('market.ticks', ({ feed, ticks }) => {
-    feeds.heard(feed);
-    const alreadyDue = clock.now() - parts.delayed.delay;
-    for (const tick of ticks) apply(feed, tick);
+  bus.subscribe('market.ticks', ({ feed, at, entered, ticks }) => {
+    feeds.heard(feed, at);
+    sequence.pass(entered);
+    const seq = sequence.next();
+    for (const tick of ticks) apply(tick, feed, entered, seq);
+    const alreadyDue = clock.now() - delayed.delay;
     if (ticks.some(({ asOf }) => asOf <= alreadyDue)) {
-      delayLine.seal();
-      delayLine.release();
+      sampler.seal(alreadyDue);
+      delayLine.releaseUnsaved();
     }
   });
 
   return (feed, ticks) => {
-    const now = clock.now();
-    const { records, answer } = readBatch(ticks, (tick) => readTick(tick, now));
-    bus.publish('market.ticks', { feed, ticks: records });
+    const at = clock.now();
+    const { records, answer } = readBatch(ticks, (tick) => readTick(tick, at));
+    if (records.length > 0) journal.noteFeed();
+    const message = { feed, at, entered: sequence.next(), ticks: records };
+    bus.publish('market.ticks', message, REFERENCE_EVENTS);
     return answer;
   };
 }

@@ -8,26 +8,27 @@ export const UNKNOWN_RIC = 'ric is not a known instrument.';
 const ALWAYS_POSITIVE = new Set(['equity', 'private_equity', 'fund', 'fx', 'crypto']);
 const INSTANT = /^(19[7-9]|2\d\d)\d-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
 
-function figure(tick, field) {
-  const value = tick[field] ?? null;
-  if (value !== null && !isDecimal(value)) {
-    throw invalid(`${field} must be a decimal string such as "101.25".`);
-  }
+function figure(value, field) {
+  if (value == null) return undefined;
+  if (!isDecimal(value)) throw invalid(`${field} must be a decimal string such as "101.25".`);
   return value;
 }
 
 // Most prices show their sign in their first character, which spares parsing them.
 const isPositive = (value) => value[0] > '0' || Number(value) > 0;
 
-function price(tick, field, instrument) {
-  const value = figure(tick, field);
-  if (value !== null && !isPositive(value) && ALWAYS_POSITIVE.has(instrument.assetClass)) {
+function price(value, field, instrument) {
+  if (!figure(value, field)) return undefined;
+  if (!isPositive(value) && ALWAYS_POSITIVE.has(instrument.assetClass)) {
     throw invalid(`${field} must be above 0.`);
   }
   return value;
 }
 
-/** Gives `read(tick, now)`, which checks a feed's tick by hand: a schema costs too much here. */
+/**
+ * Gives `read(tick, now)`, which checks a feed's tick by hand: a schema costs too much here.
+ * What a tick lacks is left undefined, so that it takes no room on the bus.
+ */
 export function createTickReader(instruments) {
   // Ticks in a row tend to share their time, and nearly always their day.
   let checkedDay = null;
@@ -55,16 +56,16 @@ export function createTickReader(instruments) {
     const read = {
       ric: instrument.ric,
       asOf: Math.min(asOf, now),
-      last: price(tick, 'last', instrument),
-      bid: price(tick, 'bid', instrument),
-      ask: price(tick, 'ask', instrument),
-      yield: figure(tick, 'yield'),
-      volume: figure(tick, 'volume'),
-      previousClose: figure(tick, 'previousClose'),
-      confirmed: tick.confirmed === true,
+      last: price(tick.last, 'last', instrument),
+      bid: price(tick.bid, 'bid', instrument),
+      ask: price(tick.ask, 'ask', instrument),
+      yield: figure(tick.yield, 'yield'),
+      volume: figure(Number.isSafeInteger(tick.volume) ? `${tick.volume}` : tick.volume, 'volume'),
+      previousClose: figure(tick.previousClose, 'previousClose'),
+      confirmed: tick.confirmed === true || undefined,
     };
-    if (read.volume?.startsWith('-')) throw invalid('volume must not be negative.');
-    if (read.previousClose?.startsWith('-')) price(tick, 'previousClose', instrument);
+    if (read.volume?.[0] === '-') throw invalid('volume must not be negative.');
+    if (read.previousClose?.[0] === '-') price(read.previousClose, 'previousClose', instrument);
     if (!(read.last ?? read.bid ?? read.ask ?? read.yield ?? read.volume ?? read.previousClose)) {
       throw invalid('A tick needs last, bid, ask, yield, volume or previousClose.');
     }

@@ -43,32 +43,44 @@ export async function up(db) {
   await createBars('minuteBars', 'bigint');
   await createBars('dailyBars', 'text');
 
-  // From the trading day `day` on, `sharesBefore` shares are `sharesAfter`.
+  // From the trading day `day` on, `sharesBefore` shares are `sharesAfter`. A split waits in
+  // announcedSplits until that day begins.
+  for (const table of ['splits', 'announcedSplits']) {
+    await db.schema
+      .createTable(table)
+      .addColumn('ric', 'text', required)
+      .addColumn('day', 'text', required)
+      .addColumn('sharesBefore', 'text', required)
+      .addColumn('sharesAfter', 'text', required)
+      .addPrimaryKeyConstraint(`${table}Key`, ['ric', 'day'])
+      .execute();
+  }
+
   await db.schema
-    .createTable('splits')
+    .createTable('symbolChanges')
+    .addColumn('seq', 'bigint', required)
     .addColumn('ric', 'text', required)
-    .addColumn('day', 'text', required)
-    .addColumn('sharesBefore', 'text', required)
-    .addColumn('sharesAfter', 'text', required)
-    .addPrimaryKeyConstraint('splitsKey', ['ric', 'day'])
+    .addColumn('newRic', 'text', required)
     .execute();
 
-  // `state` is the JSON of a quote in the live or the delayed book.
+  // `state` is the JSON of a quote in the live or the delayed book, at the last checkpoint.
   await db.schema
     .createTable('quotes')
     .addColumn('book', 'text', required)
     .addColumn('ric', 'text', required)
     .addColumn('state', 'text', required)
-    .addColumn('savedAt', 'bigint', required)
     .addPrimaryKeyConstraint('quotesKey', ['book', 'ric'])
     .execute();
 
-  // One second's samples, waiting to enter the delayed book at `due`.
+  // One server's samples of one second. `samples` is last, so that SQLite scans without reading it.
   await db.schema
-    .createTable('quoteSamples')
-    .addColumn('due', 'bigint', required)
+    .createTable('quoteJournal')
+    .addColumn('id', 'bigint', primary)
     .addColumn('seq', 'bigint', required)
+    .addColumn('openedAt', 'bigint', required)
+    .addColumn('newest', 'bigint', required)
+    .addColumn('server', 'text', required)
+    .addColumn('fed', 'integer', required)
     .addColumn('samples', 'text', required)
-    .addPrimaryKeyConstraint('quoteSamplesKey', ['due', 'seq'])
     .execute();
 }
