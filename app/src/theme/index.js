@@ -1,19 +1,19 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 import { themes } from './tokens';
 
 export { atUserSize, useTextScale } from './textScale';
 export { MAX_TEXT_SCALE, radius, READING_WIDTH, space, TOUCH, type } from './tokens';
 
-const useChoice = create(() => ({ choice: 'system' }));
+// One listener serves the whole app: on the web, useColorScheme subscribes anew at every render.
+const useScheme = create(() => ({ choice: 'system', system: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useScheme.setState({ system: colorScheme }));
 
-export const chooseTheme = (choice) => useChoice.setState({ choice });
+const themeOf = ({ choice, system }) => themes[choice] ?? themes[system] ?? themes.light;
 
-export function useTheme() {
-  const system = useColorScheme();
-  const choice = useChoice((state) => state.choice);
-  return themes[choice] ?? themes[system] ?? themes.light;
-}
+export const chooseTheme = (choice) => useScheme.setState({ choice });
+
+export const useTheme = () => useScheme(themeOf);
 
 /** Gives a hook for styles that depend on the theme. Each theme's sheet is made once. */
 export function createStyles(describe) {

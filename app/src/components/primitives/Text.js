@@ -1,7 +1,5 @@
-import { Text as NativeText } from 'react-native';
-import { atUserSize, MAX_TEXT_SCALE, type, useTheme } from '../../theme';
-
-const TABULAR = { fontVariant: ['tabular-nums'] };
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { atUserSize, createStyles, MAX_TEXT_SCALE, type } from '../../theme';
 
 /** `variant` is a key of the type scale and `tone` a key of the theme's colours. */
 export function Text({
@@ -12,8 +10,8 @@ export function Text({
   style,
   ...props
 }) {
-  const { colors } = useTheme();
-  const look = [type[variant], { color: colors[tone] }, tabular && TABULAR, style];
+  const tones = useTones();
+  const look = [styles[variant], tones[tone], tabular && styles.tabular, style];
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontSizeMultiplier}
@@ -22,3 +20,9 @@ export function Text({
     />
   );
 }
+
+const styles = StyleSheet.create({ ...type, tabular: { fontVariant: ['tabular-nums'] } });
+
+const useTones = createStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([tone, color]) => [tone, { color }])),
+);
