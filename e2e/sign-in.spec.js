@@ -21,6 +21,7 @@ test('check 2: an account with no subscription sees No-access and asks for no da
   expect([...calls].filter((path) => !allowed.test(path))).toEqual([]);
   await button(page, 'Sign out').tap();
   await expect(page.getByLabel('User ID')).toBeVisible();
+  await expect(page.getByText('try an account')).toBeVisible();
 });
 
 test('an unknown ID and a wrong password are each named', async ({ page, demo }) => {

@@ -32,7 +32,8 @@ const load = () => vault.read(KEY).catch(() => null);
 async function forget(reason, user) {
   stream.close();
   await Promise.allSettled([...endings].map(async (handler) => handler({ reason, user })));
-  queryClient.clear();
+  // Sign-in is already on screen, and its own query may be under way.
+  queryClient.removeQueries({ predicate: ({ meta }) => !meta?.open });
 }
 
 const statusOf = (user) => (user.subscriptionStatus === 'active' ? 'active' : 'no_access');
