@@ -1,24 +1,31 @@
-import { invalid, Refusal } from '@fmd/core/errors.js';
-import { DAY, SECOND } from '@fmd/core/time.js';
+import { invalid } from '@fmd/core/errors.js';
+import { DAY, MINUTE, SECOND } from '@fmd/core/time.js';
+import { Tinypool } from 'tinypool';
+import { readFeedBytes } from './formats/bytes.js';
 
 const TIMEOUT_MS = 8 * SECOND;
 const BACK_OFF_MS = [2 * SECOND, 4 * SECOND, 8 * SECOND];
+// Feeds are parsed in threads, as a large one would hold up prices and the other sources.
+const PARSERS = {
+  filename: new URL('./formats/worker.js', import.meta.url).href,
+  minThreads: 0,
+  maxThreads: 2,
+  idleTimeout: 10 * MINUTE,
+};
 
 function retryAfterMs(header, now) {
   const wait = /^\d+$/.test(header) ? header * SECOND : Date.parse(header) - now;
   return Math.min(wait || 0, DAY);
 }
 
-function describeFailure(error) {
-  const refusal = [error, error.cause].find((cause) => cause instanceof Refusal);
-  return refusal?.message ?? `Failed: ${error.cause?.code ?? error.message}.`;
+function describeFailure({ cause, message }) {
+  return cause?.code ? `Failed: ${cause.code}.` : (cause?.message ?? message);
 }
 
 /** Fetches and stores a source's feed once, and gives what its row should now say. */
-async function collect(state, { clock, save, signal }) {
-  // Only a server that polls pays for loading these.
+async function collect({ clock, save, parsers }, state, signal) {
+  // Only a server that polls pays for loading this.
   const { fetchFeed } = await import('./download.js');
-  const { readFeed, readFeedBytes } = await import('./formats/index.js');
   const { source, sourceType, market, premium, etag, lastModified } = state;
   const { ok, status, headers, body, url } = await fetchFeed(state.url, {
     signal,
@@ -33,11 +40,11 @@ async function collect(state, { clock, save, signal }) {
     throw Object.assign(invalid(`HTTP ${status}.`), { wait });
   }
   const charset = /charset="?([\w-]+)/i.exec(headers.get('content-type') ?? '')?.[1];
-  const { stories, read, rejected, hasEmbargo } = await readFeed(
-    await readFeedBytes(body ?? []),
-    { source, sourceType, market, premium: Boolean(premium) },
-    { charset, base: url, now: clock.now() },
-  );
+  const { stories, read, rejected, hasEmbargo } = await parsers.run({
+    bytes: await readFeedBytes(body ?? []),
+    source: { source, sourceType, market, premium: Boolean(premium) },
+    options: { charset, base: url, now: clock.now() },
+  });
   const stored = await save(stories);
   // An unchanged feed must be read again when its embargo lifts.
   const validator = (name) => (hasEmbargo ? null : headers.get(name));
@@ -49,7 +56,8 @@ async function collect(state, { clock, save, signal }) {
 }
 
 /** Polls one source on a timer of its own, and gives the function that stops it. */
-function follow({ store, clock }, save, state) {
+function follow(parts, state) {
+  const { store, clock } = parts;
   let cancel;
   let request;
   let running;
@@ -61,7 +69,7 @@ function follow({ store, clock }, save, state) {
     let wait = state.everySeconds * SECOND;
     let health;
     try {
-      const result = await collect(state, { clock, save, signal: request.signal });
+      const result = await collect(parts, state, request.signal);
       health = { ...result, failures: 0, succeededAt: clock.now() };
     } catch (error) {
       health = { status: describeFailure(error), failures: state.failures + 1 };
@@ -92,24 +100,25 @@ function follow({ store, clock }, save, state) {
 }
 
 /** Polls each listed source, and gives the function that stops them all. */
-export async function startPolling(platform, save) {
-  const { store, bus } = platform;
+export async function startPolling({ store, clock, bus }, save) {
+  const parts = { store, clock, save, parsers: new Tinypool(PARSERS) };
   const pollers = new Map();
   const sources = store.db.selectFrom('newsSources').selectAll();
 
   function restart(source, row) {
     // Not awaited: a poll that is saving waits for the bus, which may be waiting for this call.
     pollers.get(source)?.();
-    if (row) pollers.set(source, follow(platform, save, row));
+    if (row) pollers.set(source, follow(parts, row));
     else pollers.delete(source);
   }
 
+  for (const row of await sources.execute()) restart(row.source, row);
   const unsubscribe = bus.subscribe('source.changed', async ({ source }) =>
     restart(source, await sources.where('source', '=', source).executeTakeFirst()),
   );
-  for (const row of await sources.execute()) restart(row.source, row);
   return async () => {
     unsubscribe();
     await Promise.all([...pollers.values()].map((stop) => stop()));
+    await parts.parsers.destroy();
   };
 }

@@ -90,6 +90,17 @@ test('polling backs off, honours Retry-After, asks conditionally and takes edits
   );
 });
 
+test('a broken feed gets a clear status and loses nothing stored', async (t) => {
+  const replies = [feedOf('Kept'), feedOf('Lost').slice(0, -20)];
+  const { server, list, statuses } = await setUp(t, (_request, response) =>
+    response.end(replies.shift()),
+  );
+  await list('wire');
+  await server.clock.advance(60_000);
+  assert.deepEqual(await statuses(), ['The feed is cut short.']);
+  assert.deepEqual(headlines(await server.news.after(0, 10)), ['Kept']);
+});
+
 test('a source that stalls times out and delays no other', async (t) => {
   const events = new EventEmitter();
   const { server, list, statuses } = await setUp(t, ({ url }, response) =>

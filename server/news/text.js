@@ -16,6 +16,7 @@ const PARAGRAPH_END = /\n[^\S\n]*\n|(?<=[.!?。]["”]?[^\S\n]{0,9})\n(?=[^\S\n]
 export const toLine = (text) =>
   text
     .toWellFormed()
+    .normalize()
     .replace(/[\s\p{Cc}\u202a-\u202e\u2066-\u2069]+/gu, ' ')
     .trim();
 

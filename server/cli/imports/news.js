@@ -1,12 +1,13 @@
 import { createReadStream } from 'node:fs';
+import { readFeedBytes } from '../../news/formats/bytes.js';
 import { importCommand } from '../importing.js';
 import { toSource, withSourceOptions } from '../source-options.js';
 
 async function importNews(platform, file, options, report) {
-  const { readFeed, readFeedBytes } = await import('../../news/formats/index.js');
+  const { readFeed } = await import('../../news/formats/index.js');
   const { saveStories } = await import('../../news/save.js');
   const { loadTagger } = await import('../../news/tagging/tagger.js');
-  const { stories, read, rejected } = await readFeed(
+  const { stories, read, rejected } = readFeed(
     await readFeedBytes(createReadStream(file)),
     toSource(options.source, options),
     { now: platform.clock.now() },

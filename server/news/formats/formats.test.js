@@ -9,7 +9,7 @@ import { expectedSamples, rss } from '../testing/feeds.js';
 import { headlines } from '../testing/newsroom.js';
 import { readFeed } from './index.js';
 
-const read = (content, options) =>
+const read = async (content, options) =>
   readFeed(Buffer.from(content), { source: 'Wire' }, { now: 1.8e12, ...options });
 const only = async (...args) => (await read(...args)).stories[0];
 const newsItem = (meta, content = '<headline>H</headline>') =>
@@ -109,6 +109,7 @@ test('a feed that cannot be read whole is refused with the cause', async () => {
     ['<!doctype html><html><body>Sign in</body></html>', /web page/],
     [rss('<a>'.repeat(100_000)), /nests over/],
     [rss(...Array(10_001).fill('<title>T</title>')), /10,000 items/],
+    [rss('<b/>'.repeat(300_001)), /300,000 elements/],
     ['', /empty/],
     ['headline,date', /not readable/],
   ]) {

@@ -1,34 +1,20 @@
-import { setImmediate } from 'node:timers/promises';
 import { invalid, Refusal } from '@fmd/core/errors.js';
 import { decodeBuffer } from 'encoding-sniffer';
-import { inChunks, MAX_BATCH, readBatch } from '../../market/batch.js';
+import { MAX_BATCH, readBatch } from '../../market/batch.js';
 import { readStory, readTime } from '../story.js';
+import { toLine } from '../text.js';
 import { readSyndication } from './syndication.js';
 import { isNinjs, readNewsMl, readNinjs } from './wires.js';
 import { checkXml } from './xml.js';
 
-const MAX_FEED_BYTES = 10 * 2 ** 20;
 const MAX_CODES = 200;
-const PER_SLICE = 50;
 const BLANKS = Buffer.from(' \t\r\n');
-
-/** Gathers a file's or a response's bytes, and stops as soon as there are too many. */
-export async function readFeedBytes(stream) {
-  const chunks = [];
-  let size = 0;
-  for await (const chunk of stream) {
-    size += chunk.length;
-    if (size > MAX_FEED_BYTES) throw invalid('The feed is larger than 10 MB.');
-    chunks.push(chunk);
-  }
-  return Buffer.concat(chunks);
-}
 
 function parseJson(text) {
   try {
     return JSON.parse(text);
-  } catch {
-    throw invalid('The feed is not valid JSON. It may be cut short.');
+  } catch (error) {
+    throw invalid(`The feed is cut short or is not valid JSON: ${toLine(error.message)}`);
   }
 }
 
@@ -69,7 +55,7 @@ const isHeld = ({ embargo, withdrawn }, now) =>
  * Reads a feed of any supported format: `{ stories (oldest first), read, rejected, hasEmbargo }`.
  * `options` are the time `now`, and a polled feed's `charset` and `base` address.
  */
-export async function readFeed(bytes, source, options) {
+export function readFeed(bytes, source, options) {
   const { now } = options;
   const items = parse(bytes, options);
   if (items.length > MAX_BATCH) throw invalid('The feed has more than 10,000 items.');
@@ -86,19 +72,9 @@ export async function readFeed(bytes, source, options) {
     return { ...story, version: Number(item.version) || 0 };
   }
 
-  const stories = [];
-  const rejected = [];
-  for (const slice of inChunks(items, PER_SLICE)) {
-    const start = stories.length + rejected.length;
-    const { records, answer } = readBatch(slice, readItem);
-    stories.push(...records);
-    rejected.push(
-      ...answer.rejected.map(({ index, reason }) => ({ index: start + index, reason })),
-    );
-    await setImmediate();
-  }
+  const { records: stories, answer } = readBatch(items, readItem);
   const timeOf = ({ published }) => Math.min(published ?? now, now);
   stories.reverse().sort((a, b) => timeOf(a) - timeOf(b) || a.version - b.version);
   const hasEmbargo = items.some((item) => isHeld(item, now));
-  return { stories, read: items.length, rejected, hasEmbargo };
+  return { stories, read: items.length, rejected: answer.rejected, hasEmbargo };
 }

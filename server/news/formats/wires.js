@@ -8,10 +8,14 @@ const says = (pattern, value) => typeof value === 'string' && pattern.test(value
 const skipUnlessText = (kind) => says(NOT_TEXT, kind) && 'It is not a text story.';
 const onVenue = (venue, symbol) => (symbol && venue ? `${venue}:${symbol}` : symbol);
 
+/** The elements named `name` below `node`, but not those inside one another. */
 const all = (name, node) =>
-  node ? DomUtils.findAll((element) => localName(element.name) === name, node.children) : [];
-const one = (name, node) => all(name, node)[0];
-const textOf = (node) => node && DomUtils.textContent(node).trim();
+  (node?.children ?? [])
+    .filter(({ attribs }) => attribs)
+    .flatMap((child) => (localName(child.name) === name ? child : all(name, child)));
+const one = (name, node) =>
+  node && DomUtils.findOne((element) => localName(element.name) === name, node.children);
+const textOf = (node) => (node ? DomUtils.textContent(node).trim() : undefined);
 
 function fromNewsItem(item) {
   const meta = one('contentMeta', item);

@@ -2,17 +2,21 @@ import { invalid } from '@fmd/core/errors.js';
 import { Parser } from 'htmlparser2';
 import { MAX_NESTING } from '../text.js';
 
+const MAX_ELEMENTS = 300_000;
+
 export const localName = (name) => name.slice(name.indexOf(':') + 1);
 
 /** Refuses XML that the feed parsers would take too kindly, and gives its root's local name. */
 export function checkXml(xml) {
   let root;
   let depth = 0;
+  let elements = 0;
   let isWhole = false;
   const parser = new Parser(
     {
       onopentagname(name) {
         root ??= { name, start: parser.startIndex };
+        if (++elements > MAX_ELEMENTS) throw invalid('The feed has more than 300,000 elements.');
         if (++depth > MAX_NESTING) throw invalid(`The feed nests over ${MAX_NESTING} levels deep.`);
       },
       onclosetag(_name, isImplied) {

@@ -14,11 +14,11 @@ const labels = JSON.parse(readFileSync(new URL('../testing/labels.json', import.
 const keyOf = (headline) => createHash('sha256').update(headline).digest('hex').slice(0, 8);
 const isHeldOut = (key) => parseInt(key, 16) % 2 === 1 && !labels.seen.includes(key);
 
-async function sampleHeadlines() {
+function sampleHeadlines() {
   const headlines = new Set();
   for (const file of readdirSync(sample('news'))) {
     const bytes = readFileSync(sample(`news/${file}`));
-    const { stories } = await readFeed(bytes, { source: file }, { now: Date.now() });
+    const { stories } = readFeed(bytes, { source: file }, { now: Date.now() });
     for (const { headline } of stories) headlines.add(headline);
   }
   return [...headlines];
@@ -34,7 +34,7 @@ test('tagging real headlines against the SEC list stays precise', needsSamples, 
   const companyOf = new Map(listings.map(({ ric, companyId }) => [ric, companyId]));
   const companies = (rics) => [...new Set(rics.map((ric) => companyOf.get(ric)))];
 
-  const headlines = await sampleHeadlines();
+  const headlines = sampleHeadlines();
   for (const heldOut of [false, true]) {
     const part = headlines.filter((headline) => isHeldOut(keyOf(headline)) === heldOut);
     const counts = { right: 0, tagged: 0, labelled: 0 };

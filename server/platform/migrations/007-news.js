@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 import { primary, required } from '../database/columns.js';
 
+// Without an index of their own, short prefixes read every story that has them.
 const TEXT_INDEX = {
   sqlite: [
     `create virtual table storySearch using fts5(words, content=storyWords, content_rowid=recency,
-       detail=none, columnsize=0, tokenize="ascii tokenchars '_'")`,
+       detail=none, columnsize=0, prefix='3 4 5 6', tokenize="ascii tokenchars '_'")`,
     `create trigger storyWordsAdded after insert on storyWords begin
        insert into storySearch(rowid, words) values (new.recency, new.words); end`,
     `create trigger storyWordsRemoved after delete on storyWords begin
