@@ -8,6 +8,13 @@ export const SETTINGS = {
   notifyEmail: boolean(),
 };
 
+export const SETTING_NAMES = {
+  theme: 'the theme',
+  calendarTarget: 'where events are added',
+  notifyPush: 'push notifications',
+  notifyEmail: 'email notifications',
+};
+
 export const DEFAULT_SETTINGS = {
   theme: 'system',
   calendarTarget: 'device',

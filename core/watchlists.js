@@ -34,6 +34,27 @@ export const watchlistSchema = object({
 export const toItems = (rics) => rics.map((ric, position) => ({ ric, position }));
 export const ricsOf = (list) => list.items.map(({ ric }) => ric);
 
+/** What a row is called now. The server notes its changes of symbol in `formerSymbols`. */
+export function currentSymbol(list, ric) {
+  const change = list.formerSymbols?.find(({ former }) => former === ric);
+  return change && !ricsOf(list).includes(ric) ? change.ric : ric;
+}
+
+/** The fields of a list after a change of symbol, or null where it does not hold that row. */
+export function followSymbol(list, { ric, newRic }) {
+  const rics = ricsOf(list);
+  if (!rics.includes(ric)) return null;
+  const follow = (held) => (held === ric ? newRic : held);
+  const changes = (list.formerSymbols ?? []).filter((change) => rics.includes(change.ric));
+  return {
+    items: toItems([...new Set(rics.map(follow))]),
+    formerSymbols: [{ former: ric, ric }, ...changes].map((change) => ({
+      ...change,
+      ric: follow(change.ric),
+    })),
+  };
+}
+
 /** Puts items in the order of their positions and numbers them from 0. */
 export function orderItems(items) {
   const rics = items

@@ -4,6 +4,7 @@ import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { expo } from './expo.js';
+import { writeServiceWorker } from './service-worker.js';
 
 const STAMP = 'app/dist/sources.sha256';
 
@@ -16,6 +17,7 @@ const hash = createHash('sha256');
 const sources = ['package-lock.json', 'app/index.js', 'app/App.js', 'app/app.config.js'];
 for (const file of [
   ...sources,
+  'app/service-worker.js',
   ...scriptsIn('app/src'),
   ...scriptsIn('app/public'),
   ...scriptsIn('core'),
@@ -26,6 +28,7 @@ const stamp = hash.digest('hex');
 
 if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== stamp) {
   expo('export', '--platform', 'web');
+  writeServiceWorker('app/dist');
   for (const file of scriptsIn('app/dist'))
     writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
   writeFileSync(STAMP, stamp);

@@ -1,7 +1,7 @@
 import { invalid, MESSAGES, Refusal } from '../errors.js';
-import { MAX_ITEMS, ricsOf, TOO_MANY_ITEMS, toItems } from '../watchlists.js';
+import { currentSymbol, MAX_ITEMS, ricsOf, TOO_MANY_ITEMS, toItems } from '../watchlists.js';
 
-const same = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+export const same = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 const clash = (message = 'It was changed on another device.') => new Refusal(409, 'clash', message);
 
 /** Inserts ahead of the row that the user saw next, wherever that row is by now. */
@@ -40,12 +40,13 @@ const CHANGES = {
     if (rics.length + added.length > MAX_ITEMS) throw invalid(TOO_MANY_ITEMS, 'limit');
     return insert(list, rics, added, edit);
   },
-  remove: (list, { ric }) => ({
-    ...list,
-    items: toItems(ricsOf(list).filter((held) => held !== ric)),
-  }),
+  remove(list, edit) {
+    const ric = currentSymbol(list, edit.ric);
+    return { ...list, items: toItems(ricsOf(list).filter((held) => held !== ric)) };
+  },
   move(list, edit) {
-    const { ric, seen } = edit;
+    const ric = currentSymbol(list, edit.ric);
+    const seen = edit.seen.map((held) => (held === edit.ric ? ric : held));
     const rics = ricsOf(list);
     if (!rics.includes(ric)) throw clash('It was removed on another device.');
     const others = rics.filter((held) => held !== ric);
@@ -74,19 +75,16 @@ export function toRequest(kind, record, edit) {
   if (same(next, record)) return null;
   const { version } = next;
   const url = `${kind.path}/${edit.id}`;
-  const request = { version, key: `${edit.key}:${version}` };
-  if (edit.type === 'delete')
-    return { ...request, method: 'delete', url: `${url}?version=${version}` };
-  if (edit.type === 'restore') {
-    return { ...request, method: 'post', url: `${url}/restore`, body: { version } };
-  }
-  return { ...request, method: 'put', url, body: { ...kind.parse(next, edit.id), version } };
+  const { key, type } = edit;
+  if (type === 'delete') return { key, method: 'delete', url: `${url}?version=${version}` };
+  if (type === 'restore') return { key, method: 'post', url: `${url}/restore`, body: { version } };
+  return { key, method: 'put', url, body: { ...kind.parse(next, edit.id), version } };
 }
 
 const WORDS = {
-  create: ({ label }) => `Creating ${label}`,
+  create: ({ label, kind }) => `${kind === 'settings' ? 'Changing' : 'Creating'} ${label}`,
   update: ({ label, fields }) =>
-    fields.name ? `Renaming ${label} to “${fields.name}”` : `The change to ${label}`,
+    fields.name ? `Renaming ${label} to “${fields.name}”` : `Changing ${label}`,
   delete: ({ label }) => `Deleting ${label}`,
   restore: ({ label }) => `Restoring ${label}`,
   add: ({ label, rics }) =>

@@ -1,19 +1,21 @@
 import { invalid, Refusal } from '../errors.js';
-import { applyEdit, describeDrop, toRequest } from './edits.js';
+import { applyEdit, describeDrop, same, toRequest } from './edits.js';
+import { openQueue } from './queue.js';
 import { createReplica } from './replica.js';
 import { openShelf } from './shelf.js';
 
 // Any other failure says nothing about the edit, which stays queued.
 const REFUSED = [400, 404, 410, 413, 422];
 
-const inOrder = (a, b) => a.at - b.at || (a.key < b.key ? -1 : 1);
+const notStored = () =>
+  new Refusal(507, 'storage', 'Not saved. Free some storage on this device and try again.');
 
 /**
  * One user's records and durable queue of edits on one device. It keeps no timer: call `sync()`
  * whenever the server may be in reach.
  *
  * `transport({ method, url, body, key })` gives the reply's body, or throws an error with `status`
- * and `details`. `exclusive(work)` keeps engines that share the storage from sending at once.
+ * and `details`. `exclusive(work)` spares engines that share the storage from sending an edit twice.
  */
 export function createSyncEngine(options) {
   const { kinds, owner, storage, transport, now, newId, onChange, onConflict } = options;
@@ -27,57 +29,33 @@ export function createSyncEngine(options) {
       await storage.write(key, text);
     },
   };
-  const shelf = openShelf(guarded, owner, 'edits');
+  const queue = openQueue(guarded, owner, publish);
   const replica = createReplica(kinds, openShelf(guarded, owner, 'records'));
   const kindOf = (edit) => kinds.find(({ name }) => name === edit.kind);
-  let edits = [];
   let loaded = false;
   let error = null;
-  let turn = Promise.resolve();
   let running = null;
   let wanted = false;
   let stale = true;
 
-  const unsent = () => edits.filter((edit) => !edit.dropped);
-
   function state() {
-    const queue = unsent();
+    const unsent = queue.unsent();
     return {
-      records: Object.fromEntries(kinds.map((kind) => [kind.name, replica.view(kind, queue)])),
-      unsent: queue.length,
-      dropped: edits
-        .filter((edit) => edit.dropped)
-        .map(({ key, dropped }) => ({ key, message: dropped })),
+      records: Object.fromEntries(kinds.map((kind) => [kind.name, replica.view(kind, unsent)])),
+      unsent: unsent.length,
+      dropped: queue.dropped().map(({ key, dropped }) => ({ key, message: dropped })),
       loaded,
       error,
     };
   }
 
-  const publish = () => closed || onChange?.(state());
-
-  /** Changes to the queue take turns, and each starts from storage, which another tab may share. */
-  function inTurn(work) {
-    const result = turn.then(async () => {
-      edits = (await shelf.values()).filter(kindOf).sort(inOrder);
-      return work();
-    });
-    turn = result.then(publish, publish).catch(() => {});
-    return result;
+  function publish() {
+    if (!closed) onChange?.(state());
   }
-
-  async function save(edit) {
-    await shelf.put(edit.key, edit);
-    edits = [...edits.filter(({ key }) => key !== edit.key), edit].sort(inOrder);
-  }
-
-  const forget = (key) =>
-    inTurn(async () => {
-      await shelf.remove(key);
-      edits = edits.filter((edit) => edit.key !== key);
-    });
 
   // The report takes the edit's own place in storage, so a kill cannot lose both.
-  const drop = (edit, cause) => inTurn(() => save({ ...edit, dropped: describeDrop(edit, cause) }));
+  const drop = (edit, cause) =>
+    queue.amend(edit, { request: undefined, dropped: describeDrop(edit, cause) });
 
   async function refresh() {
     await replica.refill(() => transport({ method: 'get', url: '/sync' }));
@@ -96,11 +74,12 @@ export function createSyncEngine(options) {
 
   /** Stores the request before it is sent, so that a retry is the very same request. */
   async function prepare(edit) {
+    const cached = plan(edit);
     // An edit is given up only against the server's copy of this moment, never a cached one.
-    if (!plan(edit).request) await refresh();
-    const { request, refusal } = plan(edit);
-    if (request) return inTurn(() => save({ ...edit, request }));
-    if (!refusal) return forget(edit.key);
+    if (!cached.request) await refresh();
+    const { request, refusal } = cached.request ? cached : plan(edit);
+    if (request) return queue.amend(edit, { request });
+    if (!refusal) return queue.forget(edit.key);
     if (refusal.reason === 'clash') onConflict?.();
     return drop(edit, refusal.message);
   }
@@ -112,30 +91,35 @@ export function createSyncEngine(options) {
     try {
       record = await transport(request);
     } catch (failure) {
-      if (REFUSED.includes(failure.status)) return drop(edit, failure.message);
-      if (failure.status !== 409) throw failure;
-      // A repeated 409 carries the copy of its first time, which may be older than ours.
-      const basis = known?.version === request.version ? known : null;
-      await replica.adopt(kind, id, failure.details.current, basis);
-      onConflict?.();
-      return inTurn(() => save({ ...edit, request: undefined }));
+      // A proxy's refusal has no reason, and is no verdict on the edit.
+      const { reason, current, applied } = failure.details ?? {};
+      if (reason === 'conflict') {
+        await replica.adopt(kind, id, current, known);
+        onConflict?.();
+        return queue.amend(edit, { request: undefined });
+      }
+      if (!reason || !REFUSED.includes(failure.status)) throw failure;
+      // Another tab may have applied this edit from another version.
+      if (!applied) return drop(edit, failure.message);
     }
-    if (request.method === 'delete') await refresh();
-    else await replica.offer(kind, record);
-    return forget(edit.key);
+    if (record?.id === id) await replica.offer(kind, record);
+    else await refresh();
+    return queue.forget(edit.key);
   }
 
-  async function sendNext() {
-    const [edit] = await inTurn(unsent);
-    if (edit) await (edit.request ? deliver(edit) : prepare(edit));
-    return Boolean(edit);
+  async function sendAll() {
+    await queue.load();
+    while (!closed && queue.unsent().length > 0) {
+      const [edit] = queue.unsent();
+      await (edit.request ? deliver(edit) : prepare(edit));
+    }
   }
 
   async function run() {
     while (wanted && !closed) {
       wanted = false;
       try {
-        while (!closed && (await exclusive(sendNext)));
+        await exclusive(sendAll);
         if (stale && !closed) {
           stale = false;
           await refresh();
@@ -156,13 +140,29 @@ export function createSyncEngine(options) {
     return running;
   }
 
+  /** The edit to queue, or null where it would change nothing. */
+  function compose(kind, id, draft) {
+    const records = replica.view(kind, queue.unsent());
+    const record = records.find((held) => held.id === id);
+    const edit = { ...draft(record), kind: kind.name, id, key: newId(), at: now() };
+    const edited = applyEdit(kind, record, edit);
+    if (same(edited, record)) return null;
+    const adds = edit.type === 'create' || edit.type === 'restore';
+    if (adds && records.filter((held) => !held.deletedAt).length >= kind.limit) {
+      throw invalid(kind.limitMessage, 'limit');
+    }
+    return { ...edit, label: kind.label(record ?? edited) };
+  }
+
   return {
     state,
 
-    open: () =>
-      inTurn(async () => {
-        loaded = (await replica.load()) || edits.length > 0 || loaded;
-      }),
+    /** Shows what the storage holds: at the start, and again when another tab has changed it. */
+    async load() {
+      const [, stored] = await Promise.allSettled([queue.load(), replica.load()]);
+      loaded ||= stored.value === true;
+      publish();
+    },
 
     /** Sends what is queued and catches up. It never rejects: see `error` in the state. */
     sync() {
@@ -171,31 +171,16 @@ export function createSyncEngine(options) {
     },
 
     /**
-     * Queues `draft(record)`, made from the record as the user sees it, and resolves to the edit
-     * once it is on the device's storage. Rejects with a Refusal that is fit to show.
+     * Queues `draft(record)`, made from the record as the user sees it, and resolves once the edit
+     * is on the device's storage. Rejects with a Refusal that is fit to show.
      */
     async edit(kind, id, draft) {
-      const queued = await inTurn(async () => {
-        const records = replica.view(kind, unsent());
-        const record = records.find((held) => held.id === id);
-        const at = Math.max(now(), ...edits.map((edit) => edit.at + 1));
-        const edit = { ...draft(record), kind: kind.name, id, key: newId(), at };
-        const edited = applyEdit(kind, record, edit);
-        const adds = edit.type === 'create' || edit.type === 'restore';
-        if (adds && records.filter((held) => !held.deletedAt).length >= kind.limit) {
-          throw invalid(kind.limitMessage, 'limit');
-        }
-        await save({ ...edit, label: kind.label(record ?? edited) }).catch(() => {
-          throw new Refusal(
-            507,
-            'storage',
-            'Not saved. Free some storage on this device and try again.',
-          );
+      await queue
+        .append(() => compose(kind, id, draft))
+        .catch((failure) => {
+          throw failure instanceof Refusal ? failure : notStored();
         });
-        return edit;
-      });
       send();
-      return queued;
     },
 
     /** Takes a record that the server pushed. */
@@ -206,11 +191,11 @@ export function createSyncEngine(options) {
     },
 
     /** Forgets a dropped edit once the user has seen its report. */
-    dismiss: forget,
+    dismiss: queue.forget,
 
     async close() {
       closed = true;
-      await turn;
+      await queue.idle();
     },
   };
 }

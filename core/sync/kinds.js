@@ -1,13 +1,14 @@
 import { object } from 'yup';
 import { notFound, validate } from '../errors.js';
-import { SETTINGS } from '../settings.js';
+import { SETTING_NAMES, SETTINGS } from '../settings.js';
 import { MAX_WATCHLISTS, orderItems, TOO_MANY_LISTS, watchlistSchema } from '../watchlists.js';
 
 export const RESTORE_DAYS = 30;
 
 /**
  * A kind of synced record, as both sides know it. `parse(input, id)` gives the fields to store or
- * throws a Refusal, and `label(record)` names a record to its user.
+ * throws a Refusal, and `label(record)` names a record to its user. `serverFields` are the
+ * server's own, and outlast a client's write.
  */
 export const WATCHLISTS = {
   name: 'watchlists',
@@ -15,6 +16,7 @@ export const WATCHLISTS = {
   limit: MAX_WATCHLISTS,
   limitMessage: TOO_MANY_LISTS,
   restorable: true,
+  serverFields: ['formerSymbols'],
   label: (list) => `“${list.name}”`,
   parse(input) {
     const { name, viewMode, items } = validate(watchlistSchema, input);
@@ -25,7 +27,7 @@ export const WATCHLISTS = {
 export const USER_SETTINGS = {
   name: 'settings',
   path: '/settings',
-  label: () => 'your settings',
+  label: ({ id }) => SETTING_NAMES[id],
   parse(input, key) {
     if (!Object.keys(SETTINGS).includes(key)) throw notFound('There is no such setting.');
     return validate(object({ value: SETTINGS[key].required() }), input);

@@ -1,5 +1,5 @@
 import { Refusal } from '../errors.js';
-import { applyEdit } from './edits.js';
+import { applyEdit, same } from './edits.js';
 
 const byAge = (a, b) => (`${a.createdAt}${a.id}` < `${b.createdAt}${b.id}` ? -1 : 1);
 
@@ -7,13 +7,23 @@ const byAge = (a, b) => (`${a.createdAt}${a.id}` < `${b.createdAt}${b.id}` ? -1 
 export function createReplica(kinds, shelf) {
   const copies = new Map(kinds.map(({ name }) => [name, new Map()]));
   const get = (kind, id) => copies.get(kind)?.get(id);
+  const unsaved = new Map();
+
+  /** What the storage refuses stays in memory, and is tried again with the next change. */
+  async function save(name, kind, id) {
+    const record = get(kind, id);
+    unsaved.delete(name);
+    const saving = record ? shelf.put(name, { kind, record }) : shelf.remove([name]);
+    await saving.catch(() => unsaved.set(name, [kind, id]));
+  }
 
   async function replace(kind, id, record) {
-    if (JSON.stringify(get(kind, id)) === JSON.stringify(record ?? undefined)) return;
-    const name = `${kind}/${id}`;
-    if (record) copies.get(kind).set(id, record);
-    else copies.get(kind).delete(id);
-    await (record ? shelf.put(name, { kind, record }) : shelf.remove(name)).catch(() => {});
+    if (!same(get(kind, id), record ?? undefined)) {
+      if (record) copies.get(kind).set(id, record);
+      else copies.get(kind).delete(id);
+      unsaved.set(`${kind}/${id}`, [kind, id]);
+    }
+    await Promise.all([...unsaved].map(([name, address]) => save(name, ...address)));
   }
 
   /** Takes a copy that may have been overtaken on its way here. */
@@ -36,11 +46,12 @@ export function createReplica(kinds, shelf) {
     offer,
     adopt,
 
-    /** Tells whether anything was stored. */
+    /** Takes the stored copies that are newer than those held, and tells whether there are any. */
     async load() {
       const stored = await shelf.values();
       for (const { kind, record } of stored) {
-        if (record?.id && !get(kind, record.id)) copies.get(kind)?.set(record.id, record);
+        const held = get(kind, record?.id)?.version ?? 0;
+        if (record?.version > held) copies.get(kind)?.set(record.id, record);
       }
       return stored.length > 0;
     },

@@ -1,28 +1,54 @@
 export const FORMAT = 1;
 
+function decode(text) {
+  try {
+    const { format, value } = JSON.parse(text);
+    if (format > FORMAT) return {};
+    return format === FORMAT && value != null ? { value } : { damaged: true };
+  } catch {
+    return { damaged: true };
+  }
+}
+
+/** The users who have anything in a device's storage. */
+export async function ownersIn(storage) {
+  const owners = (await storage.keys()).flatMap((key) => /^fmd\/([^/]+)\//.exec(key)?.[1] ?? []);
+  return [...new Set(owners)];
+}
+
 /**
  * One user's values of one sort in a device's storage, each under its own key. No value grows with
  * the account, a damaged one costs only itself, and two browser tabs never overwrite each other's.
  * `storage` has async `keys()`, `read(keys)`, `write(key, text)` and `remove(keys)`.
+ *
+ * A value of a later release is skipped and left in place. A damaged one is skipped too, unless
+ * `standIn(name)` gives a value to take its place.
  */
-export function openShelf(storage, owner, sort) {
+export function openShelf(storage, owner, sort, standIn = () => undefined) {
   const prefix = `fmd/${owner}/${sort}/`;
-  const keys = async () => (await storage.keys()).filter((key) => key.startsWith(prefix));
+  const keysOf = (names) => names.map((name) => prefix + name);
+  const remove = (names) => storage.remove(keysOf(names));
 
-  function decode(text) {
-    try {
-      const { format, value } = JSON.parse(text);
-      return format === FORMAT && value != null ? [value] : [];
-    } catch {
-      return [];
-    }
+  async function names() {
+    const keys = await storage.keys();
+    return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+  }
+
+  async function read(wanted) {
+    const texts = await storage.read(keysOf(wanted));
+    return wanted.flatMap((name, index) => {
+      if (texts[index] == null) return [];
+      const { value, damaged } = decode(texts[index]);
+      return [damaged ? standIn(name) : value].filter((found) => found !== undefined);
+    });
   }
 
   return {
-    /** What cannot be read is skipped and left in place, as another release may own it. */
-    values: async () => (await storage.read(await keys())).flatMap(decode),
+    names,
+    read,
+    remove,
+    values: async () => read(await names()),
     put: (name, value) => storage.write(prefix + name, JSON.stringify({ format: FORMAT, value })),
-    remove: (name) => storage.remove([prefix + name]),
-    clear: async () => storage.remove(await keys()),
+    clear: async () => remove(await names()),
   };
 }

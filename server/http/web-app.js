@@ -3,6 +3,7 @@ import fastifyStatic from '@fastify/static';
 
 const ROOT = fileURLToPath(new URL('../../app/dist/', import.meta.url));
 const OPEN = { config: { access: 'open' }, schema: { hide: true } };
+const WORKERS = ['sw.js', 'notifications.js'];
 const BUILT_FILE = /^(_expo\/|assets\/|favicon\.ico$)/;
 
 /** The built app under /app/. Any path that is not a built file is one of the app's own links. */
@@ -18,7 +19,7 @@ export async function serveWebApp(app) {
   app.get('/app', OPEN, (_request, reply) => reply.redirect('/app/'));
   app.get('/app/*', OPEN, (request, reply) => {
     const path = request.params['*'];
-    if (path === 'notifications.js') return reply.sendFile(path, { maxAge: 0 });
+    if (WORKERS.includes(path)) return reply.sendFile(path, { maxAge: 0 });
     return BUILT_FILE.test(path)
       ? reply.sendFile(path, { immutable: path !== 'favicon.ico', maxAge: '30d' })
       : reply.sendFile('index.html', { maxAge: 0 });

@@ -22,7 +22,7 @@ async function openDuties({ databaseUrl }, log) {
 export async function openPlatform(config, overrides = {}) {
   const log = overrides.log ?? createLog(config.logLevel);
   const clock = overrides.clock ?? createClock(log);
-  const store = await openStore({ ...config, log });
+  const store = overrides.store ?? (await openStore({ ...config, log }));
   const link = await openLink(config, store, log);
   const bus = await createBus({ store, clock, log, link });
   const duties = await openDuties(config, log);

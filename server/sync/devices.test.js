@@ -1,40 +1,30 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { memoryStorage } from '@fmd/core/sync/testing/storage.js';
-import { ricsOf, toItems } from '@fmd/core/watchlists.js';
-import { startServer } from '../testing/server.js';
+import { ricsOf } from '@fmd/core/watchlists.js';
+import { addInstruments } from '../testing/market.js';
 import { callServer, openDevice } from './testing/device.js';
+import { twoDevices } from './testing/two-devices.js';
 
-/** A phone that has seen the list Banks and gone offline, and a desk that stays online. */
-async function twoDevices(t) {
-  const server = await startServer(t);
-  const user = await server.signIn();
-  await user.put('/watchlists/banks', { name: 'Banks', items: toItems([...'ABCD']), version: 0 });
-  const link = { up: true, replies: true };
+test('a row removed while an older fetch is in flight stays gone (case 23)', async (t) => {
+  const { user, phone } = await twoDevices(t);
+  const shown = [];
+  const onChange = ({ records }) => shown.push(ricsOf(records.watchlists[0]).join(''));
+  let duringFetch = async () => {
+    duringFetch = null;
+    await device.removeItem('banks', 'B');
+  };
   async function transport(request) {
-    if (!link.up) throw new Error('Offline');
     const reply = await callServer(user, request);
-    if (!link.replies) throw new Error('The reply was lost');
+    await duringFetch?.();
     return reply;
   }
-  const phone = await openDevice(transport);
-  const desk = await openDevice((request) => callServer(user, request));
-  await Promise.all([phone.sync(), desk.sync()]);
-  link.up = false;
+  const device = await openDevice(transport, { storage: phone.storage, onChange });
+  await device.sync();
+  assert.deepEqual(new Set(shown.slice(shown.indexOf('ACD'))), new Set(['ACD']));
+  assert.equal(device.state().unsent, 0);
+});
 
-  async function reconnect(device = phone) {
-    await desk.sync();
-    Object.assign(link, { up: true, replies: true });
-    await device.sync();
-    return (await user.get('/watchlists')).body.watchlists;
-  }
-  const open = (storage = phone.storage, options = {}) =>
-    openDevice(transport, { storage, ...options });
-  return { user, phone, desk, link, open, reconnect };
-}
-
-test('an offline removal and an edit from another device both hold (cases 23, 24)', async (t) => {
+test('an offline removal and an edit from another device both hold (case 24)', async (t) => {
   const { phone, desk, reconnect } = await twoDevices(t);
   await phone.removeItem('banks', 'B');
   await phone.moveItem('banks', 'D', 0);
@@ -92,34 +82,6 @@ test('a limit reached meanwhile refuses one edit and not those behind it', async
   await assert.rejects(phone.create('More'), /up to 50 watchlists/);
 });
 
-test('a duplicate, and an edit that cannot be stored, are refused at once', async (t) => {
-  const { phone, open } = await twoDevices(t);
-  await assert.rejects(phone.addItems('banks', ['A']), { message: 'Already in this list.' });
-  const full = await open({ ...phone.storage, write: () => Promise.reject(new Error('Full')) });
-  await assert.rejects(full.rename('banks', 'New'), /Not saved/);
-  assert.equal(full.lists()[0].name, 'Banks');
-});
-
-test('the queue survives a corrupt cache', async (t) => {
-  const { phone, open, reconnect } = await twoDevices(t);
-  await phone.rename('banks', 'Lenders');
-  await phone.close();
-  const { values } = phone.storage;
-  for (const [key, text] of values) {
-    if (key.includes('/records/')) values.set(key, text.slice(0, 20));
-  }
-  assert.equal((await reconnect(await open()))[0].name, 'Lenders');
-});
-
-test("two tabs keep each other's edits, and either sends them", async (t) => {
-  const { phone, open, reconnect } = await twoDevices(t);
-  const otherTab = await open();
-  await phone.addItems('banks', ['E']);
-  await otherTab.addItems('banks', ['F']);
-  await phone.close();
-  assert.deepEqual(ricsOf((await reconnect(otherTab))[0]), [...'ABCDEF']);
-});
-
 test('settings changed on two devices merge by key', async (t) => {
   const { user, phone, desk, reconnect } = await twoDevices(t);
   await phone.setSetting('theme', 'dark');
@@ -130,21 +92,59 @@ test('settings changed on two devices merge by key', async (t) => {
   assert.deepEqual(values, { theme: 'dark', notifyPush: false });
 });
 
-test('no stored value is large at 50 lists of 200 (case 27)', async (t) => {
-  const { user, phone, reconnect } = await twoDevices(t);
-  const items = toItems(Array.from({ length: 200 }, (_, n) => `${n}`.padEnd(32, 'X')));
-  for (let n = 1; n < 50; n++)
-    await user.put(`/watchlists/l${n}`, { name: 'L', items, version: 0 });
-  await reconnect();
-  assert.equal(phone.lists().length, 50);
-  for (const text of phone.storage.values.values()) assert.ok(text.length < 20_000);
+test('an edit killed before it reached the server is sent, with no conflict (case 25)', async (t) => {
+  const { phone, open, reconnect } = await twoDevices(t);
+  await phone.rename('banks', 'Lenders');
+  await phone.sync();
+  await phone.close();
+  const onConflict = t.mock.fn();
+  const [{ name, version }] = await reconnect(await open(phone.storage, { onConflict }));
+  assert.deepEqual([name, version, onConflict.mock.callCount()], ['Lenders', 2, 0]);
 });
 
-test("the first release's device store still opens, and its edits are sent (case 26)", async (t) => {
-  const { open, reconnect } = await twoDevices(t);
-  const kept = JSON.parse(readFileSync(new URL('testing/device-1.0.json', import.meta.url)));
-  const device = await open(memoryStorage(new Map(Object.entries(kept))));
-  const summary = ([list]) => [list.name, ricsOf(list)];
-  assert.deepEqual(summary(device.lists()), ['Lenders', [...'DABCE']]);
-  assert.deepEqual(summary(await reconnect(device)), ['Lenders', [...'DABCE']]);
+test('a list deleted on one device is restored from another, with its rows', async (t) => {
+  const { phone, desk, reconnect } = await twoDevices(t);
+  await desk.remove('banks');
+  assert.deepEqual(await reconnect(), []);
+  await phone.restore('banks');
+  await phone.sync();
+  await desk.sync();
+  assert.deepEqual(ricsOf(desk.lists()[0]), [...'ABCD']);
+});
+
+test('the same setting changed on two devices keeps the first, and says so', async (t) => {
+  const { phone, desk, reconnect } = await twoDevices(t);
+  await phone.setSetting('theme', 'dark');
+  await desk.setSetting('theme', 'light');
+  await reconnect();
+  assert.equal(phone.state().records.settings[0].value, 'light');
+  assert.deepEqual(phone.reports(), [
+    'Changing the theme was not saved. It was changed on another device.',
+  ]);
+});
+
+test('rows removed and moved offline follow a change of symbol made meanwhile', async (t) => {
+  const { server, phone, desk, reconnect } = await twoDevices(t);
+  await phone.removeItem('banks', 'B');
+  await phone.moveItem('banks', 'D', 0);
+  await addInstruments(server, 'B', 'D');
+  const change = (ric, newRic) => ({ type: 'symbol_change', ric, newRic });
+  const actions = [change('B', 'B2'), change('D', 'D2'), change('B2', 'B3')];
+  await (await server.feed()).post('/ingest/actions', { actions });
+  await desk.rename('banks', 'Lenders');
+  assert.deepEqual(ricsOf((await reconnect())[0]), ['D2', 'A', 'C']);
+  assert.deepEqual(phone.reports(), []);
+});
+
+test("a proxy's error or a hotel's sign-in page costs no edit", async (t) => {
+  const { phone, open, reconnect } = await twoDevices(t);
+  await phone.rename('banks', 'Lenders');
+  await phone.close();
+  const refuse = (status) => () => Promise.reject(Object.assign(new Error(), { status }));
+  for (const transport of [refuse(404), refuse(409), async () => '<html>']) {
+    const device = await openDevice(transport, { storage: phone.storage });
+    await device.sync();
+    assert.equal(device.state().unsent, 1);
+  }
+  assert.equal((await reconnect(await open()))[0].name, 'Lenders');
 });

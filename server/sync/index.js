@@ -1,18 +1,12 @@
 import { toSettings } from '@fmd/core/settings.js';
 import { USER_SETTINGS, WATCHLISTS } from '@fmd/core/sync/kinds.js';
 import { DAY, HOUR } from '@fmd/core/time.js';
-import { ricsOf, toItems } from '@fmd/core/watchlists.js';
+import { followSymbol } from '@fmd/core/watchlists.js';
 import { findRow, liveRows, rowsOfKind, saveVersion, toRecord } from './records.js';
 import { syncRoutes } from './routes.js';
 import { applyWrite } from './writes.js';
 
 const RECEIPT_LIFE = 30 * DAY;
-
-function followSymbol(list, { ric, newRic }) {
-  const rics = ricsOf(list);
-  if (!rics.includes(ric)) return null;
-  return { items: toItems([...new Set(rics.map((held) => (held === ric ? newRic : held)))]) };
-}
 
 /** Versioned records of each user: watchlists, settings, and the kinds that others register. */
 export function createSync(platform, { market }) {

@@ -1,7 +1,8 @@
 import { RESTORE_DAYS } from '@fmd/core/sync/kinds.js';
 import { DAY, toInstant } from '@fmd/core/time.js';
 
-const DELETED_SHOWN = 200;
+// Room for every live record of a full account, and for over 300 deleted ones.
+const MAX_SYNCED = 500;
 
 export const toRecord = (row) => ({
   ...JSON.parse(row.fields),
@@ -29,17 +30,24 @@ export const liveRows = (db, kind, owner) =>
     .orderBy('id')
     .execute();
 
-export const deletedRows = (db, kind, owner, now) =>
-  rowsOf(db, kind, owner)
-    .where('deletedAt', '>', restorableSince(now))
-    .orderBy('deletedAt', 'desc')
-    .limit(DELETED_SHOWN)
+/**
+ * All of a user's rows that are live or can be restored. It is one query, so that a record being
+ * deleted or restored at this moment cannot be missed.
+ */
+export const syncedRows = (db, owner, now) =>
+  db
+    .selectFrom('records')
+    .selectAll()
+    .where('owner', '=', owner)
+    .where((eb) => eb('deletedAt', 'is', null).or('deletedAt', '>', restorableSince(now)))
+    .orderBy('deletedAt', (order) => order.desc().nullsFirst())
+    .limit(MAX_SYNCED)
     .execute();
 
 /** Records as clients see them, with whatever their kind keeps outside the version. */
 export async function present(db, kind, owner, rows) {
   const records = rows.map(toRecord);
-  return kind.decorate ? kind.decorate(db, owner, records) : records;
+  return kind.decorate && records.length > 0 ? kind.decorate(db, owner, records) : records;
 }
 
 /** Stores the version after `previous` (a row, if there is one) and tells the owner's devices. */

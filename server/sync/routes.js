@@ -1,4 +1,4 @@
-import { deletedRows, liveRows, present } from './records.js';
+import { liveRows, present, syncedRows } from './records.js';
 import { applyWrite } from './writes.js';
 
 const tags = ['Sync'];
@@ -58,12 +58,10 @@ export function syncRoutes(app, platform, kinds) {
 
   const schema = { summary: 'All your synced records, with those deleted lately', tags };
   app.get('/sync', { schema }, async ({ user }) => {
+    const all = await syncedRows(store.db, user.id, clock.now());
     const records = {};
     for (const kind of kinds) {
-      const rows = [
-        ...(await liveRows(store.db, kind, user.id)),
-        ...(await deletedRows(store.db, kind, user.id, clock.now())),
-      ];
+      const rows = all.filter((row) => row.kind === kind.name);
       records[kind.name] = await present(store.db, kind, user.id, rows);
     }
     return { records };

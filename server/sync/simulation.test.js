@@ -1,25 +1,26 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { simulate } from './testing/simulation.js';
+import { addCounts, BATCH, simulateBatch } from './testing/simulation/index.js';
 
-const seeds = Number(process.env.FMD_SYNC_SEEDS ?? 200);
-const first = Number(process.env.FMD_SYNC_FIRST_SEED ?? 0);
+const SEEDS = 200;
 
-test(`three devices on a bad network lose no edit, over ${seeds} seeds`, async (t) => {
-  const totals = await simulate(t, { first, seeds });
+test(`through faults and kills no edit or fire is lost or doubled, over ${SEEDS} seeds`, async (t) => {
+  const totals = {};
+  for (let batch = 0; batch < SEEDS / BATCH; batch++) addCounts(totals, await simulateBatch(batch));
   t.diagnostic(JSON.stringify(totals));
-  assert.ok(totals.applied > 0);
+  for (const [outcome, count] of Object.entries(totals)) assert.ok(count > 0, `No ${outcome}`);
 });
 
-test('the simulation fails without the idempotency key', async (t) => {
+test('the simulation fails without the idempotency key', async () => {
   const tamper = (request, send) => send({ ...request, key: undefined });
-  await assert.rejects(simulate(t, { seeds: 200, tamper }), /applied twice|reported as dropped/);
+  await assert.rejects(simulateBatch(0, tamper), /applied twice|reported as dropped/);
 });
 
-test('the simulation fails without the replay after a conflict', async (t) => {
+test('the simulation fails without the replay after a conflict', async () => {
+  const giveUp = { status: 400, details: { reason: 'invalid' } };
   const tamper = (request, send) =>
     send(request).catch((error) => {
-      throw error.status === 409 ? Object.assign(error, { status: 400 }) : error;
+      throw error.status === 409 ? Object.assign(error, giveUp) : error;
     });
-  await assert.rejects(simulate(t, { seeds: 200, tamper }), /clashed with nothing/);
+  await assert.rejects(simulateBatch(0, tamper), /clashed with nothing/);
 });

@@ -38,6 +38,16 @@ test('a retry gets the first reply, also after a restart', async (t) => {
   assert.equal((await user.put('/watchlists/a', list({ name: 'Other' }), key)).status, 422);
 });
 
+test('a key that met a conflict can carry the edit again, and then only once', async (t) => {
+  const { user } = await signedIn(t);
+  const key = { 'idempotency-key': 'one' };
+  await user.put('/watchlists/a', list());
+  assert.equal((await user.put('/watchlists/a', list(), key)).status, 409);
+  assert.equal((await user.put('/watchlists/a', list({ version: 1 }), key)).status, 200);
+  const { status, body } = await user.put('/watchlists/a', list({ version: 2 }), key);
+  assert.deepEqual([status, body.applied], [422, true]);
+});
+
 test('blank names, duplicates and lists past the limits are refused', async (t) => {
   const { user } = await signedIn(t);
   const refusal = async (fields) => (await user.put('/watchlists/x', list(fields))).body.message;

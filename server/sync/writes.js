@@ -3,6 +3,8 @@ import { invalid, MESSAGES, notFound, Refusal } from '@fmd/core/errors.js';
 import { RESTORE_DAYS } from '@fmd/core/sync/kinds.js';
 import { findRow, liveRows, present, restorableSince, saveVersion, toRecord } from './records.js';
 
+const KEY_REUSED = 'This Idempotency-Key was used for another write.';
+
 /** Decides what a write changes, or refuses it. It only reads. */
 async function plan(trx, kind, { action, owner, id, version, input }, now) {
   const fields = action === 'put' ? kind.parse(input, id) : undefined;
@@ -22,7 +24,9 @@ async function plan(trx, kind, { action, owner, id, version, input }, now) {
     if (held.length >= kind.limit) throw invalid(kind.limitMessage, 'limit');
   }
   if (fields) {
-    await kind.check?.(trx, { owner, id, fields, previous: previous ? toRecord(previous) : null });
+    const record = previous ? toRecord(previous) : null;
+    await kind.check?.(trx, { owner, id, fields, previous: record });
+    for (const field of kind.serverFields ?? []) fields[field] = record?.[field];
   }
   return { owner, id, previous, fields, now, deletedAt: action === 'delete' ? now : null };
 }
@@ -43,6 +47,8 @@ async function attempt(trx, announce, kind, write, now) {
 /**
  * Carries out a client's write and gives `{ status, body }`. The reply is committed with the
  * change, refusals too, so a late copy of a refused request cannot succeed behind the user's back.
+ * A conflict leaves the key free: its version never comes again, and the edit is sent anew under
+ * the same key, so it applies once however many tabs send it.
  */
 export function applyWrite({ store, clock }, kind, write, key) {
   return store.write(async (trx, announce) => {
@@ -61,10 +67,12 @@ export function applyWrite({ store, clock }, kind, write, key) {
       .executeTakeFirst();
     if (receipt?.fingerprint === fingerprint) return JSON.parse(receipt.reply);
     if (receipt) {
-      throw new Refusal(422, 'key_reused', 'This Idempotency-Key was used for another write.');
+      const details = { applied: JSON.parse(receipt.reply).status < 300 };
+      throw new Refusal(422, 'key_reused', KEY_REUSED, details);
     }
 
     const reply = await attempt(trx, announce, kind, write, now);
+    if (reply.status === 409) return reply;
     await trx
       .insertInto('receipts')
       .values({ owner, key, fingerprint, reply: JSON.stringify(reply), createdAt: now })

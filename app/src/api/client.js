@@ -1,5 +1,5 @@
 import { send } from './http';
-import { accessToken } from './tokens';
+import { authorise } from './tokens';
 
 export { ApiError } from './http';
 
@@ -9,12 +9,8 @@ async function call(request) {
   const sendWith = (token) =>
     send({ ...request, headers: { ...request.headers, Authorization: `Bearer ${token}` } });
 
-  const token = await accessToken();
   try {
-    return await sendWith(token).catch(async (error) => {
-      if (error.status !== 401) throw error;
-      return sendWith(await accessToken(token));
-    });
+    return await authorise(sendWith);
   } catch (error) {
     if (error.reason === 'entitlement') clientEvents.onNoAccess();
     throw error;

@@ -1,5 +1,6 @@
 import { answer } from '../testing/render';
 import { api } from './client';
+import { http } from './http';
 import { setTokens, tokenEvents } from './tokens';
 
 const tokens = (accessToken, expiresIn = 900) => ({ accessToken, refreshToken: 'r', expiresIn });
@@ -51,4 +52,39 @@ test('a rate-limited call backs off 2, 4 and 8 s, then gives up', async () => {
   await jest.advanceTimersByTimeAsync(20_000);
   expect(times).toEqual([0, 2000, 6000, 14_000]);
   expect(await failure).toBe('Data temporarily unavailable');
+});
+
+test('every call, a refresh too, is given up after 8 s', async () => {
+  const timeouts = [];
+  const timed = (route) => (request) => {
+    timeouts.push(request.timeout);
+    return route(request);
+  };
+  answer({ 'GET /quotes': timed(onlyNewToken), 'POST /auth/refresh': timed(() => tokens('new')) });
+  await api.get('/quotes');
+  expect(timeouts).toEqual([8000, 8000, 8000]);
+});
+
+test("one user's call is never retried, or answered, in the next user's session", async () => {
+  const signInAsAnother = () => setTokens(tokens('new'));
+  const calls = answer({
+    'PUT /watchlists/a': () => signInAsAnother().then(() => Promise.reject(REFUSED)),
+    'GET /sync': () => signInAsAnother().then(() => 'private'),
+  });
+  await expect(api.put('/watchlists/a', {})).rejects.toThrow('Data temporarily unavailable');
+  await expect(api.get('/sync')).rejects.toThrow('Data temporarily unavailable');
+  expect(calls).toEqual(['PUT /watchlists/a', 'GET /sync']);
+});
+
+test('after sign-out nothing is sent', async () => {
+  const calls = answer({ 'POST /auth/refresh': tokens('new') });
+  await setTokens(null);
+  await expect(api.get('/quotes')).rejects.toThrow();
+  expect(calls).toEqual([]);
+});
+
+test("a hotel's sign-in page is not taken for an answer", async () => {
+  const page = { status: 200, headers: { 'content-type': 'text/html' }, data: '<html>' };
+  http.defaults.adapter = async () => page;
+  await expect(api.get('/quotes')).rejects.toMatchObject({ status: 0 });
 });

@@ -7,6 +7,12 @@ const BACK_OFF = [2 * SECOND, 4 * SECOND, 8 * SECOND];
 
 export const http = create({ baseURL: SERVER_URL, timeout: 8 * SECOND });
 
+// A hotel's sign-in page or a proxy's error page is no answer from our server, whatever its status.
+http.interceptors.response.use((response) => {
+  if (/html/.test(response.headers?.['content-type'])) throw new Error('Not our server');
+  return response;
+});
+
 /** `status` is 0 when no answer came. `details` is the whole reply, such as a 409's `current`. */
 export class ApiError extends Error {
   constructor(response) {

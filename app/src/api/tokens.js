@@ -1,67 +1,58 @@
-import { MINUTE, SECOND } from '@fmd/core/time.js';
+import { createCredentials, timeTokens } from '@fmd/core/sync/credentials.js';
 import { vault } from '../services/vault';
 import { ApiError, send } from './http';
 
 const KEY = 'fmd.tokens';
-const RENEW_AHEAD = MINUTE;
 
-let tokens = null;
-let refreshing = null;
-// Counts sign-ins and sign-outs, so that a late refresh cannot revive an ended session.
-let generation = 0;
+let credentials = null;
 
 export const tokenEvents = { onRefused: () => {}, onRenewed: () => {}, belongs: () => true };
 
 /** The fields that tell the server where this platform keeps its refresh token. */
 export const refreshProof = () =>
-  vault.usesCookie ? { cookie: true } : { refreshToken: tokens?.refreshToken };
+  vault.usesCookie ? { cookie: true } : { refreshToken: credentials?.refreshToken() };
 
-async function keep(next) {
-  // The token's life is counted on this device's clock, which may differ from the server's.
-  const life = next?.expiresIn * SECOND || Date.parse(next?.expiresAt) - Date.now();
-  tokens = next && { ...next, renewAt: Date.now() + life - RENEW_AHEAD };
-  if (!vault.usesCookie) await vault.write(KEY, tokens);
+const keep = async (tokens) => vault.usesCookie || vault.write(KEY, tokens);
+
+async function renew() {
+  const tokens = await send({ method: 'post', url: '/auth/refresh', data: refreshProof() });
+  // Browser tabs share one cookie, and another tab may have signed in as someone else.
+  if (tokenEvents.belongs(tokens.owner)) return tokens;
+  throw new ApiError({
+    status: 401,
+    data: { reason: 'unauthenticated', message: 'Sign in again.' },
+  });
 }
 
-export function setTokens(next) {
-  generation += 1;
-  refreshing = null;
-  return keep(next);
+const begin = (tokens) =>
+  createCredentials(tokens, {
+    now: () => Date.now(),
+    renew,
+    onRefused: () => tokenEvents.onRefused(),
+    async onRenewed(renewed) {
+      await keep(renewed);
+      tokenEvents.onRenewed(renewed.accessToken);
+    },
+  });
+
+/** Begins a session, or with null ends one. Calls of the session before it fail from here on. */
+export async function setTokens(next) {
+  const tokens = next && timeTokens(next, Date.now());
+  credentials?.end();
+  credentials = tokens && begin(tokens);
+  await keep(tokens);
 }
 
 export async function loadTokens() {
-  tokens = vault.usesCookie ? null : await vault.read(KEY);
+  const tokens = vault.usesCookie ? null : await vault.read(KEY);
+  credentials ??= begin(tokens);
 }
 
-/** One refresh runs at a time. Only the server's refusal ends the session. */
-export function refreshTokens() {
-  const started = generation;
-  refreshing ??= send({ method: 'post', url: '/auth/refresh', data: refreshProof() })
-    .then(
-      async (next) => {
-        if (started !== generation) throw new ApiError();
-        // Browser tabs share one cookie, and another tab may have signed in as someone else.
-        if (!tokenEvents.belongs(next.owner)) {
-          tokenEvents.onRefused();
-          throw new ApiError();
-        }
-        await keep(next);
-        tokenEvents.onRenewed(next.accessToken);
-        return next.accessToken;
-      },
-      (error) => {
-        if (error.reason === 'unauthenticated' && started === generation) tokenEvents.onRefused();
-        throw error;
-      },
-    )
-    .finally(() => {
-      if (started === generation) refreshing = null;
-    });
-  return refreshing;
+function current() {
+  if (!credentials) throw new ApiError();
+  return credentials;
 }
 
-/** A token with over a minute to live, other than `refused`. */
-export async function accessToken(refused) {
-  const usable = tokens && tokens.accessToken !== refused && Date.now() < tokens.renewAt;
-  return usable ? tokens.accessToken : refreshTokens();
-}
+export const accessToken = async () => current().accessToken();
+export const refreshTokens = async () => current().refresh();
+export const authorise = async (call) => current().authorise(call);

@@ -2,6 +2,7 @@ import { MINUTE, SECOND } from '@fmd/core/time.js';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { api } from '../api/client';
+import { useSavedVersion } from '../store/queryCache';
 import { joinRics, savedReplies } from './useQuotes';
 
 const NONE = {};
@@ -34,7 +35,9 @@ export function useInstruments(rics) {
     refetchInterval: ({ state }) => state.status === 'error' && 5 * SECOND,
     meta: { persist: true },
   });
-  return useMemo(() => loaded ?? savedInstruments(joined), [loaded, joined]);
+  const savedVersion = useSavedVersion();
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- the saved replies lie outside React
+  return useMemo(() => loaded ?? savedInstruments(joined), [loaded, joined, savedVersion]);
 }
 
 export const useInstrument = (ric) => useInstruments(ric ? [ric] : [])[ric];

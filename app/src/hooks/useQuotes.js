@@ -4,6 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import { api } from '../api/client';
 import { queryClient } from '../api/queryClient';
+import { useSavedVersion } from '../store/queryCache';
 import { agePolledQuotes, heldQuote, markUnknown, onQuote, receiveQuotes } from '../store/quotes';
 import { claimQuotes } from '../ws/quotes';
 import { useForeground } from './useForeground';
@@ -57,9 +58,10 @@ export function usePolledQuotes(rics) {
     meta: { persist: true },
   });
   const answered = query.data !== undefined;
+  const savedVersion = useSavedVersion();
   useEffect(() => {
     for (const quotes of savedReplies('quotes')) receiveQuotes(quotes, 'old');
-  }, [joined, answered]);
+  }, [joined, answered, savedVersion]);
   return query;
 }
 

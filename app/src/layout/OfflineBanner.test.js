@@ -55,7 +55,8 @@ test('a cold start offline shows the cache and keeps an edit until its fate is k
 
   const current = { ...BANKS, name: 'Theirs', version: 2 };
   serverHolds(current, {
-    'PUT /watchlists/banks': () => Promise.reject({ status: 409, data: { current } }),
+    'PUT /watchlists/banks': () =>
+      Promise.reject({ status: 409, data: { reason: 'conflict', current } }),
   });
   await screen.findByText(/Renaming “Banks” to “Mine” was not saved/, {}, PATIENT);
   expect(screen.getByText('Theirs')).toBeTruthy();

@@ -7,11 +7,10 @@ import { IdentityCard } from '../components/more/IdentityCard';
 import { SettingChoice } from '../components/more/SettingChoice';
 import { Subscription } from '../components/more/Subscription';
 import { Button } from '../components/primitives';
-import { useUnsentCount } from '../hooks/useRecords';
 import { Page } from '../layout/StackScreen';
 import { TabScreen } from '../layout/TabScreen';
-import { confirm } from '../store/dialogs';
-import { signOut, useSession } from '../store/session';
+import { useSession } from '../store/session';
+import { confirmSignOut } from '../store/signOut';
 import { createStyles } from '../theme';
 
 const THEMES = [
@@ -38,17 +37,6 @@ const calendarsOf = ({ email }) => [
 export function MoreScreen() {
   const styles = useStyles();
   const user = useSession((session) => session.user);
-  const unsent = useUnsentCount();
-
-  async function leave() {
-    const warning = {
-      title: 'Sign out and lose changes?',
-      message: `${unsent === 1 ? '1 change has' : `${unsent} changes have`} not reached the server yet.`,
-      confirmLabel: 'Sign out',
-      destructive: true,
-    };
-    if (unsent === 0 || (await confirm(warning))) await signOut();
-  }
 
   return (
     <TabScreen>
@@ -68,7 +56,7 @@ export function MoreScreen() {
             kind="secondary"
             label="Sign out"
             icon={LogOut}
-            onPress={leave}
+            onPress={confirmSignOut}
             style={styles.signOut}
           />
         </Page>

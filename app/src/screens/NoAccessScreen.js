@@ -6,7 +6,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button, EmptyState, Text } from '../components/primitives';
 import { useForeground } from '../hooks/useForeground';
-import { checkAccount, signOut, useSession } from '../store/session';
+import { checkAccount, useSession } from '../store/session';
+import { confirmSignOut } from '../store/signOut';
 import { space } from '../theme';
 
 const RECHECK_EVERY = 30 * SECOND;
@@ -41,7 +42,12 @@ export function NoAccessScreen() {
             onPress={() => check.mutate()}
             style={[styles.button, styles.first]}
           />
-          <Button kind="secondary" label="Sign out" onPress={signOut} style={styles.button} />
+          <Button
+            kind="secondary"
+            label="Sign out"
+            onPress={confirmSignOut}
+            style={styles.button}
+          />
           <Text aria-live="polite" variant="note" tone="muted" style={styles.outcome}>
             {check.isSuccess ? 'Still no active subscription.' : check.error?.message}
           </Text>

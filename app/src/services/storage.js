@@ -10,7 +10,3 @@ export const storage = {
     if (keys.length) await AsyncStorage.multiRemove(keys);
   },
 };
-
-/** Browser tabs share their storage and take turns. A phone has one process and no such lock. */
-export const exclusively = (name, work) =>
-  globalThis.navigator?.locks ? globalThis.navigator.locks.request(name, work) : work();

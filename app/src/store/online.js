@@ -12,6 +12,8 @@ export const useReachability = create(() => ({ online: true }));
 
 const setOnline = (online) => useReachability.setState({ online });
 
+const isRateLimited = (error) => error.response?.data?.reason === 'rate_limited';
+
 function noteContact() {
   setOnline(true);
   const minute = Math.floor(Date.now() / MINUTE) * MINUTE;
@@ -24,7 +26,7 @@ export function watchReachability() {
   async function probe() {
     if (probing) return;
     probing = true;
-    await http.get(PROBE_URL).catch((error) => setOnline(error.response?.status < 500));
+    await http.get(PROBE_URL).catch((error) => setOnline(isRateLimited(error)));
     probing = false;
   }
 
@@ -34,7 +36,7 @@ export function watchReachability() {
       return response;
     },
     (error) => {
-      if (!error.response && error.code !== 'ERR_CANCELED') probe();
+      if (!error.response?.data?.reason && error.code !== 'ERR_CANCELED') probe();
       throw error;
     },
   );

@@ -1,71 +1,100 @@
+import { openCache } from '@fmd/core/sync/cache.js';
 import { openShelf } from '@fmd/core/sync/shelf.js';
-import { SECOND } from '@fmd/core/time.js';
-import { dehydrate, hydrate } from '@tanstack/react-query';
+import { DAY, SECOND } from '@fmd/core/time.js';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from '@tanstack/react-query-persist-client';
+import { create } from 'zustand';
 import { queryClient } from '../api/queryClient';
 import { storage } from '../services/storage';
+import { useSession } from './session';
 
-// In characters. Android cannot read back a value near 2 MB, and browsers allow about 5 MB in all.
-const MAX_VALUE = 250_000;
-const MAX_TOTAL = 1_500_000;
-const MAX_QUERIES = 100;
-const SAVE_DELAY = 0.5 * SECOND;
+const SAVE_EVERY = 3 * SECOND;
+const MAX_AGE = 30 * DAY;
+
+/** Changes when replies have been restored for queries that nothing may be watching. */
+export const useSavedVersion = create(() => 0);
+
+const asIs = (value) => value;
+const subjectOf = (query) => `${query.queryKey[0]}/`;
+const nameOf = (query) => subjectOf(query) + (query.meta.slot ?? query.queryHash);
+// What was saved under other entitlements is thrown away unread.
+const buster = () => `${useSession.getState().user?.entitlements}`;
 
 /**
- * Keeps queries with `meta.persist` on the device, each under its own key, and evicts those
- * updated longest ago. Gives `{ restored, stop }`.
+ * Keeps queries on the device until the function that it gives is called. Each is restored when a
+ * screen first asks for it, so a start costs the same however much is saved.
+ *
+ * `meta.persist` is true, or a function that cuts the data down to what is worth saving. Queries
+ * with the same `meta.slot` replace each other, as a list's quotes do when its rows change.
  */
 export function keepQueries(owner) {
-  const shelf = openShelf(storage, owner, 'queries');
-  const sizes = new Map();
-  const changed = new Set();
-  let timer = null;
+  const cache = openCache(openShelf(storage, owner, 'queries'), Date.now);
+  const persisters = new WeakMap();
+  const searched = new Set();
   let stopped = false;
 
-  const overfull = () =>
-    sizes.size > MAX_QUERIES ||
-    [...sizes.values()].reduce((sum, size) => sum + size, 0) > MAX_TOTAL;
-
-  async function save() {
-    timer = null;
-    const { queries } = dehydrate(queryClient, {
-      shouldDehydrateQuery: (query) => changed.has(query) && query.state.status === 'success',
+  const persisterFor = (key) =>
+    createAsyncStoragePersister({
+      key,
+      throttleTime: SAVE_EVERY,
+      serialize: asIs,
+      deserialize: asIs,
+      storage: {
+        getItem: (name) => cache.get(name).then((saved) => (stopped ? null : saved)),
+        setItem: (name, saved) => stopped || cache.put(name, saved),
+        removeItem: cache.remove,
+      },
     });
-    changed.clear();
-    for (const query of queries) {
-      const size = JSON.stringify(query).length + query.queryHash.length;
-      if (stopped || size > MAX_VALUE) continue;
-      sizes.delete(query.queryHash);
-      sizes.set(query.queryHash, size);
-      await shelf.put(query.queryHash, query);
-    }
-    while (overfull()) {
-      const [oldest] = sizes.keys();
-      sizes.delete(oldest);
-      await shelf.remove(oldest);
-    }
+
+  const restore = (persister) =>
+    persistQueryClientRestore({ queryClient, persister, buster: buster(), maxAge: MAX_AGE });
+
+  /** With no copy of its own, as for a list edited offline, its subject's others may help. */
+  async function restoreFor(query) {
+    await restore(persisters.get(query));
+    const subject = subjectOf(query);
+    if (query.state.data !== undefined || searched.has(subject)) return;
+    searched.add(subject);
+    const names = (await cache.names()).filter((name) => name.startsWith(subject));
+    for (const name of names) await restore(persisterFor(name));
+    if (names.length > 0) useSavedVersion.setState((version) => version + 1);
   }
 
-  async function restore() {
-    const queries = (await shelf.values())
-      .filter((query) => query.queryHash && query.state)
-      .sort((a, b) => a.state.dataUpdatedAt - b.state.dataUpdatedAt);
-    if (stopped) return;
-    for (const query of queries) sizes.set(query.queryHash, JSON.stringify(query).length);
-    hydrate(queryClient, { queries });
+  function save(query) {
+    const { persist } = query.meta;
+    return persistQueryClientSave({
+      queryClient,
+      persister: persisters.get(query),
+      buster: buster(),
+      dehydrateOptions: {
+        shouldDehydrateQuery: (candidate) => candidate === query,
+        shouldDehydrateMutation: () => false,
+        serializeData: persist === true ? asIs : persist,
+      },
+    });
   }
 
-  const unsubscribe = queryClient.getQueryCache().subscribe(({ action, query }) => {
-    if (action?.type !== 'success' || !query.meta?.persist) return;
-    changed.add(query);
-    timer ??= setTimeout(() => save().catch(() => {}), SAVE_DELAY);
-  });
+  // A cache that cannot be read or written only means that less is shown offline.
+  function follow({ query, action }) {
+    if (!query.meta?.persist) return;
+    if (!persisters.has(query)) {
+      persisters.set(query, persisterFor(nameOf(query)));
+      if (query.state.data === undefined) restoreFor(query).catch(() => {});
+    }
+    if (action?.type === 'success') save(query).catch(() => {});
+  }
 
-  return {
-    restored: restore(),
-    stop() {
-      stopped = true;
-      clearTimeout(timer);
-      unsubscribe();
-    },
+  const queries = queryClient.getQueryCache();
+  for (const query of queries.getAll()) {
+    // One that was answered before sign-in is saved too.
+    follow({ query, action: { type: query.state.status } });
+  }
+  const unsubscribe = queries.subscribe(follow);
+  return () => {
+    stopped = true;
+    unsubscribe();
   };
 }

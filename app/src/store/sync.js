@@ -2,23 +2,17 @@ import { ALERT_RULES } from '@fmd/core/alerts/rules.js';
 import { MESSAGES, Refusal } from '@fmd/core/errors.js';
 import { createSyncEngine } from '@fmd/core/sync/engine.js';
 import { USER_SETTINGS, WATCHLISTS } from '@fmd/core/sync/kinds.js';
-import { openShelf } from '@fmd/core/sync/shelf.js';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { api } from '../api/client';
-import { exclusively, storage } from '../services/storage';
+import { tabs } from '../services/tabs';
+import { engineStorage, wipeAllCaches, wipeCaches, wipeEverything } from './deviceData';
 import { closePreferences, openPreferences } from './preferences';
 import { keepQueries } from './queryCache';
-import { onSessionEnd } from './session';
+import { onSessionEnd, useSession } from './session';
 import { showToast } from './toasts';
 
 const KINDS = [WATCHLISTS, USER_SETTINGS, ALERT_RULES];
-
-const WIPED = {
-  signed_out: ['edits', 'records', 'queries', 'preferences'],
-  no_access: ['records', 'queries'],
-  expired: ['queries'],
-};
 
 const CLOSED = { records: {}, unsent: 0, dropped: [], loaded: false, error: null };
 
@@ -49,7 +43,7 @@ function show(state) {
 export async function closeSync() {
   const closing = current;
   current = null;
-  closing?.queries.stop();
+  closing?.stopKeeping();
   closePreferences();
   useSync.setState(CLOSED);
   await closing?.engine.close();
@@ -61,18 +55,17 @@ export async function openSync(owner) {
   const engine = createSyncEngine({
     kinds: KINDS,
     owner,
-    storage,
+    storage: engineStorage(owner),
     transport,
     now: Date.now,
     newId: randomUUID,
-    exclusive: (work) => exclusively(`fmd/${owner}/sending`, work),
+    exclusive: (work) => tabs.exclusively(`fmd/${owner}/sending`, work),
     onChange: show,
     onConflict: () => showToast(MESSAGES.conflict),
   });
-  const queries = keepQueries(owner);
-  current = { engine, queries };
-  await Promise.allSettled([openPreferences(owner), queries.restored]);
-  await engine.open().catch(() => {});
+  current = { engine, stopKeeping: keepQueries(owner) };
+  tabs.tell({ type: 'signed_in', owner });
+  await Promise.allSettled([openPreferences(owner), engine.load()]);
   await engine.sync();
 }
 
@@ -86,6 +79,24 @@ export const receiveRecord = ({ kind, record }) => current?.engine.receive(kind,
 export const dismissDropped = (key) => current?.engine.dismiss(key);
 
 onSessionEnd(async ({ reason, user }) => {
+  if (reason === 'signed_out') tabs.tell({ type: 'signed_out', owner: user.id });
   await closeSync();
-  for (const sort of WIPED[reason]) await openShelf(storage, user.id, sort).clear();
+  await (reason === 'signed_out' ? wipeEverything : wipeCaches)(user.id);
+});
+
+// A start without access finishes a wipe that a kill, or another tab's last write, left incomplete.
+useSession.subscribe(({ status }, before) => {
+  const shutOut = status === 'signed_out' || status === 'no_access';
+  if (before.status === 'restoring' && shutOut) wipeAllCaches().catch(() => {});
+});
+
+// Tabs share one session. One whose user is no longer the browser's starts again from storage.
+tabs.listen(async ({ type, owner }) => {
+  const shown = useSession.getState().user?.id;
+  if (type === 'edits' && owner === shown) await current?.engine.load();
+  const left = type === 'signed_out' && owner === shown;
+  const replaced = type === 'signed_in' && shown && owner !== shown;
+  if (!left && !replaced) return;
+  await closeSync();
+  tabs.reload();
 });

@@ -15,7 +15,11 @@ export const KINDS = [WATCHLISTS, USER_SETTINGS, ALERT_RULES];
 export async function callServer(client, { method, url, body, key }) {
   const reply = await client[method](url, body, key && { 'idempotency-key': key });
   if (reply.status < 300) return reply.body;
-  throw Object.assign(new Error(reply.body.message), { status: reply.status, details: reply.body });
+  throw Object.assign(new Error(reply.body.message), {
+    status: reply.status,
+    reason: reply.body.reason,
+    details: reply.body,
+  });
 }
 
 /** The app's own engine and actions, on storage in memory. */
@@ -30,7 +34,7 @@ export async function openDevice(transport, options = {}) {
     newId,
     ...rest,
   });
-  await engine.open();
+  await engine.load();
   return {
     ...engine,
     ...createWatchlistActions(engine.edit, newId),

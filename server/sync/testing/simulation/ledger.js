@@ -39,19 +39,24 @@ export function createLedger() {
     /** Every state of an edit that reaches a device's storage. */
     stored: (edit) => edits.set(edit.key, edit),
 
-    accepted({ key, version }) {
-      const [editKey] = key.split(':');
-      applied.set(editKey, new Set(applied.get(editKey)).add(version));
+    accepted({ key, url, body }) {
+      const version = body?.version ?? Number(url.split('=')[1]);
+      applied.set(key, new Set(applied.get(key)).add(version));
     },
 
-    committed({ kind, record }) {
+    latest: (kind) =>
+      [...histories].filter(([name]) => name.startsWith(kind)).map(([, all]) => all.at(-1)),
+
+    committed(kind, record) {
       const versions = history(kind, record.id);
       versions[record.version] = record;
       histories.set(`${kind}/${record.id}`, versions);
     },
 
-    check() {
-      const counts = { applied: 0, dropped: 0, needless: 0 };
+    check(counts) {
+      const written = [...histories.values()].reduce((sum, all) => sum + all.length - 1, 0);
+      const sent = [...applied.values()].reduce((sum, versions) => sum + versions.size, 0);
+      assert.equal(written, sent, 'A record changed by itself');
       for (const edit of edits.values()) {
         const versions = history(edit.kind, edit.id);
         const [from, ...again] = applied.get(edit.key) ?? [];
@@ -71,7 +76,6 @@ export function createLedger() {
           counts.needless += 1;
         }
       }
-      return counts;
     },
   };
 }
