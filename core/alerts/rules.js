@@ -5,6 +5,7 @@ import { wordsOf } from './stories.js';
 import { describeRule } from './wording.js';
 
 export const MAX_RULES = 100;
+const CHANNELS = ['push', 'email'];
 const MAX_TERMS = 20;
 const CONDITIONS = ['above', 'below', 'pct_move'];
 
@@ -37,7 +38,9 @@ function problemOf(rule) {
       rule.keywords?.length || rule.topics?.length || rule.companyId || rule.watchlistId;
     return filled ? null : ['keywords', 'Add a keyword, a company, a topic or a watchlist.'];
   }
-  if (!rule.ric === !rule.watchlistId) return ['ric', 'Choose one instrument or one watchlist.'];
+  if (!rule.ric && !rule.watchlistId) return ['ric', 'Choose an instrument.'];
+  if (rule.ric && rule.watchlistId)
+    return ['ric', 'Choose an instrument or a watchlist, not both.'];
   if (!CONDITIONS.includes(rule.condition)) return ['condition', 'Choose a condition.'];
   if (rule.watchlistId && rule.condition !== 'pct_move') {
     return ['condition', 'A watchlist alert takes a % move.'];
@@ -55,9 +58,7 @@ export const ruleSchema = object({
   keywords: terms('keywords'),
   companyId: optional(),
   topics: terms('topics'),
-  channels: array(string().oneOf(['push', 'email']).required())
-    .max(2)
-    .default(['push']),
+  channels: array(string().oneOf(CHANNELS).required()).max(2).default(['push']),
   enabled: boolean().default(true),
 }).test('complete', (rule, { createError }) => {
   const problem = problemOf(rule);
@@ -72,7 +73,8 @@ export const ALERT_RULES = {
   limitMessage: `You can have up to ${MAX_RULES} alerts. Delete one to add another.`,
   label: (rule) => `the alert “${describeRule(rule)}”`,
   parse(input) {
-    const rule = validate(ruleSchema, input);
+    const typed = validate(ruleSchema, input);
+    const rule = { ...typed, channels: CHANNELS.filter((name) => typed.channels.includes(name)) };
     return rule.kind === 'news'
       ? { ...rule, ric: null, condition: null, threshold: null }
       : {

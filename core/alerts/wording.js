@@ -1,4 +1,5 @@
 import { placesOf } from '../decimal.js';
+import { TOPIC_LABELS } from '../news.js';
 import { formatPrice } from '../prices/format.js';
 
 /** A level keeps every digit that its user typed. */
@@ -14,7 +15,7 @@ export function describeRule(rule, { instrument, listName = 'a watchlist', compa
     const parts = [
       rule.keywords.map((keyword) => `“${keyword}”`).join(' or '),
       rule.companyId && (companyName ?? 'one company'),
-      rule.topics.join(' or '),
+      rule.topics.map((topic) => TOPIC_LABELS[topic] ?? topic).join(' or '),
       rule.watchlistId && listName,
     ];
     return `News on ${parts.filter(Boolean).join(', ')}`;

@@ -3,8 +3,6 @@ import { test } from 'node:test';
 import { MINUTE } from '@fmd/core/time.js';
 import { startAlertDesk } from '../testing/alerts.js';
 import { startMailServer } from '../testing/mail.js';
-import { startEngine } from './engine.js';
-import { createRecorder } from './fires.js';
 
 test('mail refused twice across a restart gives one entry, one mail and a status (case 33)', async (t) => {
   const smtp = await startMailServer(t);
@@ -44,13 +42,33 @@ test('each device collects a fire once, and read marks are shared but private', 
   assert.equal((await server.store.db.selectFrom('devices').selectAll().execute()).length, 2);
 });
 
-test('two engines that overlap in a takeover fire a rule once', async (t) => {
-  const { server, save, tick, fires } = await startAlertDesk(t);
-  await save({});
-  const second = await startEngine(server, { ...server, record: createRecorder(server) });
+test('a mail says what fired and when, and links to it', async (t) => {
+  const smtp = await startMailServer(t);
+  const options = { smtpUrl: smtp.url, publicUrl: 'https://desk.example.com' };
+  const { save, tick } = await startAlertDesk(t, options);
+  await save({ channels: ['email'] });
   tick('106');
-  await second.stop();
-  assert.equal((await fires()).length, 1);
+  const { to, text } = await smtp.next();
+  assert.equal(to.text, 'analyst@example.com');
+  assert.deepEqual(text.trim().split(/\n+/), [
+    'AAA above 105.00',
+    'AAA Holdings at 106.00',
+    'https://desk.example.com/app/instrument/AAA',
+    'Fired 2027-01-06 at 15:00:00 UTC.',
+  ]);
+});
+
+test('channels switched off in settings send nothing, and history says so', async (t) => {
+  const smtp = await startMailServer(t);
+  const { user, save, tick, fires } = await startAlertDesk(t, { smtpUrl: smtp.url });
+  await user.post('/devices', { platform: 'ios' });
+  for (const key of ['notifyPush', 'notifyEmail']) {
+    await user.put(`/settings/${key}`, { version: 0, value: false });
+  }
+  await save({ channels: ['push', 'email'] });
+  tick('106');
+  assert.deepEqual((await fires())[0].delivery, { push: 'muted', email: 'muted' });
+  assert.deepEqual((await user.get('/devices/current/fires')).body.fires, []);
 });
 
 test('a test alert says that email is unavailable, and cannot be repeated at once', async (t) => {

@@ -77,6 +77,8 @@ export function deviceRoutes(app, { store, clock }) {
           .where('push', '=', 'waiting')
           .where('seq', '>', deliveredSeq)
           .where('seq', '<=', seq)
+          // A fire that was read first was never offered to the device.
+          .where((eb) => eb('read', '=', 0).or('seq', '=', seq))
           .execute();
         await nudge(announce, request.user.id);
       });

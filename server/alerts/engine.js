@@ -1,99 +1,104 @@
 import { setImmediate as yieldToLoop } from 'node:timers/promises';
 import { SECOND } from '@fmd/core/time.js';
+import { inChunks } from '../market/batch.js';
 import { readMeta, writeMeta } from '../platform/database/meta.js';
 import { commitEntries } from './commit.js';
+import { createRoster } from './roster.js';
 import { createRulebook } from './rulebook.js';
-import { readEntries } from './states.js';
 import { factsOf } from './story-facts.js';
 
+// Small enough that quotes keep flowing between commits.
 const BATCH = 100;
-const NEWS_CURSOR = 'alertsNewsSeq';
-
-function latestPrice(market, ric, delayed) {
-  const quote = (delayed ? market.delayed : market.live).quote(ric);
-  if (quote?.last == null || quote.suspect || quote.dated) return null;
-  const { last, previousClose, asOf } = quote;
-  const { exchange } = market.instruments.get(ric);
-  const tradingDay = market.calendars.tradingDay(exchange, Date.parse(asOf));
-  return { ric, last, tickLow: last, tickHigh: last, previousClose, tradingDay };
-}
+const PLACE = 'alertsPlace';
+const PLACE_SAVED_EVERY = 10 * SECOND;
+// Covers a tick on its way between servers, and their clocks' differences.
+const IN_FLIGHT = 5 * SECOND;
 
 /**
  * Judges every price at once, in memory. All that needs the database is noted as owed and done by
  * one pass at a time; a pass that fails leaves it owed, and is tried again each second.
+ *
+ * The stored place, `{ storySeq, judgedAt }`, says how far everything is committed. The next
+ * engine, after a restart or on another server, goes on from there.
  */
-export async function startEngine({ store, bus, clock, log }, { market, news, sync, record }) {
-  const byOwner = new Map();
-  const outdated = new Set();
+export async function startEngine(platform, deps) {
+  const { store, bus, clock, log } = platform;
+  const { market, news, sync } = deps;
+  const books = [market.live, market.delayed];
+  const outdated = new Map();
   const unsaved = new Set();
-  let savedCursor = await readMeta(store.db, NEWS_CURSOR);
-  let cursor = savedCursor ?? (await news.latestSeq());
+  let place = await readMeta(store.db, PLACE);
+  let storySeq = place?.storySeq ?? (await news.latestSeq());
+  let ownersOwed = true;
   let storiesOwed = true;
   let passes = Promise.resolve();
   let queued = false;
 
+  function save(entry) {
+    unsaved.add(entry);
+    settle();
+  }
   const rulebook = createRulebook({
     now: clock.now,
-    instrumentOf: (ric) => market.instruments.get(ric),
-    priceOf: (ric, delayed) => latestPrice(market, ric, delayed),
-    onChange(entry) {
-      unsaved.add(entry);
-      settle();
-    },
+    books,
+    onChange: save,
   });
+  const roster = createRoster(platform, { market, sync, rulebook });
 
-  async function reload(owner) {
-    const read = await readEntries(store.db, { market, sync }, owner);
-    const held = new Map(byOwner.get(owner)?.map((entry) => [entry.key, entry]));
-    for (const entry of held.values()) rulebook.remove(entry);
-    // An unchanged rule keeps its state in memory, which may be ahead of the stored one.
-    const entries = read.map((entry) => {
-      const old = held.get(entry.key);
-      if (old?.rule.version !== entry.rule.version) return entry;
-      return Object.assign(old, { ...entry, state: old.state, fires: old.fires });
-    });
-    for (const entry of entries) rulebook.add(entry);
-    if (entries.length > 0) byOwner.set(owner, entries);
-    else byOwner.delete(owner);
+  async function commit() {
+    for (const batch of inChunks([...unsaved], BATCH)) {
+      for (const entry of batch) unsaved.delete(entry);
+      await commitEntries(platform, deps, batch).catch((error) => {
+        for (const entry of batch) unsaved.add(entry);
+        throw error;
+      });
+      if (batch.length === BATCH) await yieldToLoop();
+    }
+  }
+
+  async function outdateAll() {
+    const owners = store.db.selectFrom('alertStates').select('owner').distinct();
+    for (const { owner } of await owners.execute()) outdate(owner);
+    ownersOwed = false;
+  }
+
+  async function reload() {
+    const owners = [...outdated];
+    outdated.clear();
+    try {
+      // What a rule did before its edit must be stored before its state is read back.
+      await commit();
+      await roster.reload(owners, place?.judgedAt ?? 0);
+    } catch (error) {
+      for (const [owner, cause] of owners) outdate(owner, cause);
+      throw error;
+    }
   }
 
   async function readStories() {
-    let stories;
-    do {
-      stories = await news.after(cursor, BATCH);
+    storiesOwed = false;
+    for (;;) {
+      const stories = await news.after(storySeq, BATCH);
       for (const story of stories) {
         if (!story.archive) rulebook.onStory(story, factsOf(market, story));
-        cursor = story.seq;
+        storySeq = story.seq;
       }
-      if (stories.length === BATCH) await yieldToLoop();
-    } while (stories.length === BATCH);
-  }
-
-  /** Hands what is owed to `work` in batches, and puts back a batch that fails. */
-  async function work(owed, size, handle) {
-    const all = [...owed];
-    for (let from = 0; from < all.length; from += size) {
-      if (from > 0) await yieldToLoop();
-      const batch = all.slice(from, from + size);
-      for (const item of batch) owed.delete(item);
-      await handle(batch).catch((error) => {
-        for (const item of batch) owed.add(item);
-        throw error;
-      });
+      if (stories.length < BATCH) return;
+      await yieldToLoop();
     }
   }
 
   async function pass() {
     queued = false;
-    await work(outdated, 1, ([owner]) => reload(owner));
-    if (storiesOwed) {
-      storiesOwed = false;
-      await readStories();
-    }
-    await work(unsaved, BATCH, (entries) => commitEntries(store, record, entries));
-    if (cursor === savedCursor) return;
-    await store.write((trx) => writeMeta(trx, NEWS_CURSOR, cursor));
-    savedCursor = cursor;
+    const judgedAt = clock.now() - IN_FLIGHT;
+    if (ownersOwed) await outdateAll();
+    if (outdated.size > 0) await reload();
+    if (storiesOwed) await readStories();
+    await commit();
+    const aged = !roster.isEmpty() && judgedAt - place?.judgedAt >= PLACE_SAVED_EVERY;
+    if (!aged && storySeq === place?.storySeq) return;
+    await store.write((trx) => writeMeta(trx, PLACE, { storySeq, judgedAt }));
+    place = { storySeq, judgedAt };
   }
 
   function settle() {
@@ -107,25 +112,25 @@ export async function startEngine({ store, bus, clock, log }, { market, news, sy
     return passes;
   }
 
-  function refresh(owner) {
-    outdated.add(owner);
-    return settle();
+  function outdate(owner, cause) {
+    outdated.set(owner, { ...outdated.get(owner), ...cause });
   }
 
-  async function reportMail({ id }) {
-    const query = store.db.selectFrom('fires').select('owner').where('mailId', '=', id);
-    const fire = await query.executeTakeFirst();
-    if (fire) bus.publish('stream.user', { owner: fire.owner, message: { type: 'alerts' } });
+  // Not awaited by the bus: a long pass must not hold up every other event.
+  function refresh(owner, cause) {
+    outdate(owner, cause);
+    settle();
   }
 
   const stops = [
-    market.live.onPrice(rulebook.onLivePrice),
-    market.delayed.onPrice(rulebook.onDelayedPrice),
+    ...books.map((book) => book.onPrice(rulebook.judgeOf(book))),
     bus.subscribe('record.changed', ({ owner, kind }) => {
-      if (kind === 'rules' || (kind === 'watchlists' && byOwner.has(owner))) return refresh(owner);
+      if (kind === 'rules' || (kind === 'watchlists' && roster.has(owner))) refresh(owner);
     }),
-    bus.subscribe('user.changed', ({ user }) => refresh(user.id)),
-    bus.subscribe('mail.changed', reportMail),
+    bus.subscribe('user.changed', ({ user }) => refresh(user.id, { resumed: true })),
+    bus.subscribe('market.action', ({ type, ric, newRic }) => {
+      if (type === 'symbol_change') roster.renameMoves(ric, newRic).forEach(save);
+    }),
     bus.subscribe('news.stored', () => {
       storiesOwed = true;
       settle();
@@ -135,13 +140,11 @@ export async function startEngine({ store, bus, clock, log }, { market, news, sy
       return settle();
     }),
   ];
-
-  const owners = await store.db.selectFrom('alertStates').select('owner').distinct().execute();
-  for (const { owner } of owners) outdated.add(owner);
   await settle();
 
   return {
     settle,
+    backlog: () => unsaved.size,
     stop() {
       for (const stop of stops) stop();
       return settle();

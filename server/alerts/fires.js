@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { toInstant } from '@fmd/core/time.js';
 import { readMeta, writeMeta } from '../platform/database/meta.js';
+import { toMail } from './payloads.js';
 
 export const lastFireSeq = async (db) => (await readMeta(db, 'fireSeq')) ?? 0;
 
@@ -30,13 +31,12 @@ export const firesOf = (db, owner) =>
  * Gives `record(trx, announce, fires)`, which commits fires with their deliveries. A fire is
  * `{ user, ruleId, channels, firedAt, payload }`.
  */
-export function createRecorder({ sync, mail }) {
+export function createRecorder({ config }, { sync, mail }) {
   async function sendEmail(trx, announce, { user, channels, firedAt, payload }, settings) {
     if (!channels.includes('email')) return { email: null, mailId: null };
     if (!settings.notifyEmail) return { email: 'muted', mailId: null };
     if (!mail.available || !user.email) return { email: 'unavailable', mailId: null };
-    const text = `${payload.title}\n${payload.body}\n\nFired at ${toInstant(firedAt)}.`;
-    const message = { to: user.email, subject: `Alert: ${payload.title}`, text };
+    const message = { to: user.email, ...toMail({ firedAt, payload }, config.publicUrl) };
     return { email: 'queued', mailId: await mail.queue(trx, announce, message) };
   }
 

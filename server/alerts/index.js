@@ -6,12 +6,15 @@ import { followActions } from './actions.js';
 import { deviceRoutes } from './device-routes.js';
 import { startEngine } from './engine.js';
 import { createRecorder } from './fires.js';
+import { keepHistory } from './history.js';
 import { alertRoutes } from './routes.js';
 import { readStates, trackRule } from './states.js';
 
 export function createAlerts(platform, { market, news, sync, mail }) {
-  const record = createRecorder({ sync, mail });
-  const deps = { market, news, sync, mail, record };
+  const record = createRecorder(platform, { sync, mail });
+  const lagListeners = [];
+  const reportLag = (ms) => lagListeners.forEach((listener) => listener(ms));
+  const deps = { market, news, sync, mail, record, reportLag };
   let engine = null;
 
   /** A rule that could never fire is refused. One whose subject has gone can still be switched off. */
@@ -49,6 +52,10 @@ export function createAlerts(platform, { market, news, sync, mail }) {
       await platform.bus.settle();
       await engine?.settle();
     },
+    /** `listener(ms)` hears how long after its price or story each fire was committed. */
+    onFired: (listener) => void lagListeners.push(listener),
+    /** How many rules have a change that is not committed yet. */
+    backlog: () => engine?.backlog() ?? 0,
     routes(app) {
       alertRoutes(app, platform, deps);
       deviceRoutes(app, platform);
@@ -56,7 +63,13 @@ export function createAlerts(platform, { market, news, sync, mail }) {
     start: () =>
       platform.duties.hold('alerts', async () => {
         engine = await startEngine(platform, deps);
-        return engine.stop;
+        const stopKeeping = keepHistory(platform);
+        return () => {
+          const stopping = engine;
+          engine = null;
+          stopKeeping();
+          return stopping.stop();
+        };
       }),
   };
 }

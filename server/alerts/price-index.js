@@ -1,3 +1,6 @@
+/** The band that no price lies in, so that the next one steps its rule. */
+export const WIDE_AWAKE = { low: Infinity, high: -Infinity };
+
 /**
  * Rules by instrument, each with the band of prices that cannot affect it. A tick inside the
  * tightest band of its instrument costs one look-up. Bands are floats with their edges counted as
@@ -11,9 +14,11 @@ export function createPriceIndex(step) {
   return {
     /** Adds a rule, or wakes it, so that the next price steps it. */
     add(ric, entry) {
-      if (!groups.has(ric)) groups.set(ric, { bands: new Map() });
+      if (!groups.has(ric)) {
+        groups.set(ric, { ...WIDE_AWAKE, previousClose: null, tradingDay: '', bands: new Map() });
+      }
       const group = groups.get(ric);
-      group.bands.set(entry, { low: Infinity, high: -Infinity });
+      group.bands.set(entry, { ...WIDE_AWAKE });
       group.low = Infinity;
     },
 

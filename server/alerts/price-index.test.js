@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { isCooling } from '@fmd/core/alerts/conditions.js';
-import { MINUTE } from '@fmd/core/time.js';
+import { MINUTE, toUtcDay } from '@fmd/core/time.js';
 import fc from 'fast-check';
 import { createPriceIndex } from './price-index.js';
 import { stepPrice } from './price-steps.js';
@@ -46,7 +46,7 @@ function play(ruleList, tickList, indexed) {
       tickLow: PRICES[Math.min(...ranks)],
       tickHigh: PRICES[Math.max(...ranks)],
       previousClose,
-      tradingDay: Math.floor(now / (1440 * MINUTE)),
+      tradingDay: toUtcDay(now),
     };
     if (indexed) index.apply(price);
     else for (const entry of entries) step(entry, price);

@@ -1,4 +1,6 @@
 import { isCooling, isPastLevel, moveLevels, reachesMove } from '@fmd/core/alerts/conditions.js';
+import { DAY, toUtcDay } from '@fmd/core/time.js';
+import { LRUCache } from 'lru-cache';
 
 /*
  * What one price does to one rule. A step changes `state`, and gives `{ changed, hits, low, high }`:
@@ -30,12 +32,29 @@ function stepLevel(rule, state, price, cooling) {
   };
 }
 
-/** `state.moves[ric]` is `{ day, up, down }`: the directions already reported on that day. */
-function stepMove(rule, state, price, cooling) {
-  const levels = moveLevels(rule.threshold, price.previousClose);
-  if (!levels) return UNAFFECTED;
+// When thousands of rules share a move, its exact levels are worked out once.
+const knownLevels = new LRUCache({
+  max: 10_000,
+  memoMethod: (_key, _stale, { context }) => moveLevels(...context) ?? false,
+});
 
-  const kept = state.moves?.[price.ric];
+/** A rule on one instrument files its moves under no symbol, as the symbol may change. */
+export const moveKey = (rule, ric) => (rule.watchlistId ? ric : '');
+
+/** Keeps a watchlist rule's state bounded. A week outlasts any venue's trading day. */
+function forgetOldMoves(moves = {}, now) {
+  const oldest = toUtcDay(now - 7 * DAY);
+  return Object.fromEntries(Object.entries(moves).filter(([, { day }]) => day >= oldest));
+}
+
+/** Each of `state.moves` is `{ day, up, down }`: the directions already reported on that day. */
+function stepMove(rule, state, price, cooling, now) {
+  const context = [rule.threshold, price.previousClose];
+  const levels = knownLevels.memo(context.join(), { context });
+  const key = moveKey(rule, price.ric);
+  const kept = state.moves?.[key];
+  if (!levels || kept?.day > price.tradingDay) return UNAFFECTED;
+
   const done = kept?.day === price.tradingDay ? kept : { day: price.tradingDay };
   const hits = [];
   for (const [direction, value] of [
@@ -46,8 +65,11 @@ function stepMove(rule, state, price, cooling) {
     const waits = !rule.watchlistId && (cooling || hits.length > 0);
     if (done[direction] || waits || !reachesMove(levels, direction, value)) continue;
     done[direction] = true;
-    state.moves = { ...state.moves, [price.ric]: done };
     hits.push({ value, direction });
+  }
+  if (hits.length > 0 && done !== kept) {
+    const others = rule.watchlistId && forgetOldMoves(state.moves, now);
+    state.moves = { ...others, [key]: done };
   }
   return {
     changed: hits.length > 0,
@@ -59,5 +81,5 @@ function stepMove(rule, state, price, cooling) {
 
 export function stepPrice(rule, state, price, now) {
   const step = rule.condition === 'pct_move' ? stepMove : stepLevel;
-  return step(rule, state, price, isCooling(state.lastFiredAt, now));
+  return step(rule, state, price, isCooling(state.lastFiredAt, now), now);
 }

@@ -3,12 +3,14 @@ import { matchesStory } from '@fmd/core/alerts/stories.js';
 import { Refusal } from '@fmd/core/errors.js';
 import { SECOND, toInstant } from '@fmd/core/time.js';
 import { ricsOf } from '@fmd/core/watchlists.js';
+import { liveRows, toRecord } from '../sync/records.js';
 import { firesOf, nudge, toFire } from './fires.js';
+import { moveKey } from './price-steps.js';
 import { readStates } from './states.js';
 import { factsOf } from './story-facts.js';
 
 const PAGE = 50;
-const PREVIEW = { searched: 100, shown: 3 };
+const PREVIEW = { searched: 200, shown: 3 };
 const TEST_GAP = 30 * SECOND;
 const TEST = { title: 'Test alert', body: 'Alerts reach you here.' };
 
@@ -17,6 +19,24 @@ const described = (summary, input) => ({ schema: { summary, tags: ['Alerts'], ..
 
 export function alertRoutes(app, { store, clock }, { market, news, sync, mail, record }) {
   const { db } = store;
+
+  /** The directions in which a move of one instrument has fired on the user's trading day. */
+  function movesToday(user, rule, state) {
+    const moves = state.moves?.[moveKey(rule, rule.ric)];
+    const instrument = moves && market.instruments.get(rule.ric);
+    if (!instrument) return [];
+    const shown = clock.now() - market.bookFor(user).delay;
+    const today = market.calendars.dayOf(instrument, shown);
+    return moves.day < today ? [] : ['up', 'down'].filter((direction) => moves[direction]);
+  }
+
+  const toStanding = (user, rule, state) => ({
+    version: rule.version,
+    lastFiredAt: toInstant(state.lastFiredAt),
+    crossed: Boolean(state.crossed),
+    gathered: state.gathered?.count ?? 0,
+    movesToday: movesToday(user, rule, state),
+  });
 
   app.get(
     '/alerts/status',
@@ -28,14 +48,11 @@ export function alertRoutes(app, { store, clock }, { market, news, sync, mail, r
         .where('owner', '=', user.id)
         .where('read', '=', 0)
         .executeTakeFirst();
-      const states = [...(await readStates(db, user.id))].map(([id, state]) => [
-        id,
-        {
-          lastFiredAt: toInstant(state.lastFiredAt),
-          crossed: Boolean(state.crossed),
-          gathered: state.gathered?.count ?? 0,
-        },
-      ]);
+      const stored = await readStates(db, user.id);
+      const states = (await liveRows(db, ALERT_RULES, user.id))
+        .map(toRecord)
+        .filter(({ id }) => stored.has(id))
+        .map((rule) => [rule.id, toStanding(user, rule, stored.get(rule.id))]);
       return {
         unread: Number(unread),
         emailAvailable: mail.available && Boolean(user.email),
@@ -90,12 +107,13 @@ export function alertRoutes(app, { store, clock }, { market, news, sync, mail, r
       const members = list ? ricsOf(list) : [];
       const since = Math.max(0, (await news.latestSeq()) - PREVIEW.searched);
       const recent = (await news.after(since, PREVIEW.searched)).reverse();
-      const matches = recent.filter((story) =>
+      const copies = recent.filter((story) =>
         matchesStory(rule, factsOf(market, story).readableBy(user), members),
       );
+      const matches = [...new Map(copies.map((story) => [story.groupId, story])).values()];
       const stories = matches
         .slice(0, PREVIEW.shown)
-        .map(({ id, headline, source }) => ({ id, headline, source }));
+        .map(({ id, headline, source, published }) => ({ id, headline, source, published }));
       return { stories, matched: matches.length, searched: recent.length };
     },
   );

@@ -1,90 +1,132 @@
 import { isCooling } from '@fmd/core/alerts/conditions.js';
 import { matchesStory } from '@fmd/core/alerts/stories.js';
-import { DIGEST_LINES, digestPayload, pricePayload, storyPayload } from './payloads.js';
-import { createPriceIndex } from './price-index.js';
+import { latestPrice } from './past-prices.js';
+import { createPriceIndex, WIDE_AWAKE } from './price-index.js';
 import { stepPrice } from './price-steps.js';
 import { createStoryIndex } from './story-index.js';
 
+const DIGEST_LINES = 10;
 // Copies of a story from other sources are told apart from news by the last few reported.
 const STORIES_KEPT = 50;
 
 /**
- * The rules in force, in memory and with no I/O. An entry is
- * `{ key, user, rule, state, rics, listName, delayed, fires }`. `onChange(entry)` is called when
- * its state has changed or it has new `fires`; `priceOf(ric, delayed)` gives the latest price.
+ * The part of a past price that a rule has not seen, given when its state was last settled. Of a
+ * second that straddles that moment only the closing price is known to be later.
  */
-export function createRulebook({ now, instrumentOf, priceOf, onChange }) {
-  const live = createPriceIndex(step);
-  const delayed = createPriceIndex(step);
+function unseenPart(price, since, delay) {
+  if (price.from > since) return price;
+  if (price.at <= since || price.asOf + delay <= since) return null;
+  return { ...price, tickLow: price.last, tickHigh: price.last };
+}
+
+/**
+ * The rules in force, in memory and with no I/O. An entry is
+ * `{ key, user, rule, state, rics, listName, book, fires }`. `onChange(entry)` is called when its
+ * state has changed or it has new `fires`.
+ */
+export function createRulebook({ now, books, onChange }) {
+  const indexes = new Map(books.map((book) => [book, createPriceIndex(stepNow)]));
   const stories = createStoryIndex();
   const cooling = new Set();
-  const indexOf = (entry) => (entry.delayed ? delayed : live);
 
-  function fireGathered(entry) {
+  function changed(entry, at) {
+    entry.state.since = Math.max(entry.state.since, at);
+    onChange(entry);
+  }
+
+  function fireGathered(entry, at) {
     const { state } = entry;
-    if (!state.gathered || isCooling(state.lastFiredAt, now())) return;
-    const firedAt = now();
-    entry.fires.push({ firedAt, payload: digestPayload(entry, state.gathered) });
-    Object.assign(state, { lastFiredAt: firedAt, gathered: null, fresh: false });
+    if (!state.gathered || isCooling(state.lastFiredAt, at)) return;
+    entry.fires.push({ firedAt: at, ...state.gathered });
+    state.lastFiredAt = at;
+    state.gathered = null;
+    state.fresh = false;
     cooling.add(entry);
-    onChange(entry);
+    changed(entry, at);
   }
 
-  function report(entry, payload) {
+  function report(entry, item, at) {
     const gathered = (entry.state.gathered ??= { count: 0, items: [] });
-    if (gathered.count++ < DIGEST_LINES) gathered.items.push(payload);
-    onChange(entry);
-    fireGathered(entry);
+    if (gathered.count++ < DIGEST_LINES) gathered.items.push(item);
+    changed(entry, at);
+    fireGathered(entry, at);
   }
 
-  function step(entry, price) {
-    const outcome = stepPrice(entry.rule, entry.state, price, now());
-    for (const hit of outcome.hits) {
-      const context = { instrument: instrumentOf(price.ric), delayed: entry.delayed };
-      report(entry, pricePayload(entry.rule, hit, price, context));
+  function step(entry, price, at) {
+    const outcome = stepPrice(entry.rule, entry.state, price, at);
+    for (const { value, direction } of outcome.hits) {
+      const { ric, previousClose } = price;
+      report(entry, { ric, value, direction, previousClose, delayed: entry.book.delay > 0 }, at);
     }
-    if (outcome.changed) onChange(entry);
+    if (outcome.changed) changed(entry, at);
     return outcome;
   }
 
+  function stepNow(entry, price) {
+    const at = now();
+    // For a user who has just lost `realtime`, the delayed book repeats what was judged live.
+    if (entry.book.delay > 0 && at < entry.state.since) return WIDE_AWAKE;
+    return step(entry, price, at);
+  }
+
   return {
-    onLivePrice: live.apply,
-    onDelayedPrice: delayed.apply,
+    /** The listener for a book's prices. */
+    judgeOf: (book) => indexes.get(book).apply,
+
+    /**
+     * Gives a listener that judges entries, not yet added, on past prices. Each has the times `from`
+     * and `at` when its book took it, and counts as it would have then.
+     */
+    judgeOfPast(entries) {
+      const settled = new Map(entries.map((entry) => [entry, entry.state.since]));
+      const index = createPriceIndex((entry, price) => {
+        const unseen = unseenPart(price, settled.get(entry), entry.book.delay);
+        return unseen ? step(entry, unseen, price.at) : WIDE_AWAKE;
+      });
+      for (const entry of entries) for (const ric of entry.rics) index.add(ric, entry);
+      return index.apply;
+    },
 
     add(entry) {
-      if (entry.state.gathered || isCooling(entry.state.lastFiredAt, now())) cooling.add(entry);
+      const { state } = entry;
+      if (state.gathered || isCooling(state.lastFiredAt, state.since)) cooling.add(entry);
       if (entry.rule.kind === 'news') stories.add(entry);
-      else for (const ric of entry.rics) indexOf(entry).add(ric, entry);
+      else for (const ric of entry.rics) indexes.get(entry.book).add(ric, entry);
     },
 
     remove(entry) {
       cooling.delete(entry);
       if (entry.rule.kind === 'news') stories.remove(entry);
-      else for (const ric of entry.rics) indexOf(entry).remove(ric, entry);
+      else for (const ric of entry.rics) indexes.get(entry.book).remove(ric, entry);
     },
 
     onStory(story, { whole, readableBy }) {
       for (const entry of stories.candidates(whole)) {
-        const readable = readableBy(entry.user);
-        const reported = entry.state.stories ?? [];
-        if (reported.includes(story.groupId)) continue;
-        if (!matchesStory(entry.rule, readable, entry.rics)) continue;
-        entry.state.stories = [...reported, story.groupId].slice(-STORIES_KEPT);
-        report(entry, storyPayload(story));
+        const { state } = entry;
+        const reported = state.stories ?? [];
+        // Stories are read again after a crash, and late after an outage.
+        const seen = story.seq <= state.storySeq || Date.parse(story.received) < entry.createdAt;
+        if (seen || reported.includes(story.groupId)) continue;
+        if (!matchesStory(entry.rule, readableBy(entry.user), entry.rics)) continue;
+        state.stories = [...reported, story.groupId].slice(-STORIES_KEPT);
+        state.storySeq = story.seq;
+        report(entry, { storyId: story.id, headline: story.headline, source: story.source }, now());
       }
     },
 
     /** Sends the digests that are due, and fires the rules that waited and still hold. */
     endCooldowns() {
-      const ended = [...cooling].filter(({ state }) => !isCooling(state.lastFiredAt, now()));
-      for (const entry of ended) {
+      const at = now();
+      for (const entry of cooling) {
+        const { rule, state, book } = entry;
+        if (isCooling(state.lastFiredAt, at)) continue;
         cooling.delete(entry);
-        fireGathered(entry);
-        const { ric } = entry.rule;
-        const price = ric && priceOf(ric, entry.delayed);
+        fireGathered(entry, at);
+        const mayHaveWaited = rule.ric && (state.fresh || rule.condition === 'pct_move');
+        const price = mayHaveWaited && latestPrice(book, rule.ric);
         if (!price) continue;
-        step(entry, price);
-        indexOf(entry).add(ric, entry);
+        stepNow(entry, price);
+        indexes.get(book).add(rule.ric, entry);
       }
     },
   };

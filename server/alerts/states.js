@@ -5,12 +5,18 @@ import { liveRows, toRecord } from '../sync/records.js';
 
 const keyOf = (owner, id) => `${owner} ${id}`;
 
-/** A save arms a rule afresh. Its cooldown, and what it has gathered, carry over. */
-function toState({ state, armedVersion }) {
+/**
+ * A save arms a rule afresh. Its cooldown, and what it has gathered, carry over. `since` is when
+ * the state was last settled: earlier prices have been judged, or came before the rule.
+ */
+export function toState({ state, armedVersion, changedAt }) {
   const kept = JSON.parse(state);
-  if (kept.armedVersion === armedVersion) return kept;
-  const { lastFiredAt, gathered, stories, splitDay } = kept;
-  return { armedVersion, fresh: true, lastFiredAt, gathered, stories, splitDay };
+  if (kept.armedVersion === armedVersion) {
+    return { ...kept, since: Math.max(kept.since, changedAt) };
+  }
+  const { lastFiredAt, gathered, stories, storySeq, splitDay } = kept;
+  const carried = { lastFiredAt, gathered, stories, storySeq, splitDay };
+  return { ...carried, armedVersion, fresh: true, since: changedAt };
 }
 
 /** The states of a user's rules, by rule id. */
@@ -27,14 +33,15 @@ export async function trackRule(trx, { owner, record, byServer }) {
     return;
   }
   const { version } = record;
-  const change = byServer ? { version } : { version, armedVersion: version };
+  const change = { version, changedAt: Date.parse(record.updatedAt) };
+  if (!byServer) change.armedVersion = version;
   if (!record.enabled) {
-    const { lastFiredAt } = (await readStates(trx, owner)).get(record.id) ?? {};
-    change.state = JSON.stringify({ lastFiredAt });
+    const { lastFiredAt, splitDay } = (await readStates(trx, owner)).get(record.id) ?? {};
+    change.state = JSON.stringify({ lastFiredAt, splitDay });
   }
   await trx
     .insertInto('alertStates')
-    .values({ key, owner, ruleId: record.id, version, armedVersion: version, state: '{}' })
+    .values({ key, owner, ruleId: record.id, armedVersion: version, state: '{}', ...change })
     .onConflict((conflict) => conflict.column('key').doUpdateSet(change))
     .execute();
 }
@@ -51,7 +58,6 @@ export async function readEntries(db, { market, sync }, owner) {
   if (user?.subscriptionStatus !== 'active') return [];
   const rules = (await liveRows(db, ALERT_RULES, owner)).map(toRecord);
   const states = await readStates(db, owner);
-  const delayed = market.bookFor(user) !== market.live;
   const entries = [];
   for (const rule of rules.filter(({ id, enabled }) => enabled && states.has(id))) {
     const list = rule.watchlistId && (await sync.watchlist(owner, rule.watchlistId));
@@ -62,7 +68,8 @@ export async function readEntries(db, { market, sync }, owner) {
       state: states.get(rule.id),
       rics: list ? ricsOf(list) : [rule.ric].filter(Boolean),
       listName: list?.name ?? 'a watchlist',
-      delayed,
+      createdAt: Date.parse(rule.createdAt),
+      book: market.bookFor(user),
       fires: [],
     });
   }

@@ -6,13 +6,7 @@ import { startAlertDesk } from '../testing/alerts.js';
 async function startNewsDesk(t, rule, options) {
   const desk = await startAlertDesk(t, options);
   await desk.save({ kind: 'news', ...rule });
-  let count = 0;
-  async function publish(headline, fields) {
-    const story = { id: `s${++count}`, source: 'Wire', sourceType: 'newswire', headline };
-    await desk.server.news.ingest([{ ...story, ...fields }]);
-    await desk.server.alerts.settle();
-  }
-  return { ...desk, publish };
+  return desk;
 }
 
 test('keywords match whole phrases without case or accents, along with the other fields', async (t) => {
@@ -56,4 +50,41 @@ test('the preview lists the recent stories that would have matched', async (t) =
   await publish('Turmoil in bonds');
   const { body } = await user.post('/alerts/preview', { keywords: ['oil'] });
   assert.deepEqual([body.matched, body.searched, body.stories[0].headline], [1, 2, 'Oil climbs']);
+});
+
+test('a long digest lists ten stories and counts the rest', async (t) => {
+  const { publish, wait, fires } = await startNewsDesk(t, { keywords: ['oil'] });
+  for (let index = 0; index <= 12; index++) await publish(`Oil story ${index}`);
+  await wait(15 * MINUTE);
+  const { title, items, more } = (await fires())[1].payload;
+  assert.deepEqual([title, items.length, more], ['12 stories', 10, 2]);
+});
+
+test('a rule on a watchlist hears of its current members only', async (t) => {
+  const { server, user, save, publish, titles } = await startAlertDesk(t);
+  const putList = (version, ric) =>
+    user.put('/watchlists/w', { version, name: 'Banks', items: [{ ric, position: 0 }] });
+  await putList(0, 'AAA');
+  await save({ kind: 'news', watchlistId: 'w' });
+  await putList(1, 'BBB');
+  await server.alerts.settle();
+  await publish('First falls', { rics: ['AAA'] });
+  await publish('Second rises', { rics: ['BBB'] });
+  assert.deepEqual(await titles(), ['Second rises']);
+});
+
+test('a story from the archive fires nothing', async (t) => {
+  const { publish, titles } = await startNewsDesk(t, { keywords: ['oil'] });
+  await publish('Oil climbs', { published: '2026-12-01T00:00:00Z' });
+  assert.deepEqual(await titles(), []);
+});
+
+test('switching a rule off drops the digest that it was gathering (case 32)', async (t) => {
+  const { save, publish, wait, titles } = await startAlertDesk(t);
+  const rule = await save({ kind: 'news', keywords: ['oil'] });
+  await publish('Oil climbs');
+  await publish('Oil output is cut');
+  await save({ ...(await save({ ...rule, enabled: false })), enabled: true });
+  await wait(15 * MINUTE);
+  assert.deepEqual(await titles(), ['Oil climbs']);
 });

@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate as yieldToLoop } from 'node:timers/promises';
 import { Refusal } from '@fmd/core/errors.js';
 import { DAY, HOUR, MINUTE, SECOND } from '@fmd/core/time.js';
 import { openTransport } from './transport.js';
 
 const AT_ONCE = 5;
+// How long a mail being sent is left alone, by another server too.
+const CLAIM = MINUTE;
 const retryDelay = (attempts) => Math.min(5 * SECOND * 2 ** (attempts - 1), 15 * MINUTE);
 
 /**
@@ -14,11 +17,15 @@ const retryDelay = (attempts) => Math.min(5 * SECOND * 2 ** (attempts - 1), 15 *
 export function createMail({ config, log, clock, store, bus, duties }) {
   const transport = openTransport(config);
   const from = config.mailFrom ?? 'Financial Market Data <fmd@localhost>';
+  const announced = new WeakSet();
+  // Outcomes wait here while the database refuses them, so that no mail is sent again meanwhile.
+  let unrecorded = [];
   let holding = false;
+  let queued = false;
   let sending = Promise.resolve();
 
   async function attempt({ id, content, attempts, expiresAt }) {
-    const settled = (status) => ({ status, content: null, dueAt: null });
+    const settled = (status) => ({ id, status, content: null, dueAt: null });
     if (clock.now() >= expiresAt) return settled('failed');
     try {
       await transport.send(id, { ...JSON.parse(content), from, messageId: `<${id}@fmd>` });
@@ -27,37 +34,51 @@ export function createMail({ config, log, clock, store, bus, duties }) {
       log.warn({ mail: id, reason: error.message }, 'A mail was not accepted');
       // Only an unknown recipient is final: the operator can mend a refused login or sender.
       if (error.command === 'RCPT TO' && error.responseCode >= 500) return settled('failed');
-      return { status: 'retrying', dueAt: clock.now() + retryDelay(attempts + 1) };
+      return { id, status: 'retrying', dueAt: clock.now() + retryDelay(attempts + 1) };
     }
   }
 
-  async function deliver(row) {
-    const outcome = { ...(await attempt(row)), attempts: row.attempts + 1 };
-    await store.write(async (trx, announce) => {
-      await trx.updateTable('outbox').set(outcome).where('id', '=', row.id).execute();
-      await announce('mail.changed', { id: row.id, status: outcome.status });
-    });
+  // What expires first goes first, so that a sign-in code never waits behind alerts.
+  const readDue = (db) =>
+    db
+      .selectFrom('outbox')
+      .selectAll()
+      .where('dueAt', '<=', clock.now())
+      .orderBy('expiresAt')
+      .limit(AT_ONCE)
+      .execute();
+
+  /** Stores the last round's outcomes, and claims the next round's mails. */
+  async function recordAndClaim(trx, announce) {
+    const update = (id, change) => trx.updateTable('outbox').set(change).where('id', '=', id);
+    for (const { id, ...outcome } of unrecorded) await update(id, outcome).execute();
+    if (unrecorded.length > 0) {
+      await announce('mail.changed', { ids: unrecorded.map(({ id }) => id) });
+    }
+    const due = holding ? await readDue(trx) : [];
+    for (const { id, attempts } of due) {
+      await update(id, { attempts: attempts + 1, dueAt: clock.now() + CLAIM }).execute();
+    }
+    return due;
   }
 
   async function sendDue() {
-    while (holding) {
-      const due = await store.db
-        .selectFrom('outbox')
-        .selectAll()
-        .where('dueAt', '<=', clock.now())
-        .orderBy('expiresAt')
-        .limit(AT_ONCE)
-        .execute();
-      if (due.length === 0) return;
-      await Promise.all(due.map(deliver));
+    queued = false;
+    while (unrecorded.length > 0 || (holding && (await readDue(store.db)).length > 0)) {
+      const due = await store.write(recordAndClaim);
+      unrecorded = await Promise.all(due.map(attempt));
+      await yieldToLoop();
     }
   }
 
   /** Tries every mail that is due, and resolves when done. */
   function flush() {
-    sending = sending
-      .then(sendDue)
-      .catch((error) => log.error({ err: error }, 'The outbox could not be sent'));
+    if (!queued) {
+      queued = true;
+      sending = sending
+        .then(sendDue)
+        .catch((error) => log.error({ err: error }, 'The outbox could not be sent'));
+    }
     return sending;
   }
 
@@ -80,7 +101,7 @@ export function createMail({ config, log, clock, store, bus, duties }) {
     return () => {
       holding = false;
       for (const stop of stops) stop();
-      return sending;
+      return flush();
     };
   }
 
@@ -100,7 +121,8 @@ export function createMail({ config, log, clock, store, bus, duties }) {
         .insertInto('outbox')
         .values({ id, content, status: 'queued', attempts: 0, dueAt: clock.now(), expiresAt })
         .execute();
-      await announce('mail.queued');
+      if (!announced.has(trx)) await announce('mail.queued');
+      announced.add(trx);
       return id;
     },
 

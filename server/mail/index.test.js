@@ -42,3 +42,30 @@ test('a line break in a subject adds no header', async (t) => {
 test('with no mail server, a mail is refused rather than dropped', async (t) => {
   await assert.rejects(send(await startServer(t)), { reason: 'mail_unavailable' });
 });
+
+test('a sent mail is not sent again while its outcome cannot be stored', async (t) => {
+  const smtp = await startMailServer(t);
+  const server = await startServer(t, { smtpUrl: smtp.url, logLevel: 'silent' });
+  const rename = (from, to) =>
+    server.store.write((trx) => trx.schema.alterTable(from).renameTo(to).execute());
+  smtp.beforeAccepting(() => rename('outbox', 'away'));
+  await send(server);
+  await server.clock.advance(2 * MINUTE);
+  await rename('away', 'outbox');
+  await server.clock.advance(MINUTE);
+  assert.deepEqual([smtp.received.length, (await outbox(server)).status], [1, 'sent']);
+});
+
+test('a sign-in code goes ahead of waiting alerts', async (t) => {
+  const smtp = await startMailServer(t);
+  const server = await startServer(t, { smtpUrl: smtp.url });
+  await server.store.write(async (trx, announce) => {
+    const queue = (fields) =>
+      server.mail.queue(trx, announce, { to: 'analyst@example.com', text: 'Body', ...fields });
+    for (let count = 0; count < 12; count++) await queue({ subject: 'Alert' });
+    await queue({ subject: 'Code', expiresAt: server.clock.now() + MINUTE });
+  });
+  await server.mail.flush();
+  assert.equal(smtp.received.length, 13);
+  assert.ok(smtp.received.slice(0, 5).some(({ subject }) => subject === 'Code'));
+});

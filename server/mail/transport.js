@@ -10,6 +10,9 @@ const TIMEOUT = 15 * SECOND;
 function smtpTransport(url) {
   const mailer = nodemailer.createTransport({
     url,
+    pool: true,
+    // The outbox does the retrying, and counts each try.
+    maxRequeues: 0,
     connectionTimeout: TIMEOUT,
     greetingTimeout: TIMEOUT,
     socketTimeout: TIMEOUT,

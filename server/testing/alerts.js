@@ -6,7 +6,7 @@ import { startServer } from './server.js';
 /** A server with the instruments AAA and BBB, a signed-in user, and short ways to drive alerts. */
 export async function startAlertDesk(t, { user: fields, ...options } = {}) {
   const server = await startServer(t, options);
-  await addInstruments(server, 'AAA', 'BBB');
+  await addInstruments(server, { ric: 'AAA', decimals: 2 }, { ric: 'BBB', decimals: 2 });
   const user = await server.signIn('analyst', fields);
 
   async function fires() {
@@ -29,10 +29,16 @@ export async function startAlertDesk(t, { user: fields, ...options } = {}) {
           ...(typeof price === 'string' ? { last: price } : price),
         })),
       ),
+    async publish(headline, fields) {
+      const story = { id: randomUUID(), source: 'Wire', sourceType: 'newswire', headline };
+      await server.news.ingest([{ ...story, ...fields }]);
+      await server.alerts.settle();
+    },
     async save({ id = randomUUID(), ...rule }) {
       const defaults = { kind: 'price', ric: 'AAA', condition: 'above', threshold: '105' };
       const reply = await user.put(`/alerts/rules/${id}`, { version: 0, ...defaults, ...rule });
       assert.equal(reply.status, 200, reply.body.message);
+      await server.alerts.settle();
       return reply.body;
     },
   };

@@ -9,6 +9,7 @@ import { SMTPServer } from 'smtp-server';
 export async function startMailServer(t) {
   const received = [];
   const refusals = [];
+  const pauses = [];
   const arrivals = new EventEmitter();
   let read = 0;
 
@@ -22,6 +23,7 @@ export async function startMailServer(t) {
     },
     async onData(stream, _session, done) {
       received.push(await simpleParser(stream));
+      await pauses.shift()?.();
       done();
       arrivals.emit('mail');
     },
@@ -33,6 +35,8 @@ export async function startMailServer(t) {
     url: `smtp://127.0.0.1:${smtp.server.address().port}`,
     received,
     refuse: (...codes) => refusals.push(...codes),
+    /** Runs `work` once the next mail has arrived, before its sender is told. */
+    beforeAccepting: (work) => pauses.push(work),
     async next() {
       while (received.length <= read) await once(arrivals, 'mail');
       return received[read++];

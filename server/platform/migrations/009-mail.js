@@ -11,5 +11,10 @@ export async function up(db) {
     .addColumn('dueAt', 'bigint')
     .addColumn('expiresAt', 'bigint', required)
     .execute();
-  await db.schema.createIndex('outboxByDue').on('outbox').column('dueAt').execute();
+  await db.schema
+    .createIndex('outboxUnsettled')
+    .on('outbox')
+    .columns(['expiresAt', 'dueAt'])
+    .where('dueAt', 'is not', null)
+    .execute();
 }

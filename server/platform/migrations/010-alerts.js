@@ -1,7 +1,7 @@
 import { ownedByUser, primary, required } from '../database/columns.js';
 
 export async function up(db) {
-  // A rule's write sets `version` and `armedVersion`; the engine alone writes `state`.
+  // A rule's write sets `version`, `armedVersion` and `changedAt`; the engine alone writes `state`.
   await db.schema
     .createTable('alertStates')
     .addColumn('key', 'text', primary)
@@ -9,6 +9,7 @@ export async function up(db) {
     .addColumn('ruleId', 'text', required)
     .addColumn('version', 'integer', required)
     .addColumn('armedVersion', 'integer', required)
+    .addColumn('changedAt', 'bigint', required)
     .addColumn('state', 'text', required)
     .execute();
   await db.schema.createIndex('alertStatesByOwner').on('alertStates').column('owner').execute();
@@ -27,6 +28,7 @@ export async function up(db) {
     .addColumn('mailId', 'text')
     .execute();
   await db.schema.createIndex('firesByOwner').on('fires').columns(['owner', 'seq']).execute();
+  await db.schema.createIndex('firesByTime').on('fires').column('firedAt').execute();
   await db.schema.createIndex('firesByMail').on('fires').column('mailId').execute();
 
   // A device is a session, so it is unregistered however that session ends.

@@ -1,0 +1,159 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DAY, MINUTE, SECOND } from '@fmd/core/time.js';
+import { changeUser } from '../accounts/users.js';
+import { startAlertDesk } from '../testing/alerts.js';
+
+const FOUR_FOR_ONE = { type: 'split', sharesBefore: '1', sharesAfter: '4' };
+const LIST_MOVE = { ric: null, watchlistId: 'w', condition: 'pct_move', threshold: '5' };
+
+async function startDesk(t, options) {
+  const desk = await startAlertDesk(t, options);
+  const { server, user } = desk;
+  const feed = await server.feed();
+  let listVersion = 0;
+  return {
+    ...desk,
+    async act(action) {
+      const { body } = await feed.post('/ingest/actions', { actions: [{ ric: 'AAA', ...action }] });
+      assert.deepEqual(body.rejected, []);
+      await server.alerts.settle();
+    },
+    async setUser(changes) {
+      await changeUser(server.store, 'analyst', changes);
+      await server.alerts.settle();
+    },
+    async setList(...rics) {
+      const items = rics.map((ric, position) => ({ ric, position }));
+      await user.put('/watchlists/w', { version: listVersion++, name: 'Banks', items });
+      await server.alerts.settle();
+    },
+  };
+}
+
+test('a suspension stops alerts, and nothing from it is sent once it ends', async (t) => {
+  const { save, setUser, tick, wait, fires } = await startDesk(t);
+  await save({});
+  await setUser({ subscriptionStatus: 'suspended' });
+  await wait(SECOND);
+  tick('106', '104');
+  await wait(SECOND);
+  await setUser({ subscriptionStatus: 'active' });
+  assert.deepEqual(await fires(), []);
+  tick('106');
+  assert.equal((await fires()).length, 1);
+});
+
+test('losing realtime does not repeat a spike 15 minutes later', async (t) => {
+  const { server, save, setUser, tick, wait, fires } = await startDesk(t);
+  await save({});
+  await wait(SECOND);
+  tick('106', '104');
+  await wait(MINUTE);
+  await setUser({ entitlements: [] });
+  await server.clock.advance(15 * MINUTE);
+  assert.equal((await fires()).length, 1);
+  tick('107');
+  assert.equal((await fires()).length, 1);
+  await server.clock.advance(16 * MINUTE);
+  assert.match((await fires())[1].payload.body, /107\.00 \(delayed\)/);
+});
+
+test('gaining realtime does not skip the 15 minutes not yet shown', async (t) => {
+  const { save, setUser, tick, wait, fires } = await startDesk(t, { user: { entitlements: [] } });
+  await save({});
+  await wait(2 * SECOND);
+  tick('106', '104');
+  await wait(5 * MINUTE);
+  await setUser({ entitlements: ['realtime'] });
+  assert.equal((await fires()).length, 1);
+  await wait(15 * MINUTE);
+  assert.equal((await fires()).length, 1);
+});
+
+test('a watchlist rule follows its members, and gathers one digest', async (t) => {
+  const { save, setList, tick, wait, fires, titles } = await startDesk(t);
+  await setList('AAA');
+  await save(LIST_MOVE);
+  tick('106', { ric: 'BBB', last: '110' });
+  await setList('AAA', 'BBB');
+  tick({ ric: 'BBB', last: '94' }, '93');
+  assert.equal((await titles()).length, 1);
+  await wait(15 * MINUTE);
+  assert.deepEqual(await titles(), ['AAA +6.00% on the day', '2 moves in Banks']);
+  assert.deepEqual(
+    (await fires())[1].payload.items.map(({ title }) => title),
+    ['BBB −6.00% on the day', 'AAA −7.00% on the day'],
+  );
+
+  await setList('AAA');
+  await wait(15 * MINUTE);
+  tick({ ric: 'BBB', last: '110' });
+  assert.equal((await titles()).length, 2);
+});
+
+test('a watchlist rule pauses while its list is deleted, and goes on when it is restored', async (t) => {
+  const { server, user, save, setList, tick, fires } = await startDesk(t);
+  await setList('AAA');
+  await save(LIST_MOVE);
+  await user.delete('/watchlists/w?version=1');
+  await server.alerts.settle();
+  tick('106');
+  assert.deepEqual(await fires(), []);
+  await user.post('/watchlists/w/restore', { version: 2 });
+  await server.alerts.settle();
+  tick('106');
+  assert.equal((await fires()).length, 1);
+});
+
+test('a split fires neither "below 700" nor a 5% move, and says what the level now is (case 10)', async (t) => {
+  const { user, save, act, tick, wait, fires, titles } = await startDesk(t);
+  await save({ condition: 'below', threshold: '700' });
+  await save({ condition: 'pct_move', threshold: '5' });
+  await act({ ...FOUR_FOR_ONE, day: '2027-01-07' });
+  tick({ last: '800', previousClose: '800' });
+  await wait(DAY);
+  await fires();
+  tick({ last: '202', previousClose: undefined });
+  assert.deepEqual(await titles(), ['AAA split 4 for 1']);
+  assert.match((await fires())[0].payload.body, /below 700\.00” now uses 175\.00/);
+  const { rules } = (await user.get('/alerts/rules')).body;
+  assert.deepEqual(rules.map(({ threshold }) => threshold).sort(), ['175', '5']);
+  tick({ last: '199', previousClose: undefined }, { last: '174', previousClose: undefined });
+  assert.ok((await titles()).includes('AAA below 175.00'));
+});
+
+for (const [who, entitlements] of [
+  ['live', ['realtime']],
+  ['delayed', []],
+]) {
+  test(`a split told after the open fires nothing on ${who} prices in the old shares`, async (t) => {
+    const { server, save, act, tick, titles } = await startDesk(t, { user: { entitlements } });
+    await save({});
+    await save({ condition: 'below', threshold: '90' });
+    await save({ condition: 'pct_move', threshold: '5' });
+    tick('100');
+    await server.clock.advance(MINUTE);
+    tick('101');
+    await act({ ...FOUR_FOR_ONE, day: '2027-01-06' });
+    await server.clock.advance(MINUTE);
+    tick({ last: '25.5', previousClose: '25' });
+    await server.clock.advance(16 * MINUTE);
+    assert.deepEqual(await titles(), ['AAA split 4 for 1', 'AAA split 4 for 1']);
+  });
+}
+
+test('a rule follows a new symbol, and a move is not reported again under it (case 15)', async (t) => {
+  const { user, save, setList, act, tick, wait, titles } = await startDesk(t);
+  await setList('AAA');
+  await save(LIST_MOVE);
+  await save({ condition: 'pct_move', threshold: '5' });
+  const { id } = await save({ threshold: '110' });
+  tick('106');
+  await wait(20 * MINUTE);
+  await act({ type: 'symbol_change', newRic: 'CCC' });
+  const { rules } = (await user.get('/alerts/rules')).body;
+  assert.equal(rules.find((rule) => rule.id === id).ric, 'CCC');
+  tick({ ric: 'CCC', last: '111' });
+  assert.deepEqual((await titles()).slice(2), ['CCC above 110.00']);
+});
