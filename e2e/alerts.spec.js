@@ -1,92 +1,159 @@
-import { button, expect, signIn, tab, test } from './support/fixtures.js';
+import { randomUUID } from 'node:crypto';
+import { DEMO_PASSWORD } from '../server/demo/accounts.js';
+import {
+  addEquity,
+  choose,
+  openEditor,
+  saveLevel,
+  sendPrices,
+  sendStory,
+  startLevel,
+  test,
+} from './support/alerts.js';
+import { button, expect, signIn, tab } from './support/fixtures.js';
 
-test.use({ still: true });
+const LEVEL = { kind: 'price', ric: 'ZZA', condition: 'above', threshold: '105' };
 
-/** Headless Chromium shows no system notifications, so they are recorded instead. */
-const recordNotifications = (page, permission) =>
-  page.addInitScript((state) => {
-    window.shown = [];
-    window.Notification = class {
-      static permission = state;
-      static requestPermission = async () => state;
-      constructor(title) {
-        this.title = title;
-        window.shown.push(this);
-      }
-      close() {}
-    };
-  }, permission);
-
-const shownTitles = (page) => page.evaluate(() => window.shown.map(({ title }) => title));
-const openAlerts = (page) => button(page, 'Open alerts').tap();
-
-async function startRule(page, threshold) {
-  await openAlerts(page);
-  await button(page, 'New alert').tap();
-  await button(page, 'Instrument: Choose').tap();
-  await page.getByPlaceholder('Symbol or name').fill('EUR/USD');
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /^EUR\/USD/ })
-    .tap();
-  await page.getByLabel('Threshold').fill(threshold);
+/** Gives `put(path, record)`, which creates a record as another device of the user would. */
+async function anotherDevice(request, { url }) {
+  const data = { userId: 'fresh', password: DEMO_PASSWORD };
+  const { accessToken } = await (await request.post(`${url}/auth/token`, { data })).json();
+  const headers = { authorization: `Bearer ${accessToken}` };
+  return async (path, record) => {
+    const options = { headers, data: { version: 0, ...record } };
+    expect((await request.put(`${url}${path}/${randomUUID()}`, options)).ok()).toBe(true);
+  };
 }
 
-async function sendPrices({ url, feedKey }, ...prices) {
-  const asOf = new Date().toISOString();
-  const response = await fetch(`${url}/ingest/ticks`, {
-    method: 'POST',
-    headers: { authorization: `Bearer ${feedKey}`, 'content-type': 'application/json' },
-    body: JSON.stringify({ ticks: prices.map((last) => ({ ric: 'EUR/USD', last, asOf })) }),
-  });
-  expect((await response.json()).rejected).toEqual([]);
-}
-
-test('check 7: "above 0" is refused, and denied permission shows the banner', async ({
-  page,
-  demo,
-}) => {
-  await recordNotifications(page, 'denied');
+test.beforeEach(async ({ page, demo }) => {
+  await addEquity(demo);
   await signIn(page, demo, 'fresh');
-  await startRule(page, '0');
+});
+
+test('check 7: "above 0" shows an error and saves nothing', async ({ page }) => {
+  await startLevel(page, '0');
   await button(page, 'Save alert').tap();
   await expect(page.getByText('The threshold must be above 0.')).toBeVisible();
   await button(page, 'Back').tap();
   await expect(page.getByText('No alerts yet')).toBeVisible();
-
-  await button(page, 'New alert').tap();
-  await page.getByLabel('Threshold').fill('1,5');
-  await button(page, 'Save alert').tap();
-  await expect(page.getByRole('switch', { name: /EUR\/USD above 1\.5/ })).toBeChecked();
-  await expect(page.getByText(/Notifications are off/)).toBeVisible();
 });
 
-test('check 8: one push on each device, a tap opens the instrument, and history has one entry', async ({
+test('the editor shows the live price, warns when it already holds, and reads a decimal comma (case 16)', async ({
+  page,
+  demo,
+}) => {
+  await startLevel(page, '100,75');
+  await expect(page.getByText('The price is 0.75% away.')).toBeVisible();
+  await sendPrices(demo, 'ZZA', '101.20');
+  await expect(page.getByText('101.20', { exact: true })).toBeVisible();
+  await expect(page.getByText(/already true/)).toBeVisible();
+  await choose(page, 'Below');
+  await button(page, 'Save alert').tap();
+
+  const row = page.getByRole('button', { name: /^ZZA below 100\.75/ });
+  await expect(row).toContainText('Armed · 0.44% away, last 101.20');
+  await row.tap();
+  await expect(page.getByLabel('Threshold')).toHaveValue('100.75');
+  await button(page, '−5%').tap();
+  await button(page, 'Back').tap();
+  await button(page, 'Keep editing').tap();
+  await button(page, 'Save alert').tap();
+  await page.getByRole('button', { name: /^ZZA below 96\.14/ }).tap();
+  await button(page, 'Delete alert').tap();
+  await button(page, 'Delete').tap();
+  await expect(page.getByText('No alerts yet')).toBeVisible();
+});
+
+test('with push denied there is a banner, history and email work, and read marks reach another device', async ({
   page,
   secondDevice,
   demo,
+  smtp,
 }) => {
-  for (const device of [page, secondDevice]) {
-    await recordNotifications(device, 'granted');
-    await signIn(device, demo, 'fresh');
-  }
-  await startRule(page, '1.5');
-  await button(page, 'Save alert').tap();
-  await expect(page.getByText(/^Armed/)).toBeVisible();
-  await secondDevice.evaluate(() => {
-    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
-    document.dispatchEvent(new Event('visibilitychange'));
-  });
+  await signIn(secondDevice, demo, 'fresh');
+  await button(secondDevice, 'Open alerts').tap();
+  await saveLevel(page, '105');
+  await expect(page.getByText('Notifications are off on this device')).toBeVisible();
+  await expect(secondDevice.getByRole('switch', { name: 'ZZA above 105.00' })).toBeChecked();
 
-  await sendPrices(demo, '1.51', '1.49', '1.52');
-  for (const device of [page, secondDevice]) {
-    await expect.poll(() => shownTitles(device)).toEqual([expect.stringMatching(/above 1\.5/)]);
-  }
-  await expect(page.getByText(/^Cooling until/)).toBeVisible();
-  await page.evaluate(() => window.shown[0].onclick());
-  await expect(button(page, 'Create alert')).toBeVisible();
+  smtp.refuse(451);
+  await sendPrices(demo, 'ZZA', '106');
+  await expect(button(page, 'Open')).toBeVisible();
+  await expect(tab(secondDevice, 'History · 1 new')).toBeVisible();
+  await button(page, 'Open alerts').tap();
+  await expect(page.getByText('Push not shown · Email sent')).toBeVisible();
+  await button(page, 'Mark all read').tap();
+  await expect(tab(secondDevice, 'History')).toBeVisible();
+});
+
+test('offline, a toggle shows as pending and a new rule is kept as a draft', async ({
+  page,
+  context,
+}) => {
+  await saveLevel(page, '105');
+  await startLevel(page, '110');
+  await context.setOffline(true);
+  await expect(page.getByText(/^Offline/).last()).toBeVisible();
+  await button(page, 'Save alert').tap();
+  await expect(page.getByText(/needs a connection\. Your draft is kept/)).toBeVisible();
   await button(page, 'Back').tap();
-  await tab(page, 'History').tap();
-  await expect(page.getByText('Push shown · Email sent')).toHaveCount(1);
-  expect(await shownTitles(page)).toHaveLength(1);
+  await page.getByRole('switch').tap();
+  await expect(page.getByText('Pending · not sent yet')).toBeVisible();
+
+  await context.setOffline(false);
+  await expect(page.getByText('Off', { exact: true }).first()).toBeVisible();
+  await page.reload();
+  await openEditor(page);
+  await expect(page.getByLabel('Threshold')).toHaveValue('110');
+  await button(page, 'Save alert').tap();
+  await expect(page.getByText('2 of 100 alerts')).toBeVisible();
+});
+
+test('a news rule previews its matches, and its fire opens the story', async ({ page, demo }) => {
+  await sendStory(demo, 'Zeppelin orders climb');
+  await openEditor(page);
+  await choose(page, 'News');
+  await button(page, 'Save alert').tap();
+  await expect(page.getByText(/^Add a keyword/)).toBeVisible();
+  await page.getByLabel('Keywords').fill('zeppelin, airship');
+  await expect(page.getByText(/^Matches 1 of the last/)).toBeVisible();
+  await expect(page.getByText('Zeppelin orders climb')).toBeVisible();
+  await button(page, 'Save alert').tap();
+  await expect(page.getByText('Armed', { exact: true }).first()).toBeVisible();
+
+  await sendStory(demo, 'Airship maker names a chief');
+  await sendStory(demo, 'Airship hangar opens');
+  await expect(page.getByText(/1 more to follow/)).toBeVisible();
+  await tab(page, 'History · 1 new').tap();
+  await page.getByRole('button', { name: /^Airship maker/ }).tap();
+  await expect(page.getByRole('heading', { name: 'Airship maker names a chief' })).toBeVisible();
+});
+
+test('one rule watches a whole watchlist', async ({ page, request, demo }) => {
+  const put = await anotherDevice(request, demo);
+  await put('/watchlists', { name: 'Makers', items: [{ ric: 'ZZA', position: 0 }] });
+  await expect(page.getByText('Zed Works')).toBeVisible();
+  await openEditor(page);
+  await choose(page, '% move');
+  await choose(page, 'A whole watchlist');
+  await button(page, '5%').tap();
+  await button(page, 'Save alert').tap();
+  await expect(page.getByText('Armed · following 1 in the list')).toBeVisible();
+  await sendPrices(demo, 'ZZA', '94');
+  await tab(page, 'History · 1 new').tap();
+  await expect(page.getByRole('button', { name: /^ZZA −6\.00% on the day/ })).toBeVisible();
+});
+
+test('at 100 rules the editor says so before anything is typed', async ({
+  page,
+  request,
+  demo,
+}) => {
+  const put = await anotherDevice(request, demo);
+  for (let count = 1; count < 100; count++) await put('/alerts/rules', LEVEL);
+  await put('/alerts/rules', { ...LEVEL, threshold: '200' });
+  await button(page, 'Open alerts').tap();
+  await expect(page.getByText('ZZA above 200.00')).toBeVisible();
+  await button(page, 'New alert').tap();
+  await expect(page.getByText(/up to 100 alerts/)).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { ALERT_RULES } from '@fmd/core/alerts/rules.js';
 import { SECOND } from '@fmd/core/time.js';
 import { useEffect } from 'react';
 import { navigationRef } from '../layout/Navigator';
@@ -7,7 +8,7 @@ import { readPushPermission } from '../store/pushPermission';
 import { showToast } from '../store/toasts';
 import { useUnread } from '../store/unread';
 import { stream } from '../ws/stream';
-import { openFire, refreshAlerts, useAlertStatus } from './useAlerts';
+import { openFire, refreshAlerts, refreshAlertStatus, useAlertStatus } from './useAlerts';
 import { useForeground } from './useForeground';
 
 const open = (fire) => openFire(navigationRef.navigate, fire);
@@ -49,9 +50,10 @@ function useCollection() {
       () => clearInterval(timer),
       stream.on('ready', catchUp),
       stream.on('alerts', catchUp),
+      stream.on('record', ({ kind }) => kind === ALERT_RULES.name && refreshAlertStatus()),
       PushGateway.onMessage((fire, shown) => {
         const action = { label: 'Open', onPress: () => open(fire) };
-        if (!shown) showToast(fire.payload.title, { action });
+        if (!shown) showToast(fire.payload.title, { action, key: fire.id });
       }),
     ];
     return () => stops.forEach((stop) => stop());
@@ -66,6 +68,6 @@ export function useAlertDelivery() {
   useTaps();
   useEffect(() => useUnread.setState({ Alerts: unread }), [unread]);
   useEffect(() => {
-    if (foreground) readPushPermission();
+    if (foreground) readPushPermission().catch(() => {});
   }, [foreground]);
 }

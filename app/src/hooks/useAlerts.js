@@ -3,6 +3,7 @@ import { SECOND } from '@fmd/core/time.js';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { api } from '../api/client';
 import { queryClient } from '../api/queryClient';
+import { askPushPermission } from '../store/pushPermission';
 import { recordActions, useRecords } from './useRecords';
 
 const TYPING_PAUSE = 300;
@@ -10,7 +11,17 @@ const TYPING_PAUSE = 300;
 export const useRules = () => useRecords(ALERT_RULES);
 export const ruleActions = recordActions(ALERT_RULES);
 
+/** Creates a rule, or with an `id` changes one. The first push rule asks for permission. */
+export function saveRule(id, fields) {
+  // Asked before any wait, since a browser allows the question only during the tap.
+  if (fields.channels.includes('push')) askPushPermission().catch(() => {});
+  return id ? ruleActions.update(id, fields) : ruleActions.create(fields);
+}
+
 export const refreshAlerts = () => queryClient.invalidateQueries({ queryKey: ['alerts'] });
+
+export const refreshAlertStatus = () =>
+  queryClient.invalidateQueries({ queryKey: ['alerts', 'status'] });
 
 /** `{ unread, emailAvailable, states }` */
 export const useAlertStatus = () =>
@@ -39,11 +50,12 @@ export async function markRead(from, to = from) {
 
 export const sendTestAlert = () => api.post('/alerts/test', {});
 
-/** Opens what a fire is about, and marks it read. Offline it stays unread. */
-export function openFire(navigate, { seq, payload: { ric, storyId } }) {
-  markRead(seq).catch(() => {});
+/** Opens what a fire is about, or else History, and marks it read. Offline it stays unread. */
+export function openFire(navigate, { seq, read, payload: { ric, storyId } }) {
+  if (seq && !read) markRead(seq).catch(() => {});
   if (storyId) navigate('Story', { id: storyId });
   else if (ric) navigate('Instrument', { ric });
+  else navigate('Tabs', { screen: 'Alerts', params: { view: 'history' } }, { pop: true });
 }
 
 export const useCompanyName = (id) =>
@@ -55,11 +67,11 @@ export const useCompanyName = (id) =>
     meta: { persist: true },
   }).data;
 
-/** The recent stories that a news rule would have matched. */
+/** The query of recent stories that a news rule would have matched; null while it is invalid. */
 export function useStoryPreview({ keywords, companyId, topics, watchlistId }) {
   const rule = { kind: 'news', keywords, companyId, topics, watchlistId };
   const enabled = ruleSchema.isValidSync(rule);
-  const { data } = useQuery({
+  const query = useQuery({
     queryKey: ['storyPreview', rule],
     async queryFn({ signal }) {
       // The next keystroke cancels this query during the pause.
@@ -67,7 +79,8 @@ export function useStoryPreview({ keywords, companyId, topics, watchlistId }) {
       return api.post('/alerts/preview', rule, { signal });
     },
     placeholderData: keepPreviousData,
+    staleTime: 0,
     enabled,
   });
-  return enabled ? data : null;
+  return enabled ? query : null;
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Avatar } from '../components/more/Avatar';
 import { Text, Touchable } from '../components/primitives';
 import { useSession } from '../store/session';
+import { useUnread } from '../store/unread';
 import { createStyles, radius, space, TOUCH, useTheme } from '../theme';
 import { HeaderBar } from './HeaderBar';
 import { UnreadCount } from './UnreadCount';
@@ -34,7 +35,7 @@ export function TabScreen({ centre, children }) {
         )}
         <Touchable
           aria-label="Open alerts"
-          onPress={() => navigate('Alerts')}
+          onPress={() => navigate('Alerts', useUnread.getState().Alerts ? { view: 'history' } : {})}
           style={styles.target}
         >
           <View style={styles.disc}>

@@ -1,16 +1,16 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { FireHistory } from '../components/alerts/FireHistory';
-import { PermissionBanner } from '../components/alerts/PermissionBanner';
 import { RuleList } from '../components/alerts/RuleList';
 import { IconButton, Pills } from '../components/primitives';
 import { useAlertStatus } from '../hooks/useAlerts';
 import { TabScreen } from '../layout/TabScreen';
-import { space } from '../theme';
+import { createStyles, READING_WIDTH, space } from '../theme';
 
-export function AlertsScreen({ navigation }) {
-  const [view, setView] = useState('rules');
+/** Takes `{ view }`: 'rules' or 'history'. */
+export function AlertsScreen({ navigation, route }) {
+  const styles = useStyles();
+  const view = route.params?.view ?? 'rules';
   const unread = useAlertStatus().data?.unread;
   const views = [
     { value: 'rules', label: 'Rules' },
@@ -19,23 +19,33 @@ export function AlertsScreen({ navigation }) {
 
   return (
     <TabScreen>
-      <View style={styles.bar}>
-        <View style={styles.views}>
-          <Pills label="Alerts view" options={views} value={view} onChange={setView} />
+      <View style={styles.page}>
+        <View style={styles.column}>
+          <View style={styles.bar}>
+            <View style={styles.views}>
+              <Pills
+                label="Alerts view"
+                options={views}
+                value={view}
+                onChange={(chosen) => navigation.setParams({ view: chosen })}
+              />
+            </View>
+            <IconButton
+              label="New alert"
+              icon={Plus}
+              onPress={() => navigation.navigate('AlertEditor')}
+            />
+          </View>
+          {view === 'rules' ? <RuleList /> : <FireHistory />}
         </View>
-        <IconButton
-          label="New alert"
-          icon={Plus}
-          onPress={() => navigation.navigate('AlertEditor')}
-        />
       </View>
-      <PermissionBanner />
-      {view === 'rules' ? <RuleList /> : <FireHistory />}
     </TabScreen>
   );
 }
 
-const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', paddingTop: space.xs, paddingRight: space.sm },
+const useStyles = createStyles(({ colors }) => ({
+  page: { flex: 1, alignItems: 'center', backgroundColor: colors.chrome },
+  column: { flex: 1, width: '100%', maxWidth: READING_WIDTH },
+  bar: { flexDirection: 'row', alignItems: 'center', paddingRight: space.sm },
   views: { flex: 1 },
-});
+}));

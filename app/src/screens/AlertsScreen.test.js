@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import notifee from 'react-native-notify-kit';
 import { usePushPermission } from '../store/pushPermission';
 import { closeSync, openSync } from '../store/sync';
 import { answer, renderScreen } from '../testing/render';
@@ -23,12 +24,15 @@ const FIRE = {
   read: false,
   delivery: { push: 'waiting', email: 'retrying' },
 };
-const SLOW = { timeout: 30_000 };
 
 async function open(Screen, params) {
   const calls = answer({
     'GET /sync': { records: { rules: [RULE] } },
-    'GET /alerts/status': { unread: 1, emailAvailable: false, states: { r1: { crossed: true } } },
+    'GET /alerts/status': {
+      unread: 1,
+      emailAvailable: false,
+      states: { r1: { version: 1, crossed: true } },
+    },
     'GET /alerts/fires': { fires: [FIRE], hasMore: false },
     'GET /quotes': { quotes: [], errors: [] },
     'GET /instruments': { instruments: [], errors: [] },
@@ -43,10 +47,10 @@ afterEach(() => act(closeSync));
 test('rules say where they stand, history says how each was delivered, and denial shows a banner', async () => {
   usePushPermission.setState({ permission: 'denied' });
   await open(AlertsScreen);
-  expect(await screen.findByText('Waiting to cross back', {}, SLOW)).toBeTruthy();
+  expect(await screen.findAllByText('Waiting to cross back')).toBeTruthy();
   expect(screen.getByText(/Notifications are off/)).toBeTruthy();
-  fireEvent.press(await screen.findByText('History · 1 new', {}, SLOW));
-  expect(await screen.findByText('Push not shown · Email retrying', {}, SLOW)).toBeTruthy();
+  fireEvent.press(await screen.findByText('History · 1 new'));
+  expect(await screen.findByText('Push not shown · Email retrying')).toBeTruthy();
 });
 
 test('check 7: "above 0" shows an error and saves nothing', async () => {
@@ -56,6 +60,16 @@ test('check 7: "above 0" shows an error and saves nothing', async () => {
   await waitFor(() => {
     expect(screen.getByText('The threshold must be above 0.')).toBeTruthy();
     expect(screen.getByText(/Email is unavailable/)).toBeTruthy();
-  }, SLOW);
+  });
   expect(calls.filter((call) => call.startsWith('PUT'))).toEqual([]);
+  expect(notifee.requestPermission).not.toHaveBeenCalled();
+});
+
+test('saving a push rule asks for permission, and the editor says what a closed app gets', async () => {
+  const calls = await open(AlertEditorScreen, { ric: 'AAA' });
+  expect(screen.getByText(/only when the phone allows a background check/)).toBeTruthy();
+  fireEvent.changeText(screen.getByLabelText('Threshold'), '0,75');
+  fireEvent.press(screen.getByLabelText('Save alert'));
+  await waitFor(() => expect(calls).toContainEqual(expect.stringMatching(/^PUT \/alerts/)));
+  expect(notifee.requestPermission).toHaveBeenCalledTimes(1);
 });

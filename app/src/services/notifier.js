@@ -3,35 +3,55 @@ import * as TaskManager from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
 import notifee, {
   AndroidImportance,
+  AndroidStyle,
   AuthorizationStatus,
   EventType,
 } from 'react-native-notify-kit';
 
 const TASK = 'collect-alerts';
-const CHANNEL = { id: 'alerts', name: 'Alerts', importance: AndroidImportance.HIGH };
+const CHANNEL = {
+  id: 'alerts',
+  name: 'Alerts',
+  importance: AndroidImportance.HIGH,
+  sound: 'default',
+};
+const HTML = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '\n': '<br>' };
 
-function toPermission({ authorizationStatus }) {
+// Android reads a notification's text as HTML, and headlines come from feeds.
+const literal = (text) =>
+  Platform.OS === 'android' ? text.replace(/[&<>\n]/g, (mark) => HTML[mark]) : text;
+
+/** On Android the channel can be blocked while the app is allowed, and showing then fails silently. */
+async function toPermission({ authorizationStatus }) {
   if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undetermined';
-  return authorizationStatus === AuthorizationStatus.DENIED ? 'denied' : 'granted';
+  const denied = authorizationStatus === AuthorizationStatus.DENIED;
+  return denied || (await notifee.isChannelBlocked(CHANNEL.id)) ? 'denied' : 'granted';
 }
 
 /** The system's local notifications. */
 export const notifier = {
   platform: Platform.OS,
   closedNote:
-    'While the app is closed, push arrives only when the phone allows a background check. Email does not wait.',
+    'While the app is closed, it arrives only when the phone allows a background check. Email does not wait.',
   permission: async () => toPermission(await notifee.getNotificationSettings()),
   ask: async () => toPermission(await notifee.requestPermission()),
   openSettings: () => Linking.openSettings(),
 
-  async show({ id, title, body, at, data }) {
+  async show({ id, title, body, at, target }) {
     const channelId = await notifee.createChannel(CHANNEL);
     await notifee.displayNotification({
       id,
-      title,
-      body,
-      data: { target: JSON.stringify(data) },
-      android: { channelId, timestamp: at, showTimestamp: true, pressAction: { id: 'default' } },
+      title: literal(title),
+      body: literal(body),
+      data: { target },
+      android: {
+        channelId,
+        smallIcon: 'notification',
+        timestamp: at,
+        showTimestamp: true,
+        style: { type: AndroidStyle.BIGTEXT, text: literal(body) },
+        pressAction: { id: 'default' },
+      },
       ios: { sound: 'default' },
     });
   },
@@ -40,7 +60,7 @@ export const notifier = {
   listen({ onTap, onCheck }) {
     function tapped(notification) {
       const target = notification?.data?.target;
-      return target && onTap(JSON.parse(target));
+      return target && onTap(target);
     }
     const onEvent = async ({ type, detail }) =>
       type === EventType.PRESS && tapped(detail.notification);

@@ -1,44 +1,90 @@
 import { MINUTE } from '@fmd/core/time.js';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { format } from 'date-fns';
 import { api } from '../api/client';
 import { loadTokens } from '../api/tokens';
 import { onSessionEnd, useSession } from '../store/session';
 import { notifier } from './notifier';
+import { exclusively, storage } from './storage';
 
-const OPENED = 'fmd/opened-alerts';
-const OPENED_KEPT = 20;
+const SHOWN_APART = 5;
+const IDS_KEPT = 100;
 
 let messageHandler = null;
 let openHandler = null;
 let waitingTap = null;
-let collecting = Promise.resolve();
-let tapping = Promise.resolve();
+
+/** Gives `run(work)`, whose runs take turns with each other and with those of other tabs. */
+function takingTurns(name) {
+  let last = Promise.resolve();
+  return (work) => {
+    const run = () => exclusively(name, work);
+    last = last.then(run, run);
+    return last;
+  };
+}
+
+/** The latest ids of something done on this device. Storage that fails must not stop an alert. */
+function recentIds(key) {
+  const read = () =>
+    storage
+      .read([key])
+      .then(([text]) => JSON.parse(text ?? '[]'))
+      .catch(() => []);
+  return {
+    has: async (id) => (await read()).includes(id),
+    add: async (id) =>
+      storage.write(key, JSON.stringify([...(await read()), id].slice(-IDS_KEPT))).catch(() => {}),
+  };
+}
+
+const collecting = takingTurns('fmd/collecting-alerts');
+const tapping = takingTurns('fmd/opening-alerts');
+const shownIds = recentIds('fmd/shown-alerts');
+const openedIds = recentIds('fmd/opened-alerts');
+
+/** After a long absence the older fires become one notification, which opens History. */
+function condense(fires) {
+  if (fires.length <= SHOWN_APART) return fires;
+  const older = fires.slice(0, 1 - SHOWN_APART);
+  const { id, firedAt } = older.at(-1);
+  const body = older.map(({ payload }) => payload.title).join('\n');
+  const summary = { id, firedAt, payload: { title: `${older.length} earlier alerts`, body } };
+  return [summary, ...fires.slice(older.length)];
+}
 
 /** Gives whether the system showed it. */
 async function notify({ id, seq, firedAt, payload }, owner) {
   if ((await notifier.permission()) !== 'granted') return false;
-  const { title, ric, storyId } = payload;
+  const { title, ric, storyId, items } = payload;
   const at = Date.parse(firedAt);
   const late = Date.now() - at > MINUTE;
   const body = late ? `Fired ${format(at, 'd MMM HH:mm')}. ${payload.body}` : payload.body;
-  const data = { id, seq, owner, payload: { ric, storyId } };
-  return notifier.show({ id, title, body, at, data }).then(
+  // A digest opens History, where each of its lines can be followed.
+  const target = JSON.stringify({ id, seq, owner, payload: items ? {} : { ric, storyId } });
+  return notifier.show({ id, title, body, at, target }).then(
     () => true,
     () => false,
   );
 }
 
+/** A fire is remembered before it is confirmed, so that a lost confirmation shows nothing twice. */
+async function showOnce(fire, owner) {
+  if (await shownIds.has(fire.id)) return true;
+  const shown = await notify(fire, owner);
+  if (shown) await shownIds.add(fire.id);
+  messageHandler?.(fire, shown);
+  return shown;
+}
+
 async function showWaiting() {
-  let page;
-  do {
-    page = await api.get('/devices/current/fires');
-    for (const fire of page.fires) {
-      const shown = await notify(fire, page.owner);
-      messageHandler?.(fire, shown);
-      await api.post('/devices/current/delivered', { seq: fire.seq, shown });
+  for (let more = true; more;) {
+    const { fires, owner, hasMore } = await api.get('/devices/current/fires');
+    for (const fire of condense(fires)) {
+      const { seq } = fires.find(({ id }) => id === fire.id);
+      await api.post('/devices/current/delivered', { seq, shown: await showOnce(fire, owner) });
     }
-  } while (page.hasMore);
+    more = hasMore;
+  }
 }
 
 function offerTap() {
@@ -49,12 +95,12 @@ function offerTap() {
 }
 
 /** The system may report one tap twice, or again at the next launch, so opened ids are stored. */
-async function acceptTap(tap) {
-  const opened = JSON.parse(await AsyncStorage.getItem(OPENED)) ?? [];
-  if (opened.includes(tap.id)) return;
+async function acceptTap(target) {
+  const tap = JSON.parse(target);
+  if (await openedIds.has(tap.id)) return;
+  await openedIds.add(tap.id);
   waitingTap = tap;
   offerTap();
-  await AsyncStorage.setItem(OPENED, JSON.stringify([...opened, tap.id].slice(-OPENED_KEPT)));
 }
 
 /** Delivers alerts from the app's own server as system notifications. */
@@ -65,11 +111,8 @@ export const PushGateway = {
     await notifier.startChecks().catch(() => {});
   },
 
-  /** Shows the fires that this device has not had. Runs never overlap, so each shows once. */
-  collect() {
-    collecting = collecting.then(showWaiting, showWaiting);
-    return collecting;
-  },
+  /** Shows the fires that this device has not had. */
+  collect: () => collecting(showWaiting),
 
   /** `handler(fire, shown)`, where `shown` says whether it became a notification. */
   onMessage(handler) {
@@ -86,11 +129,7 @@ export const PushGateway = {
 };
 
 notifier.listen({
-  onTap(tap) {
-    const accept = () => acceptTap(tap);
-    tapping = tapping.then(accept, accept);
-    return tapping;
-  },
+  onTap: (target) => tapping(() => acceptTap(target)),
   async onCheck() {
     if (useSession.getState().status === 'restoring') await loadTokens();
     await PushGateway.collect();

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { notifier } from '../services/notifier';
 
-/** 'granted', 'denied' or 'undetermined'; null until it is read. */
+/** 'granted', 'denied', 'undetermined' or 'unsupported'; null until it is read. */
 export const usePushPermission = create(() => ({ permission: null }));
 
 export async function readPushPermission() {

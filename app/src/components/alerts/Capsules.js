@@ -21,7 +21,7 @@ export function Capsules({ label, options, value, onChange }) {
               key={option.label}
               role={several ? 'checkbox' : 'radio'}
               aria-checked={chosen}
-              onPress={() => onChange(several ? toggled() : option.value)}
+              onPress={() => (several ? onChange(toggled()) : chosen || onChange(option.value))}
               style={styles.target}
             >
               <View style={[styles.capsule, chosen && styles.chosen]}>
@@ -38,8 +38,8 @@ export function Capsules({ label, options, value, onChange }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, marginTop: space.xs },
-  target: { minHeight: TOUCH, maxWidth: '100%', justifyContent: 'center' },
+  options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  target: { minHeight: TOUCH, minWidth: TOUCH, maxWidth: '100%', justifyContent: 'center' },
   capsule: {
     paddingVertical: space.sm,
     paddingHorizontal: space.lg,

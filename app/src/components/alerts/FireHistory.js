@@ -1,94 +1,95 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { format } from 'date-fns';
+import { format, isToday, isYesterday } from 'date-fns';
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import { View } from 'react-native';
-import { markRead, openFire, useAlertStatus, useFires } from '../../hooks/useAlerts';
+import { StyleSheet, View } from 'react-native';
+import { markRead, useAlertStatus, useFires } from '../../hooks/useAlerts';
 import { showToast } from '../../store/toasts';
-import { createStyles, radius, space } from '../../theme';
-import { Button, EmptyState, QueryState, Tag, Text, Touchable } from '../primitives';
+import { space, TOUCH } from '../../theme';
+import { Button, EmptyState, QueryState, Text, Touchable } from '../primitives';
+import { CardList } from './CardList';
+import { FireCard } from './FireCard';
 
-const DELIVERY = {
-  waiting: 'not shown',
-  shown: 'shown',
-  muted: 'switched off',
-  queued: 'sending',
-  retrying: 'retrying',
-  sent: 'sent',
-  failed: 'failed',
-  unavailable: 'unavailable',
-};
+function dayOf({ firedAt }) {
+  const at = Date.parse(firedAt);
+  if (isToday(at)) return 'Today';
+  return isYesterday(at) ? 'Yesterday' : format(at, 'EEEE d MMMM');
+}
 
-const describeDelivery = ({ push, email }) =>
-  [push && `Push ${DELIVERY[push]}`, email && `Email ${DELIVERY[email]}`]
-    .filter(Boolean)
-    .join(' · ') || 'History only';
-
-function FireCard({ fire }) {
-  const styles = useStyles();
-  const { navigate } = useNavigation();
-  const troubled = ['retrying', 'failed'].includes(fire.delivery.email);
+/** Marks only what this device has listed, so that a fire arriving meanwhile stays new. */
+function MarkAllRead({ newest }) {
+  const unread = useAlertStatus().data?.unread;
+  if (!unread) return null;
+  const readAll = () => markRead(0, newest.seq).catch((error) => showToast(error.message));
   return (
-    <Touchable onPress={() => openFire(navigate, fire)} style={styles.card}>
-      <View style={styles.line}>
-        <Text variant="row" tone="title" style={styles.grow}>
-          {fire.payload.title}
-        </Text>
-        {fire.read ? null : <Tag label="New" />}
-      </View>
-      <Text variant="note">{fire.payload.body}</Text>
-      <View style={styles.line}>
-        <Text variant="caption" tone={troubled ? 'danger' : 'muted'} style={styles.grow}>
-          {describeDelivery(fire.delivery)}
-        </Text>
-        <Text variant="caption" tone="muted" tabular>
-          {format(Date.parse(fire.firedAt), 'd MMM HH:mm:ss')}
-        </Text>
-      </View>
+    <Touchable onPress={readAll} style={styles.target}>
+      <Text variant="row" tone="title">
+        Mark all read
+      </Text>
     </Touchable>
   );
 }
 
-export function FireHistory() {
-  const styles = useStyles();
-  const query = useFires();
-  const unread = useAlertStatus().data?.unread;
-
-  function list(fires) {
-    if (fires.length === 0) {
-      const note = 'Every alert that fires is kept here, with its price or headline.';
-      return <EmptyState icon={BellRing} title="Nothing has fired yet" note={note} />;
-    }
-    const readAll = () => markRead(0, fires[0].seq).catch((error) => showToast(error.message));
+function Fires({ fires, query }) {
+  function renderFire({ item, index }) {
+    const day = dayOf(item);
+    const opensDay = index === 0 || day !== dayOf(fires[index - 1]);
     return (
-      <FlashList
-        data={fires}
-        keyExtractor={(fire) => fire.id}
-        renderItem={({ item }) => <FireCard fire={item} />}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.list}
-        onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
-        ListHeaderComponent={
-          unread ? (
-            <Button kind="secondary" label="Mark all read" onPress={readAll} style={styles.all} />
-          ) : null
-        }
-      />
+      <>
+        {opensDay ? (
+          <View style={styles.day}>
+            <Text role="heading" variant="row" tone="muted" style={styles.dayName}>
+              {day}
+            </Text>
+            {index === 0 ? <MarkAllRead newest={item} /> : null}
+          </View>
+        ) : null}
+        <FireCard fire={item} />
+      </>
     );
   }
-  return <QueryState query={query}>{list}</QueryState>;
+  const loadOlder = () => query.hasNextPage && !query.isFetching && query.fetchNextPage();
+  return (
+    <CardList
+      data={fires}
+      renderItem={renderFire}
+      onEndReached={loadOlder}
+      ListFooterComponent={
+        query.hasNextPage ? (
+          <Button label="Show older" busy={query.isFetchingNextPage} onPress={loadOlder} />
+        ) : null
+      }
+    />
+  );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  list: { padding: space.lg },
-  all: { marginBottom: space.md },
-  card: {
-    gap: space.xs,
-    marginBottom: space.md,
-    padding: 14,
-    borderRadius: radius.row,
-    backgroundColor: colors.panel,
+export function FireHistory() {
+  const { navigate } = useNavigation();
+  const query = useFires();
+  return (
+    <QueryState query={query}>
+      {(fires) =>
+        fires.length > 0 ? (
+          <Fires fires={fires} query={query} />
+        ) : (
+          <EmptyState
+            icon={BellRing}
+            title="Nothing has fired yet"
+            note="Alerts that fire are kept here for 90 days, with their price or headline."
+            action={{ label: 'Create an alert', onPress: () => navigate('AlertEditor') }}
+          />
+        )
+      }
+    </QueryState>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: {
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
   },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  grow: { flex: 1 },
-}));
+  dayName: { flex: 1 },
+  target: { minHeight: TOUCH, justifyContent: 'center', paddingLeft: space.md },
+});

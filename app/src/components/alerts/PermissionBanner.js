@@ -1,28 +1,48 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
 import { View } from 'react-native';
 import { useRules } from '../../hooks/useAlerts';
+import { useSettings } from '../../hooks/useSettings';
 import { notifier } from '../../services/notifier';
 import { askPushPermission, usePushPermission } from '../../store/pushPermission';
-import { createStyles, radius, space } from '../../theme';
-import { Button, Text } from '../primitives';
+import { createStyles, radius, space, TOUCH, useTheme } from '../../theme';
+import { Text, Touchable } from '../primitives';
+
+const REMEDIES = {
+  denied: ' Allow them in your browser’s site settings.',
+  unsupported: ' This browser cannot show them.',
+};
 
 /** Shown while a push rule is on and this device may not show notifications. */
 export function PermissionBanner() {
   const styles = useStyles();
+  const { colors } = useTheme();
   const permission = usePushPermission((state) => state.permission);
+  const { notifyPush } = useSettings();
   const wanted = useRules().records.some((rule) => rule.enabled && rule.channels.includes('push'));
-  if (!wanted || !permission || permission === 'granted') return null;
+  if (!wanted || !notifyPush || !permission || permission === 'granted') return null;
 
-  const canAct = permission === 'undetermined' || Boolean(notifier.openSettings);
-  async function allow() {
-    if ((await askPushPermission()) === 'denied') await notifier.openSettings?.();
-  }
+  const action =
+    permission === 'undetermined'
+      ? { label: 'Turn on notifications', onPress: askPushPermission }
+      : notifier.openSettings && { label: 'Open settings', onPress: notifier.openSettings };
   return (
     <View role="status" style={styles.banner}>
-      <Text variant="note" tone="delayed" style={styles.words}>
-        Notifications are off on this device. Alerts still reach History, and email if chosen.
-        {canAct ? '' : ' Allow notifications in your browser’s site settings.'}
-      </Text>
-      {canAct ? <Button label="Turn on" onPress={allow} /> : null}
+      <BellOff size={20} color={colors.delayed} />
+      <View style={styles.words}>
+        <Text variant="row" tone="delayed">
+          Notifications are off on this device
+        </Text>
+        <Text variant="note" tone="delayed">
+          Alerts still reach History, and email if chosen.{action ? '' : REMEDIES[permission]}
+        </Text>
+        {action ? (
+          <Touchable onPress={() => action.onPress()} style={styles.action}>
+            <Text variant="row" tone="title">
+              {action.label}
+            </Text>
+          </Touchable>
+        ) : null}
+      </View>
     </View>
   );
 }
@@ -30,13 +50,12 @@ export function PermissionBanner() {
 const useStyles = createStyles(({ colors }) => ({
   banner: {
     flexDirection: 'row',
-    alignItems: 'center',
     gap: space.md,
-    marginHorizontal: space.lg,
-    marginTop: space.sm,
+    marginBottom: space.md,
     padding: space.md,
     borderRadius: radius.row,
     backgroundColor: colors.delayedTint,
   },
-  words: { flex: 1 },
+  words: { flex: 1, gap: 2 },
+  action: { minHeight: TOUCH, marginBottom: -space.md, justifyContent: 'center' },
 }));

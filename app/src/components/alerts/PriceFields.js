@@ -1,80 +1,71 @@
-import { holdsFor } from '@fmd/core/alerts/conditions.js';
-import { describeDistance } from '@fmd/core/alerts/standing.js';
-import { parseTypedDecimal } from '@fmd/core/decimal.js';
-import { formatPercent, formatPrice } from '@fmd/core/prices/format.js';
-import { View } from 'react-native';
+import { useState } from 'react';
 import { useInstrument } from '../../hooks/useInstruments';
-import { useQuote, useWatchQuotes } from '../../hooks/useQuotes';
-import { Field, RuledRow, Text } from '../primitives';
-import { QuoteBadge } from '../quotes/QuoteBadge';
+import { useWatchlists } from '../../hooks/useWatchlists';
 import { Capsules } from './Capsules';
 import { InstrumentChoice, WatchlistChoice } from './SubjectChoices';
+import { ThresholdField } from './ThresholdField';
 
 const CONDITIONS = [
   { value: 'above', label: 'Above' },
   { value: 'below', label: 'Below' },
   { value: 'pct_move', label: '% move' },
 ];
+const SCOPES = [
+  { value: 'instrument', label: 'One instrument' },
+  { value: 'watchlist', label: 'A whole watchlist' },
+];
 
-function PriceNow({ rule }) {
-  const { ric } = rule;
-  const instrument = useInstrument(ric);
-  useWatchQuotes([ric]);
-  const quote = useQuote(ric);
-  const typed = { ...rule, threshold: parseTypedDecimal(rule.threshold) };
-  const comparable = Boolean(quote) && Number(typed.threshold) > 0;
+export function PriceFields({ control, rule, errors, change }) {
+  const instrument = useInstrument(rule.ric);
+  const { lists } = useWatchlists();
+  const [setAside, putAside] = useState(null);
   const moving = rule.condition === 'pct_move';
-  return (
-    <View>
-      <RuledRow
-        label={moving ? 'Move today' : 'Last price'}
-        note={comparable ? describeDistance(typed, quote) : null}
-        value={moving ? formatPercent(quote?.pctChange) : formatPrice(quote?.last, instrument)}
-        last
-      >
-        <QuoteBadge ric={ric} />
-      </RuledRow>
-      {comparable && holdsFor(typed, quote) ? (
-        <Text role="status" variant="note" tone="delayed">
-          This is already true, so the next price will fire it.
-        </Text>
-      ) : null}
-    </View>
-  );
-}
+  const ofInstrument = { ric: rule.ric ?? setAside, watchlistId: null };
 
-export function PriceFields({ rule, errors, change }) {
-  const moving = rule.condition === 'pct_move';
+  function changeScope(scope) {
+    if (scope === 'instrument') return change(ofInstrument);
+    putAside(rule.ric);
+    return change({ ric: null, watchlistId: lists[0].id });
+  }
+  function changeCondition(condition) {
+    // A price is no percentage, nor the other way round.
+    const otherUnit = moving !== (condition === 'pct_move');
+    change({ condition, ...(otherUnit && { ...ofInstrument, threshold: '' }) });
+  }
+
   return (
     <>
-      <InstrumentChoice
-        label="Instrument"
-        value={rule.ric}
-        error={errors.ric?.message}
-        onPick={({ ric }) => change({ ric, watchlistId: null })}
-      />
       <Capsules
         label="Condition"
         options={CONDITIONS}
         value={rule.condition}
-        onChange={(condition) => change({ condition, watchlistId: null })}
+        onChange={changeCondition}
       />
-      {moving ? (
-        <WatchlistChoice
-          label="Or anything in a watchlist"
-          value={rule.watchlistId}
-          onChange={(watchlistId) => change({ watchlistId, ric: watchlistId ? null : rule.ric })}
+      {moving && (lists.length > 0 || rule.watchlistId) ? (
+        <Capsules
+          label="Applies to"
+          options={SCOPES}
+          value={rule.watchlistId ? 'watchlist' : 'instrument'}
+          onChange={changeScope}
         />
       ) : null}
-      <Field
-        label={moving ? 'Threshold, in % either way' : 'Threshold'}
-        inputMode="decimal"
-        maxLength={37}
-        value={rule.threshold ?? ''}
-        onChangeText={(threshold) => change({ threshold })}
-        error={errors.threshold?.message}
+      {rule.watchlistId ? (
+        <WatchlistChoice id={rule.watchlistId} onPick={(watchlistId) => change({ watchlistId })} />
+      ) : (
+        <InstrumentChoice
+          label="Instrument"
+          value={rule.ric}
+          detail={instrument?.name}
+          error={errors.ric?.message}
+          onPick={({ ric }) => change({ ric })}
+        />
+      )}
+      <ThresholdField
+        control={control}
+        rule={rule}
+        instrument={instrument}
+        onChange={(threshold) => change({ threshold })}
       />
-      {rule.ric ? <PriceNow rule={rule} /> : null}
     </>
   );
 }

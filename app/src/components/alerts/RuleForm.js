@@ -1,21 +1,35 @@
 import { ruleSchema } from '@fmd/core/alerts/rules.js';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { useAlertStatus } from '../../hooks/useAlerts';
-import { notifier } from '../../services/notifier';
-import { Button, Panel, RuledRow, Text } from '../primitives';
+import { Page } from '../../layout/StackScreen';
+import { createStyles, READING_WIDTH, radius, space } from '../../theme';
+import { Button, FieldError, Text } from '../primitives';
 import { Capsules } from './Capsules';
+import { DeliveryFields } from './DeliveryFields';
 import { NewsFields } from './NewsFields';
 import { PriceFields } from './PriceFields';
-import { Toggle } from './Toggle';
 
 const KINDS = [
   { value: 'price', label: 'Price' },
   { value: 'news', label: 'News' },
 ];
 
-/** `onSave(rule)` may reject with a message fit to show. `onDraft` gets each change. */
-export function RuleForm({ initial, onDraft, onSave }) {
+function describePace({ kind, condition, watchlistId }) {
+  if (kind === 'news')
+    return 'After a story, further matches arrive as one digest 15 minutes later.';
+  if (watchlistId) {
+    return 'Follows the list as it changes. After a move, further ones arrive as one digest 15 minutes later.';
+  }
+  return condition === 'pct_move'
+    ? 'Measured from the previous close. Fires once a day in each direction.'
+    : 'Fires on crossing the level, at most once in 15 minutes.';
+}
+
+/** `onChange` gets the values as typed. `onSave(rule)` may reject with a message fit to show. */
+export function RuleForm({ initial, saveLabel, onChange, onSave, children }) {
+  const styles = useStyles();
   const { control, formState, getValues, handleSubmit, setError, setValue, trigger } = useForm({
     defaultValues: initial,
     resolver: yupResolver(ruleSchema),
@@ -27,50 +41,57 @@ export function RuleForm({ initial, onDraft, onSave }) {
 
   function change(fields) {
     for (const [name, value] of Object.entries(fields)) setValue(name, value);
-    onDraft?.({ ...getValues() });
+    onChange({ ...getValues() });
     if (isSubmitted) trigger();
   }
-  const changeKind = (kind) =>
-    kind !== rule.kind && change({ kind, watchlistId: null, condition: rule.condition ?? 'above' });
-  const channel = (name, label, available = true) => (
-    <Toggle
-      label={label}
-      disabled={!available}
-      value={available && rule.channels.includes(name)}
-      onChange={(on) =>
-        change({
-          channels: on ? [...rule.channels, name] : rule.channels.filter((held) => held !== name),
-        })
-      }
-    />
-  );
-  const save = (values) => {
+  function changeKind(kind) {
+    // The keywords are about to be hidden, and with them any error that they have.
+    const keywords = ruleSchema.fields.keywords.isValidSync(rule.keywords) ? rule.keywords : [];
+    change({ kind, keywords, watchlistId: null, condition: rule.condition ?? 'above' });
+  }
+  function save(values) {
     const channels = values.channels.filter((name) => name !== 'email' || emailAvailable);
     return onSave({ ...values, channels }).catch(({ message }) => setError('root', { message }));
-  };
+  }
 
   return (
     <>
-      <Capsules label="Type" options={KINDS} value={rule.kind} onChange={changeKind} />
-      <Fields rule={rule} errors={errors} change={change} />
-      <Panel title="Delivery">
-        <RuledRow label="Push" note={notifier.closedNote}>
-          {channel('push', 'Push')}
-        </RuledRow>
-        <RuledRow
-          label="Email"
-          note={emailAvailable ? null : 'Email is unavailable. Ask your administrator.'}
-          last
-        >
-          {channel('email', 'Email', emailAvailable)}
-        </RuledRow>
-      </Panel>
-      {errors.root ? (
-        <Text role="alert" variant="note" tone="danger">
-          {errors.root.message}
+      <Page>
+        {children}
+        <Capsules label="Type" options={KINDS} value={rule.kind} onChange={changeKind} />
+        <Fields control={control} rule={rule} errors={errors} change={change} />
+        <DeliveryFields
+          channels={rule.channels}
+          emailAvailable={emailAvailable}
+          onChange={(channels) => change({ channels })}
+        />
+        <Text variant="note" tone="muted">
+          {describePace(rule)} History gets every alert.
         </Text>
-      ) : null}
-      <Button label="Save alert" busy={isSubmitting} onPress={handleSubmit(save)} />
+      </Page>
+      <View style={styles.foot}>
+        <View style={styles.column}>
+          <FieldError message={errors.root?.message} />
+          <Button
+            label={saveLabel}
+            busy={isSubmitting}
+            onPress={handleSubmit(save)}
+            style={styles.save}
+          />
+        </View>
+      </View>
     </>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  foot: { alignItems: 'center', borderTopWidth: 1, borderColor: colors.line },
+  column: {
+    width: '100%',
+    maxWidth: READING_WIDTH,
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  save: { borderRadius: radius.row },
+}));

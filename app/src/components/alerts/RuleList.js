@@ -1,20 +1,21 @@
+import { MAX_RULES } from '@fmd/core/alerts/rules.js';
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAlertStatus, useRules } from '../../hooks/useAlerts';
 import { useInstruments } from '../../hooks/useInstruments';
 import { useWatchQuotes } from '../../hooks/useQuotes';
 import { useWatchlists } from '../../hooks/useWatchlists';
-import { Page } from '../../layout/StackScreen';
 import { space } from '../../theme';
-import { EmptyState, ErrorState, Loading } from '../primitives';
+import { EmptyState, ErrorState, Loading, Text } from '../primitives';
+import { CardList } from './CardList';
 import { RuleRow } from './RuleRow';
 
 export function RuleList() {
   const { navigate } = useNavigation();
   const { records: rules, isLoading, error, refetch } = useRules();
   const { lists } = useWatchlists();
-  const status = useAlertStatus();
+  const states = useAlertStatus().data?.states;
   const rics = rules.flatMap((rule) => rule.ric ?? []);
   const instruments = useInstruments(rics);
   useWatchQuotes(rics);
@@ -32,21 +33,23 @@ export function RuleList() {
     );
   }
   return (
-    <Page>
-      <View style={styles.rows}>
-        {rules.map((rule) => (
-          <RuleRow
-            key={rule.id}
-            rule={rule}
-            instrument={instruments[rule.ric]}
-            list={lists.find((list) => list.id === rule.watchlistId)}
-            state={status.data?.states[rule.id]}
-            now={status.dataUpdatedAt}
-          />
-        ))}
-      </View>
-    </Page>
+    <CardList
+      data={[...rules].reverse()}
+      renderItem={({ item: rule }) => (
+        <RuleRow
+          rule={rule}
+          instrument={instruments[rule.ric]}
+          list={lists.find((list) => list.id === rule.watchlistId)}
+          state={states?.[rule.id]}
+        />
+      )}
+      ListFooterComponent={
+        <Text variant="note" tone="muted" tabular style={styles.count}>
+          {rules.length} of {MAX_RULES} alerts
+        </Text>
+      }
+    />
   );
 }
 
-const styles = StyleSheet.create({ rows: { gap: space.sm } });
+const styles = StyleSheet.create({ count: { paddingVertical: space.sm, textAlign: 'center' } });

@@ -1,4 +1,3 @@
-import { describeStanding } from '@fmd/core/alerts/standing.js';
 import { describeRule } from '@fmd/core/alerts/wording.js';
 import { useNavigation } from '@react-navigation/native';
 import Activity from 'lucide-react-native/icons/activity';
@@ -7,23 +6,27 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { View } from 'react-native';
 import { ruleActions, useCompanyName } from '../../hooks/useAlerts';
-import { useQuote } from '../../hooks/useQuotes';
 import { showToast } from '../../store/toasts';
 import { createStyles, radius, space, TOUCH, useTheme } from '../../theme';
 import { Text, Touchable } from '../primitives';
+import { RuleStanding } from './RuleStanding';
 import { Toggle } from './Toggle';
 
 const ICONS = { above: TrendingUp, below: TrendingDown, pct_move: Activity };
+const CHANNELS = {
+  '': 'History only',
+  push: 'Push',
+  email: 'Email',
+  'push,email': 'Push and email',
+};
 
-export function RuleRow({ rule, instrument, list, state, now }) {
+export function RuleRow({ rule, instrument, list, state }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { navigate } = useNavigation();
-  const quote = useQuote(rule.ric);
   const Icon = ICONS[rule.condition] ?? Newspaper;
   const companyName = useCompanyName(rule.companyId);
   const title = describeRule(rule, { instrument, companyName, listName: list?.name });
-  const listMissing = Boolean(rule.watchlistId) && !list;
   const toggle = (enabled) =>
     ruleActions.update(rule.id, { enabled }).catch((error) => showToast(error.message));
 
@@ -34,11 +37,12 @@ export function RuleRow({ rule, instrument, list, state, now }) {
           <Icon size={20} color={rule.enabled ? colors.title : colors.muted} />
         </View>
         <View style={styles.words}>
-          <Text variant="row" tone={rule.enabled ? 'title' : 'muted'} numberOfLines={2}>
+          <Text variant="row" tone={rule.enabled ? 'title' : 'muted'} numberOfLines={3} tabular>
             {title}
           </Text>
-          <Text variant="note" tone={rule.unsent ? 'delayed' : 'muted'} tabular>
-            {describeStanding(rule, { state, quote, now, listMissing })}
+          <RuleStanding rule={rule} instrument={instrument} list={list} state={state} />
+          <Text variant="caption" tone="muted" numberOfLines={1}>
+            {[CHANNELS[rule.channels.join()], instrument?.name].filter(Boolean).join(' · ')}
           </Text>
         </View>
       </Touchable>
@@ -52,9 +56,10 @@ const useStyles = createStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
+    marginBottom: space.sm,
     padding: space.md,
     borderRadius: radius.row,
-    backgroundColor: colors.panel,
+    backgroundColor: colors.card,
   },
   main: { flex: 1, minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: space.md },
   disc: {

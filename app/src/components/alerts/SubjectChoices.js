@@ -1,72 +1,118 @@
+import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useWatchlists } from '../../hooks/useWatchlists';
-import { createStyles, radius, space, TOUCH, useTheme } from '../../theme';
-import { IconButton, Text, Touchable } from '../primitives';
+import { createStyles, radius, space, useTheme } from '../../theme';
+import { FieldError, IconButton, RuledRow, Sheet, Text, Touchable } from '../primitives';
 import { InstrumentPicker } from '../search/InstrumentPicker';
-import { Capsules } from './Capsules';
 
-/** Looks like a field, and opens the instrument search. */
-export function InstrumentChoice({ label, value, error, onPick, onClear }) {
+/** Looks like a field, and opens the picker that `children(close)` gives. */
+function Choice({ label, value, detail, placeholder = 'Choose', error, onClear, children }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const [picking, setPicking] = useState(false);
-  function pick(instrument) {
-    setPicking(false);
-    onPick(instrument);
-  }
+  const clearable = Boolean(value && onClear);
   return (
     <View style={styles.field}>
       <Text variant="row" tone="muted">
         {label}
       </Text>
-      <View style={styles.box}>
+      <View style={[styles.box, error && styles.wrong]}>
         <Touchable
-          aria-label={`${label}: ${value ?? 'Choose'}`}
+          aria-label={`${label}: ${value ?? placeholder}`}
           onPress={() => setPicking(true)}
           style={styles.choice}
         >
           <Text tone={value ? 'text' : 'muted'} numberOfLines={1} style={styles.value}>
-            {value ?? 'Choose'}
+            {value ?? placeholder}
+            {detail ? <Text variant="note" tone="muted">{` · ${detail}`}</Text> : null}
           </Text>
-          <ChevronDown size={18} color={colors.muted} />
+          {clearable ? null : <ChevronDown size={18} color={colors.muted} />}
         </Touchable>
-        {value && onClear ? (
-          <IconButton label={`Clear ${label}`} icon={X} onPress={onClear} />
+        {clearable ? (
+          <IconButton label={`Clear ${label}`} icon={X} size={18} onPress={onClear} />
         ) : null}
       </View>
-      {error ? (
-        <Text role="alert" variant="note" tone="danger">
-          {error}
-        </Text>
-      ) : null}
-      <InstrumentPicker visible={picking} onPick={pick} onClose={() => setPicking(false)} />
+      <FieldError message={error} />
+      {picking ? children(() => setPicking(false)) : null}
     </View>
   );
 }
 
-export function WatchlistChoice(props) {
+export const InstrumentChoice = ({ title, onPick, ...field }) => (
+  <Choice {...field}>
+    {(close) => (
+      <InstrumentPicker
+        visible
+        title={title}
+        onClose={close}
+        onPick={(instrument) => {
+          close();
+          onPick(instrument);
+        }}
+      />
+    )}
+  </Choice>
+);
+
+const sizeOf = ({ items }) => (items.length === 1 ? '1 instrument' : `${items.length} instruments`);
+
+export function WatchlistChoice({ id, onPick, ...field }) {
+  const { colors } = useTheme();
   const { lists } = useWatchlists();
-  if (lists.length === 0) return null;
-  const options = lists.map((list) => ({ value: list.id, label: list.name }));
-  return <Capsules options={[{ value: null, label: 'None' }, ...options]} {...props} />;
+  const chosen = lists.find((list) => list.id === id);
+  if (lists.length === 0 && !id) return null;
+  const picker = (close) => (
+    <Sheet visible title="Choose a watchlist" onClose={close}>
+      <ScrollView>
+        {lists.map((list) => (
+          <RuledRow
+            key={list.id}
+            label={list.name}
+            note={sizeOf(list)}
+            onPress={() => {
+              close();
+              onPick(list.id);
+            }}
+          >
+            {list === chosen ? <Check size={20} color={colors.action} /> : null}
+          </RuledRow>
+        ))}
+      </ScrollView>
+    </Sheet>
+  );
+  return (
+    <Choice
+      label="Watchlist"
+      value={chosen?.name ?? (id ? 'Deleted' : null)}
+      detail={chosen && sizeOf(chosen)}
+      error={id && !chosen ? 'That watchlist no longer exists.' : null}
+      {...field}
+    >
+      {picker}
+    </Choice>
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  field: { gap: space.sm },
+  field: { gap: 6 },
   box: {
     flexDirection: 'row',
+    alignItems: 'center',
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: radius.field,
+    backgroundColor: colors.card,
   },
+  wrong: { borderColor: colors.danger },
   choice: {
     flex: 1,
-    minHeight: TOUCH,
+    minHeight: 46,
     flexDirection: 'row',
     alignItems: 'center',
+    gap: space.sm,
     paddingHorizontal: space.md,
   },
   value: { flex: 1 },

@@ -1,0 +1,74 @@
+import { ALERT_RULES } from '@fmd/core/alerts/rules.js';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useState } from 'react';
+import { ruleActions, saveRule, useRules } from '../../hooks/useAlerts';
+import { StackScreen } from '../../layout/StackScreen';
+import { confirm } from '../../store/dialogs';
+import { showToast } from '../../store/toasts';
+import { EmptyState, IconButton } from '../primitives';
+import { RuleForm } from './RuleForm';
+
+const DELETE = {
+  title: 'Delete this alert?',
+  message: 'It stops on all your devices. Its history stays.',
+  confirmLabel: 'Delete',
+  destructive: true,
+};
+const DISCARD = {
+  title: 'Discard your changes?',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  destructive: true,
+};
+
+const changesFrom = (opened, fields) =>
+  Object.entries(fields).filter(([name, value]) => `${value}` !== `${opened[name]}`);
+
+export function EditRule({ id }) {
+  const navigation = useNavigation();
+  const rule = useRules().records.find((held) => held.id === id);
+  const [opened] = useState(rule);
+  const [edited, setEdited] = useState(false);
+  const [done, setDone] = useState(false);
+
+  usePreventRemove(Boolean(rule) && edited && !done, async ({ data }) => {
+    if (await confirm(DISCARD)) navigation.dispatch(data.action);
+  });
+  useEffect(() => {
+    if (done) navigation.goBack();
+  }, [done, navigation]);
+
+  /** Sends only what was changed here, so that a split or another device's edit is not undone. */
+  async function save(values) {
+    const changes = Object.fromEntries(changesFrom(opened, ALERT_RULES.parse(values)));
+    await saveRule(id, ALERT_RULES.parse({ ...rule, ...changes, enabled: true }));
+    setDone(true);
+  }
+  async function remove() {
+    if (!(await confirm(DELETE))) return;
+    await ruleActions.remove(id).then(
+      () => setDone(true),
+      (error) => showToast(error.message),
+    );
+  }
+
+  return (
+    <StackScreen
+      title="Edit alert"
+      right={rule ? <IconButton label="Delete alert" icon={Trash} onPress={remove} /> : null}
+    >
+      {rule && opened ? (
+        <RuleForm
+          initial={opened}
+          saveLabel={rule.enabled ? 'Save alert' : 'Save and switch on'}
+          onChange={(values) => setEdited(changesFrom(opened, values).length > 0)}
+          onSave={save}
+        />
+      ) : (
+        <EmptyState icon={Bell} title="This alert was deleted" />
+      )}
+    </StackScreen>
+  );
+}
