@@ -5,7 +5,7 @@ import test from 'node:test';
 import { TZDate } from '@date-fns/tz';
 import { DAY, toUtcDay } from '@fmd/core/time.js';
 import { needsSamples, sample, temporaryFolder } from '../testing/files.js';
-import { loadCalendars } from './calendars.js';
+import { loadCalendars, warnOfEndingCalendars } from './calendars.js';
 
 const shipped = loadCalendars(null);
 const session = (exchange, instant, calendars = shipped) =>
@@ -28,15 +28,26 @@ test('an operator adds a venue and a holiday, and is told of a mistake', () => {
   const folder = temporaryFolder();
   const write = (venues) => writeFileSync(join(folder, 'calendars.json'), JSON.stringify(venues));
   write([
-    { exchanges: ['XNYS'], holidays: ['2028-01-17'] },
+    { exchanges: ['XNYS'], holidays: ['2029-01-15'] },
     { exchanges: ['XPAR'], timeZone: 'Europe/Paris', hours: [['09:00', '17:30']] },
   ]);
   const own = loadCalendars(folder);
-  assert.equal(session('XNYS', '2028-01-17T16:00:00Z', own), 'closed');
+  assert.equal(session('XNYS', '2029-01-15T16:00:00Z', own), 'closed');
   assert.equal(session('XNYS', '2027-01-18T16:00:00Z', own), 'closed');
   assert.equal(session('XPAR', '2027-01-06T16:30:00Z', own), 'closed');
   write([{ exchanges: ['XPAR'], timeZone: 'Paris', hours: [['09:00', '17:30']] }]);
   assert.throws(() => loadCalendars(folder), /calendars\.json: .*timeZone/);
+});
+
+test('the operator is told which calendars in use are about to end', () => {
+  const instruments = { all: () => ['XLON', 'FX', 'XXXX'].map((exchange) => ({ exchange })) };
+  const told = [];
+  const log = { warn: ({ exchanges }) => told.push(exchanges) };
+  for (const day of ['2028-10-01', '2028-11-15']) {
+    const clock = { now: () => Date.parse(day) };
+    warnOfEndingCalendars({ clock, log, instruments, calendars: shipped });
+  }
+  assert.deepEqual(told, [['XLON']]);
 });
 
 for (const name of ['XNYS', 'XLON', 'XETR', 'XHKG', 'XJPX-for-XTKS']) {

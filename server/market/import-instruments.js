@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { parseTypedDecimal } from '@fmd/core/decimal.js';
 import { Refusal, invalid, validate } from '@fmd/core/errors.js';
 import { instrumentSchema, usTicker } from '@fmd/core/instruments.js';
+import { createConventions } from '../importing/conventions.js';
 import { readDay } from '../importing/dates.js';
 import { readTable } from '../importing/table.js';
 import { saveCompanies, saveInstruments } from './reference.js';
@@ -36,7 +37,8 @@ function usListing(ticker, name, known, likely) {
 }
 
 function fromSec({ cik, name, ticker, exchange }) {
-  if (!/^\d{1,10}$/.test(cik)) throw invalid('cik must be up to ten digits.');
+  if (typeof cik === 'object' || !/^\d{1,10}$/.test(cik))
+    throw invalid('cik must be up to ten digits.');
   const instrument = usListing(ticker, name, {}, { exchange: SEC_VENUES.get(exchange) ?? 'US' });
   return { instrument, company: { cik: String(cik), guessed: { name: instrument.guessed.name } } };
 }
@@ -48,19 +50,28 @@ function fromNasdaq({ ric, name, exchange, testIssue, etf }) {
   return { instrument: usListing(ric, name, { exchange: venue, etf: etf === 'Y' }) };
 }
 
-function fromOwnTable(values) {
+function fromOwnTable(values, dateOrder) {
   const row = Object.fromEntries(Object.entries(values).filter(([, value]) => value));
   row.assetClass &&= row.assetClass.replace(/[ -]/, '_');
-  row.maturity &&= readDay(row.maturity) ?? row.maturity;
+  row.maturity &&= readDay(row.maturity, dateOrder) ?? row.maturity;
   for (const field of ['pipSize', 'coupon']) {
     row[field] &&= parseTypedDecimal(row[field].replace('%', '')) ?? row[field];
   }
   return { instrument: validate(instrumentSchema, row) };
 }
 
+async function readJson(file) {
+  const text = new TextDecoder().decode(await readFile(file));
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    throw invalid(`It is not JSON: ${error.message}`);
+  }
+}
+
 /** Both readers yield `[place, read]`, where `read()` gives `{ instrument, company }` or refuses. */
 async function* secRows(file) {
-  const list = JSON.parse(new TextDecoder().decode(await readFile(file)));
+  const list = await readJson(file);
   const rows =
     Array.isArray(list?.fields) && Array.isArray(list.data)
       ? list.data.map((row) =>
@@ -75,20 +86,26 @@ async function* secRows(file) {
   for (const [index, row] of rows.entries()) yield [`row ${index + 1}`, () => fromSec(row)];
 }
 
-async function* tableRows(file) {
-  for await (const { line, values } of readTable(file, {
-    columns: COLUMNS,
-    required: ['ric', 'name'],
-  })) {
-    if (values.ric?.startsWith('File Creation Time')) continue;
-    yield [`line ${line}`, () => ('testIssue' in values ? fromNasdaq : fromOwnTable)(values)];
+async function* tableRows(file, options) {
+  const conventions = createConventions();
+  const rows = [];
+  for await (const row of readTable(file, { columns: COLUMNS, required: ['ric', 'name'] })) {
+    if (row.values.ric?.startsWith('File Creation Time')) continue;
+    if (row.values.maturity) conventions.seeDate(row.values.maturity, row.line);
+    rows.push(row);
+  }
+  const { dateOrder } = conventions.settle(options);
+  for (const { line, values } of rows) {
+    const read = 'testIssue' in values ? fromNasdaq : fromOwnTable;
+    yield [`line ${line}`, () => read(values, dateOrder)];
   }
 }
 
-export async function importInstruments({ store }, file, report) {
+export async function importInstruments({ store }, file, report, options = {}) {
   const listings = [];
   let read = 0;
-  for await (const [place, readRow] of /\.json$/i.test(file) ? secRows(file) : tableRows(file)) {
+  const rows = /\.json$/i.test(file) ? secRows(file) : tableRows(file, options);
+  for await (const [place, readRow] of rows) {
     read += 1;
     try {
       listings.push(readRow());

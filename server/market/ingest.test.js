@@ -108,6 +108,31 @@ test('a spreadsheet of instruments is read, and a poorer list erases none of it'
   assert.deepEqual(matched, ['BRK.B', 'USD/HUF', undefined]);
 });
 
+test('maturities follow the order that their file shows, and are never guessed', async (t) => {
+  const server = await startServer(t);
+  const bonds = (...days) =>
+    fileOf(
+      'bonds.csv',
+      ['ric,name,assetClass,currency,exchange,maturity']
+        .concat(days.map((day, place) => `B${place},Bond,fixed_income,EUR,XETR,${day}`))
+        .join('\n'),
+    );
+  await assert.rejects(load(server, bonds('03/02/2030')), /--date-order/);
+  await load(server, bonds('03/02/2030', '15/05/2031'));
+  assert.equal(server.market.instruments.get('B0').maturity, '2030-02-03');
+});
+
+test("a feed's own id for a company known by its CIK still ties its instruments", async (t) => {
+  const server = await startServer(t);
+  const feed = await server.feed();
+  const post = (company) => feed.post('/ingest/companies', { companies: [company] });
+  await post({ id: 'first', cik: '42', name: 'Alder' });
+  await addInstruments(server, { ric: 'EARLY', companyId: 'second' });
+  await post({ id: 'second', cik: '42', name: 'Alder' });
+  await addInstruments(server, { ric: 'LATE', companyId: 'second' });
+  assert.equal(server.market.instruments.ofCompany('first').length, 2);
+});
+
 test('the SEC and Nasdaq lists agree on one spelling per ticker', needsSamples, async (t) => {
   const server = await startServer(t);
   const stored = [];

@@ -4,22 +4,7 @@ import { basisPoints } from '@fmd/core/quotes/arithmetic.js';
 import { MINUTE, SECOND, toInstant } from '@fmd/core/time.js';
 import { addInstruments, sendTicks } from '../testing/market.js';
 import { startServer } from '../testing/server.js';
-
-async function open(t, instrument = {}, options = {}) {
-  const server = await startServer(t, options);
-  await addInstruments(server, { ric: 'A', ...instrument });
-  const tick = (fields) => sendTicks(server, { ric: 'A', ...fields });
-  const shows = (book, ric) => (expected) => {
-    const quote = server.market[book].quote(ric);
-    const fields = Object.keys(expected).map((field) => [field, quote[field]]);
-    assert.deepEqual(Object.fromEntries(fields), expected);
-  };
-  async function tickAt(instant, fields) {
-    await server.clock.jumpTo(instant);
-    tick(fields);
-  }
-  return { server, tick, tickAt, shows, live: shows('live', 'A'), delayed: shows('delayed', 'A') };
-}
+import { openDesk } from './testing/desk.js';
 
 test('GBp is pence and never becomes pounds (case 1)', async (t) => {
   const server = await startServer(t);
@@ -35,7 +20,7 @@ test('GBp is pence and never becomes pounds (case 1)', async (t) => {
 });
 
 test('a hundredfold jump is held until it returns or is confirmed (case 2)', async (t) => {
-  const { server, tick, live } = await open(t);
+  const { server, tick, live } = await openDesk(t);
   const heard = [];
   server.market.live.onPrice(({ last }) => heard.push(last));
   for (const last of ['480', '482', '4.85']) tick({ last });
@@ -47,7 +32,7 @@ test('a hundredfold jump is held until it returns or is confirmed (case 2)', asy
 });
 
 test("Friday's move stands through the weekend and a Monday holiday (case 5)", async (t) => {
-  const { server, tickAt, live } = await open(t, { exchange: 'XNYS' });
+  const { server, tickAt, live } = await openDesk(t, { exchange: 'XNYS' });
   await tickAt('2027-01-14T21:00:00Z', { last: '50' });
   await tickAt('2027-01-15T20:59:00Z', { last: '51' });
   for (const instant of ['2027-01-16T12:00:00Z', '2027-01-18T16:00:00Z', '2027-01-19T06:00:00Z']) {
@@ -59,7 +44,7 @@ test("Friday's move stands through the weekend and a Monday holiday (case 5)", a
 });
 
 test('a trade after hours moves last, but never becomes the close or enters the daily bar', async (t) => {
-  const { server, tickAt, live } = await open(t, { exchange: 'XNAS' });
+  const { server, tickAt, live } = await openDesk(t, { exchange: 'XNAS' });
   await tickAt('2027-01-06T20:00:00Z', { last: '50' });
   await tickAt('2027-01-06T22:00:00Z', { last: '55' });
   live({ last: '55', high: '50', marketState: 'post' });
@@ -71,7 +56,7 @@ test('a trade after hours moves last, but never becomes the close or enters the 
 });
 
 test("a fund keeps Friday's move on Monday, dated and not stale (case 6)", async (t) => {
-  const { server, tickAt, live } = await open(t, { exchange: 'XNYS', assetClass: 'fund' });
+  const { server, tickAt, live } = await openDesk(t, { exchange: 'XNYS', assetClass: 'fund' });
   await tickAt('2027-01-07T23:00:00Z', { last: '20.00' });
   await tickAt('2027-01-08T23:00:00Z', { last: '20.10' });
   await server.clock.jumpTo('2027-01-11T16:00:00Z');
@@ -79,7 +64,7 @@ test("a fund keeps Friday's move on Monday, dated and not stale (case 6)", async
 });
 
 test('a bad, old or future tick leaves the price and its time alone (case 7)', async (t) => {
-  const { server, tick, live } = await open(t);
+  const { server, tick, live } = await openDesk(t);
   tick({ last: '30.00', previousClose: '0' });
   const first = server.clock.now();
   await server.clock.advance(5 * SECOND);
@@ -106,7 +91,7 @@ test('a bad, old or future tick leaves the price and its time alone (case 7)', a
 });
 
 test('a negative yield is accepted and moves in basis points (case 9)', async (t) => {
-  const { server, tickAt } = await open(t, { assetClass: 'rate' });
+  const { server, tickAt } = await openDesk(t, { assetClass: 'rate' });
   await tickAt('2027-01-06T16:00:00Z', { yield: '-0.24' });
   await tickAt('2027-01-07T16:00:00Z', { yield: '-0.26' });
   const { last, previousClose } = server.market.live.quote('A');
@@ -114,31 +99,12 @@ test('a negative yield is accepted and moves in basis points (case 9)', async (t
 });
 
 test('FX shows the mid, and rolls at 17:00 in New York', async (t) => {
-  const { tickAt, live } = await open(t, { assetClass: 'fx', exchange: 'FX' });
+  const { tickAt, live } = await openDesk(t, { assetClass: 'fx', exchange: 'FX' });
   await tickAt('2027-01-06T21:59:00Z', { bid: '86.836', ask: '86.854' });
   live({ last: '86.845', previousClose: null });
   await tickAt('2027-01-06T22:00:00Z', { bid: '86.840', ask: '86.860' });
   live({ last: '86.850', previousClose: '86.845' });
 });
-
-const SPLIT = { type: 'split', ric: 'A', sharesBefore: '1', sharesAfter: '4', day: '2027-01-07' };
-for (const [when, told, tradeFirst] of [
-  ['the evening before', '2027-01-06T23:00:00Z'],
-  ['that morning', '2027-01-07T13:00:00Z'],
-  ['after its first trade', '2027-01-07T14:45:00Z', true],
-]) {
-  test(`a split told ${when} is no crash, and is applied once (case 10)`, async (t) => {
-    const { server, tick, tickAt, live, delayed } = await open(t, { exchange: 'XNYS' });
-    await tickAt('2027-01-06T20:00:00Z', { last: '800' });
-    await server.clock.jumpTo(told);
-    if (tradeFirst) tick({ last: '201' });
-    assert.equal((await server.market.ingestActions([SPLIT, SPLIT])).accepted, 2);
-    await tickAt('2027-01-07T15:00:00Z', { last: '202' });
-    live({ previousClose: '200', pctChange: '1.00' });
-    await server.clock.jumpTo('2027-01-07T15:15:00Z');
-    delayed({ previousClose: '200', pctChange: '1.00' });
-  });
-}
 
 test('odd symbols survive a query, and an unknown one is its own error (cases 13, 14)', async (t) => {
   const server = await startServer(t);
@@ -157,18 +123,8 @@ test('odd symbols survive a query, and an unknown one is its own error (cases 13
   assert.deepEqual(body.errors, [{ ric: 'GONE', reason: 'unknown' }]);
 });
 
-test('quotes, bars and waiting delayed prices follow a new symbol (case 15)', async (t) => {
-  const { server, tick, shows } = await open(t);
-  tick({ last: '10' });
-  await server.market.ingestActions([{ type: 'symbol_change', ric: 'A', newRic: 'NEW' }]);
-  await server.clock.jumpTo('2027-01-06T15:15:00Z');
-  for (const book of ['live', 'delayed']) shows(book, 'NEW')({ ric: 'NEW', last: '10' });
-  assert.equal(server.market.live.quote('A'), null);
-  assert.equal((await server.market.minuteBars('NEW', 0, server.clock.now())).length, 1);
-});
-
 test('a silent feed shows after 30 s and an old price after 15 minutes, with no tick', async (t) => {
-  const { server, tick, live } = await open(t);
+  const { server, tick, live } = await openDesk(t);
   tick({ last: '10' });
   live({ feedDown: false, stale: false });
   let changes = 0;
@@ -182,13 +138,13 @@ test('a silent feed shows after 30 s and an old price after 15 minutes, with no 
 });
 
 test("a source's declared delay does not count towards stale", async (t) => {
-  const { tick, live } = await open(t, { delayMinutes: 20 });
+  const { tick, live } = await openDesk(t, { delayMinutes: 20 });
   tick({ last: '10', asOf: '2027-01-06T14:39:00Z' });
   live({ delayed: true, stale: false });
 });
 
 test('without realtime, prices and sparklines are 15 minutes old, after a restart too', async (t) => {
-  const { server, tick, tickAt, live, delayed } = await open(t, {}, { durable: true });
+  const { server, tick, tickAt, live, delayed } = await openDesk(t, {}, { durable: true });
   const basic = await server.signIn('basic', { entitlements: [] });
   for (const last of ['10', '12', '9', '11']) tick({ last });
   await tickAt('2027-01-06T15:10:00Z', { last: '20' });
@@ -212,7 +168,7 @@ test('without realtime, prices and sparklines are 15 minutes old, after a restar
 });
 
 test("a minute's bar has its range and its share of the day's volume", async (t) => {
-  const { server, tick, tickAt } = await open(t);
+  const { server, tick, tickAt } = await openDesk(t);
   tick({ last: '10', volume: '1000' });
   await tickAt('2027-01-06T15:01:00Z', { last: '11', volume: '1200' });
   tick({ last: '9', volume: '1500' });
@@ -228,7 +184,7 @@ test("a minute's bar has its range and its share of the day's volume", async (t)
 });
 
 test('imported closes give a dated quote until a feed prices the instrument', async (t) => {
-  const { server, tick, live } = await open(t);
+  const { server, tick, live } = await openDesk(t);
   await server.store.write(async (trx, announce) => {
     const bars = [
       ['2027-01-04', '10'],
@@ -244,7 +200,7 @@ test('imported closes give a dated quote until a feed prices the instrument', as
 });
 
 test("a day's last tick that arrives after the roll still sets the close and its bar", async (t) => {
-  const { server, tick, tickAt, live } = await open(t, { assetClass: 'fx', exchange: 'FX' });
+  const { server, tick, tickAt, live } = await openDesk(t, { assetClass: 'fx', exchange: 'FX' });
   await tickAt('2027-01-06T21:59:00Z', { last: '1.10' });
   await server.clock.jumpTo('2027-01-06T22:00:02Z');
   live({ previousClose: '1.10', high: null });
@@ -255,14 +211,27 @@ test("a day's last tick that arrives after the roll still sets the close and its
   assert.deepEqual(bars, [{ time: '2027-01-06', close: '1.12' }]);
 });
 
-test('a server that missed ticks ends with the right price', async (t) => {
-  const { server, tick } = await open(t, {}, { durable: true });
-  const cutOff = await startServer(t, { dataDir: server.config.dataDir });
-  for (const last of ['12', '10']) tick({ last });
-  await server.market.save();
-  await cutOff.clock.advance(5 * SECOND);
-  await cutOff.market.catchUp();
-  const { last, high } = cutOff.market.live.quote('A');
-  assert.deepEqual([last, high], ['10', '12']);
-  assert.equal(cutOff.market.delayed.quote('A'), null);
+test('a fund is not flat while its next valuation is awaited', async (t) => {
+  const { tickAt, live } = await openDesk(t, { assetClass: 'fund' });
+  await tickAt('2027-01-07T23:00:00Z', { last: '20.00' });
+  await tickAt('2027-01-08T23:00:00Z', { last: '20.10' });
+  await tickAt('2027-01-11T09:00:00Z', { volume: 5 });
+  live({ pctChange: '0.50' });
+});
+
+test('a feed that rests after the close is not down for a delayed user', async (t) => {
+  const { server, tickAt, delayed } = await openDesk(t, { exchange: 'XNYS' });
+  await tickAt('2027-01-06T20:50:00Z', { last: '10' });
+  await server.clock.jumpTo('2027-01-06T21:10:00Z');
+  delayed({ marketState: 'open', feedDown: false });
+});
+
+test("past its calendar's end, only a tick rolls a venue's close", async (t) => {
+  const options = { now: '2029-01-12T15:00:00Z' };
+  const { server, tick, tickAt, live } = await openDesk(t, { exchange: 'XNYS' }, options);
+  tick({ last: '51', previousClose: '50' });
+  await server.clock.jumpTo('2029-01-15T16:00:00Z');
+  live({ pctChange: '2.00', stale: true });
+  await tickAt('2029-01-16T16:00:00Z', { last: '51.51' });
+  live({ pctChange: '1.00' });
 });

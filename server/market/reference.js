@@ -1,3 +1,4 @@
+import { writeMeta } from '../platform/database/meta.js';
 import { inChunks, upsert } from './batch.js';
 
 const INSTRUMENT_DEFAULTS = { decimals: null, delayMinutes: 0, quoteUnit: null };
@@ -24,7 +25,8 @@ const merge = (stored, { guessed, ...record }) => ({
 });
 
 export function instrumentFromRow(row) {
-  const instrument = { ...INSTRUMENT_DEFAULTS, ...fromRow(row) };
+  // A spread would give each instrument a hidden class of its own, which slows every tick.
+  const instrument = Object.assign({}, INSTRUMENT_DEFAULTS, fromRow(row));
   if (instrument.currency === 'GBX') instrument.quoteUnit ??= 'pence';
   return instrument;
 }
@@ -43,6 +45,31 @@ const rowsWhere = (trx, table, column, values) =>
 
 export const padCik = (cik) => String(cik).padStart(10, '0');
 
+// A feed's own id for a company that was already known, by its CIK, under another.
+const aliasKey = (id) => `companyAlias:${id}`;
+
+async function followAliases(trx, instruments) {
+  const keys = instruments.filter((one) => one.companyId).map((one) => aliasKey(one.companyId));
+  const rows = await rowsWhere(trx, 'meta', 'key', keys);
+  const idOf = new Map(rows.map(({ key, value }) => [key, JSON.parse(value)]));
+  return instruments.map((one) => ({
+    ...one,
+    companyId: idOf.get(aliasKey(one.companyId)) ?? one.companyId,
+  }));
+}
+
+async function addAlias(trx, announce, alias, id) {
+  await writeMeta(trx, aliasKey(alias), id);
+  const moved = await trx
+    .updateTable('instruments')
+    .set({ companyId: id })
+    .where('companyId', '=', alias)
+    .returning('ric')
+    .execute();
+  if (moved.length > 0)
+    await announce('instruments.changed', { rics: moved.map(({ ric }) => ric) });
+}
+
 /** Adds or updates valid instruments. */
 export async function saveInstruments(store, instruments) {
   for (const chunk of inChunks(instruments)) {
@@ -50,7 +77,9 @@ export async function saveInstruments(store, instruments) {
       const rics = [...new Set(chunk.map(({ ric }) => ric))];
       const rows = await rowsWhere(trx, 'instruments', 'ric', rics);
       const merged = new Map(rows.map((row) => [row.ric, fromRow(row)]));
-      for (const record of chunk) merged.set(record.ric, merge(merged.get(record.ric), record));
+      for (const record of await followAliases(trx, chunk)) {
+        merged.set(record.ric, merge(merged.get(record.ric), record));
+      }
       await upsert(trx, 'instruments', ['ric'], [...merged.values()].map(instrumentToRow));
       await announce('instruments.changed', { rics });
     });
@@ -70,7 +99,9 @@ export async function saveCompanies(store, companies) {
       const known = await rowsWhere(trx, 'companies', 'cik', ciks);
       const idOfCik = new Map(known.map(({ cik, id }) => [cik, id]));
       for (const record of records) {
-        record.id = idOfCik.get(record.cik) ?? record.id ?? record.cik;
+        const id = idOfCik.get(record.cik) ?? record.id ?? record.cik;
+        if (record.id && record.id !== id) await addAlias(trx, announce, record.id, id);
+        record.id = id;
         if (record.cik) idOfCik.set(record.cik, record.id);
         ids.push(record.id);
       }

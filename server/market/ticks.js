@@ -30,7 +30,7 @@ function price(value, field, instrument) {
  * What a tick lacks is left undefined, so that it takes no room on the bus.
  */
 export function createTickReader(instruments) {
-  // Ticks in a row tend to share their time, and nearly always their day.
+  // Ticks in a row often share their time, and nearly always their day.
   let checkedDay = null;
   let checkedText = null;
   let checkedTime = NaN;

@@ -18,7 +18,11 @@ async function replay(file, options) {
   if (!key) throw new Error('Set FMD_FEED_KEY to a key from `fmd key add`.');
   const { replayTicks } = await import('../../market/replay.js');
   const skip = (line, reason) => console.error(`${file}: skipped line ${line}: ${reason}`);
-  const { accepted, skipped } = await replayTicks(file, { ...options, key, skip });
+  const { accepted, skipped } = await replayTicks(file, { ...options, key, skip }).catch(
+    (error) => {
+      throw error.code === 'ENOENT' ? new Error(`${file}: There is no such file.`) : error;
+    },
+  );
   if (accepted === 0) throw new Error(`${file}: No tick was accepted.`);
   console.log(`Sent ${accepted} ticks, skipped ${skipped}.`);
 }

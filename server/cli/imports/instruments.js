@@ -1,3 +1,4 @@
+import { Option } from 'commander';
 import { importCommand } from '../importing.js';
 
 const HELP = `
@@ -11,12 +12,14 @@ Example CSV:
   ric,name,assetClass,currency,exchange,decimals
   USD/JPY,US Dollar / Japanese Yen,fx,JPY,FX,3`;
 
-async function importFile(platform, file, _options, report) {
+async function importFile(platform, file, options, report) {
   const { importInstruments } = await import('../../market/import-instruments.js');
-  return importInstruments(platform, file, report);
+  return importInstruments(platform, file, report, options);
 }
 
 export function register(parent) {
   const description = 'instruments from CSV, the SEC ticker lists or the Nasdaq symbol files';
-  importCommand(parent, 'instruments', description, importFile).addHelpText('after', HELP);
+  importCommand(parent, 'instruments', description, importFile)
+    .addOption(new Option('--date-order <order>', 'how to read 03/04/2025').choices(['dmy', 'mdy']))
+    .addHelpText('after', HELP);
 }

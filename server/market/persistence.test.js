@@ -1,0 +1,84 @@
+import assert from 'node:assert/strict';
+import test from 'node:test';
+import { DAY, MINUTE, SECOND } from '@fmd/core/time.js';
+import { startServer } from '../testing/server.js';
+import { openDesk } from './testing/desk.js';
+
+const rowsOf = (server, table) => server.store.db.selectFrom(table).selectAll().execute();
+
+test('a start after a crash rebuilds quotes, bars and delayed prices from the journal', async (t) => {
+  const { server, tick } = await openDesk(t, {}, { durable: true, sqlite: true });
+  const start = server.clock.now();
+  tick({ last: '10', volume: '100' });
+  await server.clock.advance(MINUTE);
+  for (const last of ['11', '14', '9', '12']) tick({ last, volume: '300' });
+  await server.clock.advance(2 * SECOND);
+
+  // The first server never stops, so it has no chance to write a checkpoint.
+  const { dataDir } = server.config;
+  const next = await startServer(t, { dataDir, sqlite: true, now: server.clock.now() });
+  const { last, high, low } = next.market.live.quote('A');
+  assert.deepEqual([last, high, low], ['12', '14', '9']);
+  assert.deepEqual((await next.market.minuteBars('A', start, start + MINUTE))[1], {
+    time: start + MINUTE,
+    open: '11',
+    high: '14',
+    low: '9',
+    close: '12',
+    volume: '200',
+  });
+  await next.clock.jumpTo(start + 16 * MINUTE);
+  assert.equal(next.market.delayed.quote('A').last, '12');
+});
+
+test('a server that missed ticks ends with the right price', async (t) => {
+  const { server, tick } = await openDesk(t, {}, { durable: true, sqlite: true });
+  const cutOff = await startServer(t, { dataDir: server.config.dataDir, sqlite: true });
+  for (const last of ['12', '10']) tick({ last });
+  await server.market.save();
+  await cutOff.clock.advance(5 * SECOND);
+  await cutOff.market.catchUp();
+  const { last, high } = cutOff.market.live.quote('A');
+  assert.deepEqual([last, high], ['10', '12']);
+  assert.equal(cutOff.market.delayed.quote('A'), null);
+  await cutOff.clock.jumpTo('2027-01-06T15:15:00Z');
+  assert.equal(cutOff.market.delayed.quote('A').last, '10');
+});
+
+test("a day's bar is stored as soon as its session ends", async (t) => {
+  const { server, tick } = await openDesk(t, { exchange: 'XNYS' }, { now: '2027-01-06T20:59:58Z' });
+  tick({ last: '10' });
+  await server.clock.advance(3 * SECOND);
+  const [{ time, close }] = await rowsOf(server, 'dailyBars');
+  assert.deepEqual([time, close], ['2027-01-06', '10']);
+});
+
+test('minute bars go after ten days, the journal after its use, and daily bars stay', async (t) => {
+  const { server, tick, tickAt } = await openDesk(t);
+  const start = server.clock.now();
+  tick({ last: '10' });
+  await tickAt(start + 2 * DAY, { last: '11' });
+  await server.clock.jumpTo(start + 3 * DAY);
+  await server.clock.jumpTo(start + 11 * DAY);
+  const closesOf = async (table) => (await rowsOf(server, table)).map(({ close }) => close).sort();
+  assert.deepEqual(await closesOf('minuteBars'), ['11']);
+  assert.deepEqual(await closesOf('dailyBars'), ['10', '11']);
+  assert.deepEqual(await rowsOf(server, 'quoteJournal'), []);
+  assert.equal(server.market.delayed.quote('A').last, '11');
+});
+
+test('prices can be told again, and a delayed one no sooner than it is due', async (t) => {
+  const { server, tick, tickAt } = await openDesk(t);
+  const { market, clock } = server;
+  const start = clock.now();
+  async function replayed(book, since) {
+    const heard = [];
+    await market.replayPrices(book, since, (price) => heard.push([price.tickLow, price.tickHigh]));
+    return heard;
+  }
+  for (const last of ['10', '12', '11']) tick({ last });
+  await tickAt(start + 15 * MINUTE, { last: '13' });
+  assert.deepEqual(await replayed(market.live, start + MINUTE + 15 * MINUTE), []);
+  assert.deepEqual((await replayed(market.live, clock.now())).at(-1), ['13', '13']);
+  assert.deepEqual(await replayed(market.delayed, start), [['10', '12']]);
+});
