@@ -1,5 +1,5 @@
 import { button, expect, signIn, tab, test } from './support/fixtures.js';
-import { backend, createList, pickResult, row, shownRics } from './support/watchlists.js';
+import { backend, createList, openList, pickResult, row, shownRics } from './support/watchlists.js';
 
 test.use({ still: true });
 
@@ -46,7 +46,7 @@ test('check 5: the FX view shows spreads by the pip of each pair (case 11)', asy
   await api.addList(['EUR/USD', 'YEN=', 'HUF=']);
   await signIn(page, demo, 'fresh');
   await tab(page, 'FX').tap();
-  await expect(row(page, 'EUR/USD')).toContainText('Bid 1.084121.3 pipsAsk 1.08425');
+  await expect(row(page, 'EUR/USD')).toContainText('Bid1.084121.3 pipsAsk1.08425');
   await expect(row(page, 'YEN=')).toContainText('1.5 pips');
   await expect(row(page, 'HUF=')).toContainText('25.0 pips');
 });
@@ -85,18 +85,35 @@ test('a list is renamed, deleted after a confirm step, and restored', async ({ p
   await expect(tab(page, 'Shares')).toBeVisible();
 });
 
-test('pasted symbols are previewed, added and exported', async ({ page, demo }) => {
-  await signIn(page, demo, 'fresh');
-  await createList(page, 'Banks');
-  await button(page, 'List menu').tap();
-  await button(page, 'Import symbols').tap();
-  await page.getByLabel(/^Symbols/).fill('NYSE:BRAB.N, NOPE\nALDB.N');
-  await button(page, 'Find matches').tap();
-  await button(page, 'Add 2 to the list').tap();
-  await expect.poll(() => shownRics(page)).toEqual(['BRAB.N', 'ALDB.N']);
+test('an instrument joins a list, or a new one, from its own screen', async ({ page, demo }) => {
+  const api = await openList(page, demo, ['A']);
+  await row(page, 'A').tap();
+  await button(page, 'Add to watchlist').tap();
+  await page.getByRole('button', { name: /^Desk/ }).tap();
+  await expect(page.getByText('Already in this list.')).toBeVisible();
+  await button(page, 'New list').tap();
+  await page.getByLabel('List name').fill('Ideas');
+  await button(page, 'Create and add').tap();
+  await expect(page.getByText('Added A to Ideas')).toBeVisible();
+  await button(page, 'Back').tap();
+  await tab(page, 'Ideas').tap();
+  await expect.poll(() => shownRics(page)).toEqual(['A']);
+  expect(await api.storedRics()).toEqual(['A']);
+});
 
-  await button(page, 'List menu').tap();
-  const download = page.waitForEvent('download');
-  await button(page, 'Export as CSV').tap();
-  expect((await download).suggestedFilename()).toBe('Banks.csv');
+test('a phone shows 12 compact rows, and a wide screen the instrument beside them', async ({
+  page,
+  demo,
+}) => {
+  await openList(
+    page,
+    demo,
+    Array.from({ length: 20 }, (_, index) => `R${index + 1}`),
+  );
+  await expect(row(page, 'R12')).toBeInViewport({ ratio: 1 });
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await row(page, 'R3').tap();
+  await expect(page.getByRole('heading', { name: 'R3' })).toBeVisible();
+  await expect(row(page, 'R3')).toHaveAttribute('aria-current', 'true');
+  await expect(button(page, 'Create alert')).toBeVisible();
 });

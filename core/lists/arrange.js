@@ -1,13 +1,24 @@
 import { compareDecimals } from '../decimal.js';
 import { signOf } from '../prices/format.js';
+import { quoteState } from '../prices/state.js';
 
 const compareText = (a, b) => (a < b ? -1 : Number(a > b));
 
 export const SORTS = {
   manual: { label: 'My order' },
   symbol: { label: 'Symbol', read: ({ ric }) => ric.toUpperCase(), compare: compareText },
-  pctChange: { label: '% change', read: ({ quote }) => quote?.pctChange, compare: compareDecimals },
-  last: { label: 'Last price', read: ({ quote }) => quote?.last, compare: compareDecimals },
+  pctChange: {
+    label: '% change',
+    largestFirst: true,
+    read: ({ quote }) => quote?.pctChange,
+    compare: compareDecimals,
+  },
+  last: {
+    label: 'Last price',
+    largestFirst: true,
+    read: ({ quote }) => quote?.last,
+    compare: compareDecimals,
+  },
   assetClass: {
     label: 'Asset class',
     read: ({ instrument }) => instrument?.assetClass,
@@ -31,8 +42,15 @@ export function arrange(rows, { sort, descending, assetClass }) {
   return shown.map((row) => row.ric);
 }
 
-export function countMovers(quotes) {
-  const signs = quotes.map((quote) => signOf(quote?.change));
+/** Choosing the present sort again turns it round. */
+export function chooseSort(order, sort) {
+  const descending = sort === order.sort ? !order.descending : Boolean(SORTS[sort].largestFirst);
+  return { ...order, sort, descending };
+}
+
+/** Counts held quotes. One in doubt shows no colour, and counts neither way. */
+export function countMovers(held) {
+  const signs = held.map((one) => (quoteState(one).doubtful ? 0 : signOf(one.quote.change)));
   return {
     risers: signs.filter((sign) => sign > 0).length,
     fallers: signs.filter((sign) => sign < 0).length,

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import {
   arrange,
+  chooseSort,
   countMovers,
   MANUAL_ORDER,
   placeToRestore,
@@ -28,8 +29,17 @@ test('a filter keeps one asset class', () => {
   assert.deepEqual(arrange(ROWS, { ...MANUAL_ORDER, assetClass: 'fx' }), ['A']);
 });
 
-test('rows with no change are neither risers nor fallers', () => {
-  assert.deepEqual(countMovers(ROWS.map(({ quote }) => quote)), { risers: 2, fallers: 1 });
+test('a sort by price starts with the largest, and turns round when chosen again', () => {
+  const byMove = chooseSort(MANUAL_ORDER, 'pctChange');
+  assert.deepEqual(arrange(ROWS, byMove), ['A', 'C', 'B', 'N']);
+  assert.deepEqual(arrange(ROWS, chooseSort(byMove, 'pctChange')), ['B', 'C', 'A', 'N']);
+  assert.deepEqual(arrange(ROWS, chooseSort(byMove, 'symbol')), ['A', 'B', 'C', 'N']);
+});
+
+test('flat, stale and unpriced rows are neither risers nor fallers', () => {
+  const held = (change, stale) => ({ quote: { last: '1', change, stale }, freshness: 'polled' });
+  const rows = [held('2'), held('0.1'), held('-1'), held('0.00'), held('5', true), { quote: null }];
+  assert.deepEqual(countMovers(rows), { risers: 2, fallers: 1 });
 });
 
 test('the gap shown during any drag is where the row lands', () => {

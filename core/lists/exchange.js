@@ -3,8 +3,9 @@ import { invalid } from '../errors.js';
 
 const MAX_SIZE = 1_000_000;
 const MAX_SYMBOLS = 1000;
-const HEADER_ROWS = 10;
-const SYMBOL_HEADER = /^(symbol|ticker|ticker symbol|ric|code)$/i;
+const HEADER_ROWS = 20;
+const SYMBOL_HEADING = /^((\w+[ _])?(symbol|ticker)s?|ric|code)$/i;
+const OTHER_HEADING = /^((company|security) )?(name|description)$|^(price|last|quantity|isin)$/i;
 const SEPARATORS = [',', ';', '\t', '|'];
 const FORMULA_GUARD = /^'(?=[=+\-@])/;
 
@@ -12,25 +13,47 @@ export function checkImportSize(size) {
   if (size > MAX_SIZE) throw invalid('That is too long. The limit is 1 MB.');
 }
 
-/** The cells under a Symbol heading, or null for text that is no such table. */
+/** Where a row of headings has its symbols, or -1. */
+function symbolHeadingOf(cells, isFirstRow) {
+  const column = cells.findIndex((cell) => SYMBOL_HEADING.test(cell));
+  // RIC and CODE are also tickers, which a plain list may hold.
+  const mayBeTicker = /^(RIC|CODE)$/.test(cells[column]) && !(isFirstRow && column === 0);
+  return mayBeTicker && !cells.some((cell) => OTHER_HEADING.test(cell)) ? -1 : column;
+}
+
+/** The cells under a Symbol heading, or null for text that is no table. */
 function symbolColumn(text) {
+  let isTable = false;
   for (const delimiter of SEPARATORS) {
-    const { data } = Papa.parse(text, { delimiter, skipEmptyLines: 'greedy' });
-    for (const [index, cells] of data.slice(0, HEADER_ROWS).entries()) {
-      const column = cells.findIndex((cell) => SYMBOL_HEADER.test(cell.trim()));
-      if (column >= 0) return data.slice(index + 1).map((row) => row[column] ?? '');
+    const options = { delimiter, skipEmptyLines: 'greedy', transform: (cell) => cell.trim() };
+    const top = Papa.parse(text, { ...options, preview: HEADER_ROWS }).data;
+    for (const [index, cells] of top.entries()) {
+      const column = symbolHeadingOf(cells, index === 0);
+      isTable ||= cells.length > 1 && cells.some((cell) => /^(name|company name)$/i.test(cell));
+      if (column < 0) continue;
+      const { data, errors } = Papa.parse(text, options);
+      if (errors.some(({ code }) => code === 'MissingQuotes')) {
+        throw invalid('A quotation mark in that table is never closed.');
+      }
+      if (data.length > index + 1) return data.slice(index + 1).map((row) => row[column] ?? '');
     }
   }
+  // Read as a plain list, the words of its names would match other companies' tickers.
+  if (isTable) throw invalid('That table has no Symbol or Ticker column.');
   return null;
 }
+
+// A table's "BRK B" is BRK.B, and no cell may fall apart into words that are other tickers.
+const toSymbol = (word) => word.replace(FORMULA_GUARD, '').replace(/[\s,;|"]+/g, '.');
 
 /** The symbols of plain text, a table with a symbol column or a TradingView export, each once. */
 export function readSymbols(text) {
   checkImportSize(text.length);
   if (text.includes('\0')) throw invalid('That is not UTF-8 text. Save it as CSV and try again.');
-  const words = symbolColumn(text) ?? text.replace(/###[^,\r\n]*/g, '').split(/[\s,;"]+/);
-  const symbols = new Set(words.map((word) => word.trim().replace(FORMULA_GUARD, '')));
+  const words = symbolColumn(text) ?? text.replace(/###[^,\r\n]*/g, '').split(/[\s,;|"]+/);
+  const symbols = new Set(words.map(toSymbol));
   symbols.delete('');
+  for (const symbol of symbols) if (/^(symbol|ticker)s?$/i.test(symbol)) symbols.delete(symbol);
   if (!symbols.size) throw invalid('No symbols were found.');
   if (symbols.size > MAX_SYMBOLS) throw invalid(`Import up to ${MAX_SYMBOLS} symbols at a time.`);
   return [...symbols];

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import fc from 'fast-check';
+import { Refusal } from '../errors.js';
 import { previewImport, readSymbols, toCsv } from './exchange.js';
 
 test('pasted symbols keep their spelling and come once each (case 13)', () => {
@@ -42,4 +44,30 @@ test('an export holds no formula and imports back', () => {
   assert.match(csv, /"'=A1"/);
   assert.match(csv, /"'@SUM/);
   assert.deepEqual(readSymbols(csv), ['=A1', 'B']);
+});
+
+test('a ticker that looks like a heading loses none of the symbols around it', () => {
+  assert.deepEqual(readSymbols('ALD\nRIC\nBRA'), ['ALD', 'RIC', 'BRA']);
+  assert.deepEqual(readSymbols('ALD, CODE\nBRA'), ['ALD', 'CODE', 'BRA']);
+  assert.deepEqual(readSymbols('NAME,RIC\nAlder,ALD'), ['ALD']);
+});
+
+test('a table that cannot be read is refused with its cause', () => {
+  assert.throws(() => readSymbols('Name,Price\nAlder A,10'), /no Symbol or Ticker column/);
+  assert.throws(() => readSymbols('Symbol,Name\nALD,"Alder\nBRA,Brae'), /never closed/);
+});
+
+test('any text gives symbols or a refusal', () => {
+  const piece = fc.constantFrom(...',;\t|"\n\r :#\0\uFEFF', 'Symbol', 'Name', 'RIC', '###', 'A');
+  const text = fc.array(fc.oneof(piece, fc.string({ unit: 'binary' })), { size: 'medium' });
+  fc.assert(
+    fc.property(text, (pieces) => {
+      try {
+        assert.ok(readSymbols(pieces.join('')).every((symbol) => symbol.trim()));
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+      }
+    }),
+    { seed: 6, numRuns: 500 },
+  );
 });

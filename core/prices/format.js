@@ -1,13 +1,14 @@
-import { Decimal } from '../decimal.js';
+import { Decimal, placesOf } from '../decimal.js';
 
 export const DASH = '—';
 const MINUS = '−';
-const SCALES = [
-  ['T', '1e12'],
-  ['B', '1e9'],
-  ['M', '1e6'],
-  ['K', '1e3'],
-];
+const PLAIN = /^-?(0|[1-9]\d*)(\.\d+)?$/;
+// 999,950 rounds up into the next scale, and reads 1.0M rather than 1,000.0K.
+const SCALES = Object.entries({ T: 12, B: 9, M: 6, K: 3 }).map(([letter, power]) => ({
+  letter,
+  from: new Decimal(`0.99995e${power}`),
+  factor: new Decimal(`1e-${power}`),
+}));
 
 // Rounding before printing is what keeps a tiny loss from reading "-0.00".
 const round = (value, places) => new Decimal(value).toDecimalPlaces(places, Decimal.ROUND_HALF_UP);
@@ -21,23 +22,25 @@ export function signOf(value) {
 /** "1234567.5" → "1,234,567.5" */
 export function groupDigits(value) {
   if (value == null) return DASH;
-  return String(value).replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+  return String(value).replace(/^\D*\d{4,}/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
 }
 
-function withSign(number, digits, plus) {
-  if (number.isZero()) return digits;
-  return (number.isNegative() ? MINUS : plus) + digits;
-}
+const withSign = (value, digits, plus) => [MINUS, '', plus][signOf(value) + 1] + digits;
+
+/** Most prices arrive just as they are shown, and need no arithmetic. */
+const isWrittenTo = (value, places) =>
+  typeof value === 'string' && PLAIN.test(value) && placesOf(value) === places;
 
 function fixed(value, places, plus = '') {
-  const number = round(value, places);
-  return withSign(number, groupDigits(number.abs().toFixed(places)), plus);
+  const rounded = isWrittenTo(value, places) ? value : round(value, places).toFixed(places);
+  return withSign(rounded, groupDigits(rounded.replace('-', '')), plus);
 }
 
 /** The instrument's places, or more where those would print a real value as zero. */
 function placesFor(value, instrument) {
+  const places = instrument?.decimals ?? Math.max(2, placesOf(String(value)));
+  if (isWrittenTo(value, places)) return places;
   const number = new Decimal(value);
-  const places = instrument?.decimals ?? Math.max(2, String(value).split('.')[1]?.length ?? 0);
   if (number.isZero() || !round(number, places).isZero()) return places;
   return Math.min(number.decimalPlaces(), 1 - number.e);
 }
@@ -86,9 +89,8 @@ export function formatMove(quote, instrument) {
 export function formatCompact(value) {
   if (value == null) return DASH;
   const number = new Decimal(value);
-  // 999,950 rounds up into the next scale, and reads 1.0M rather than 1,000.0K.
-  const scale = SCALES.find(([, size]) => number.abs().div(size).gte('0.99995'));
-  if (scale) return fixed(number.div(scale[1]), 1) + scale[0];
+  const scale = SCALES.find(({ from }) => number.abs().gte(from));
+  if (scale) return fixed(number.times(scale.factor), 1) + scale.letter;
   return fixed(number, Math.min(2, number.decimalPlaces()));
 }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { toItems } from '@fmd/core/watchlists.js';
 import { DEMO_PASSWORD } from '../../server/demo/accounts.js';
-import { button, expect } from './fixtures.js';
+import { button, expect, signIn } from './fixtures.js';
 
 export const row = (page, ric) => page.getByTestId(`row:${ric}`).first();
 
@@ -31,8 +31,8 @@ export async function pickResult(page, query, ric = query) {
     .tap();
 }
 
-/** The stand-in's API, as its feed and as the user `fresh`. */
-export async function backend({ url, feedKey }) {
+/** The stand-in's API, as its feed and as one of its users. */
+export async function backend({ url, feedKey }, userId = 'fresh') {
   async function call(method, path, token, body) {
     const response = await fetch(url + path, {
       method,
@@ -43,7 +43,7 @@ export async function backend({ url, feedKey }) {
     expect(response.ok && !reply.rejected?.length, JSON.stringify(reply)).toBe(true);
     return reply;
   }
-  const credentials = { userId: 'fresh', password: DEMO_PASSWORD };
+  const credentials = { userId, password: DEMO_PASSWORD };
   const { accessToken } = await call('POST', '/auth/token', '', credentials);
   const ingest = (kind, records) => call('POST', `/ingest/${kind}`, feedKey, { [kind]: records });
   const defaults = {
@@ -64,18 +64,31 @@ export async function backend({ url, feedKey }) {
         'ticks',
         ticks.map((one) => ({ asOf: new Date().toISOString(), ...one })),
       ),
-    addList: (rics) =>
+    act: (action) => ingest('actions', [action]),
+    addList: (rics, fields) =>
       call('PUT', `/watchlists/${randomUUID()}`, accessToken, {
         name: 'Desk',
         viewMode: 'compact',
         items: toItems(rics),
         version: 0,
+        ...fields,
       }),
     async storedRics() {
       const { watchlists } = await call('GET', '/watchlists', accessToken);
       return watchlists[0]?.items.map(({ ric }) => ric);
     },
   };
+}
+
+/** Signs in to one list of new instruments. `ticks` are sent first. Gives the `backend`. */
+export async function openList(page, demo, rics, ticks = []) {
+  const api = await backend(demo);
+  await api.addInstruments(rics.map((ric) => ({ ric, decimals: 2 })));
+  await api.tick(...ticks);
+  await api.addList(rics);
+  await signIn(page, demo, 'fresh');
+  await expect(row(page, rics[0])).toBeVisible();
+  return api;
 }
 
 export async function centreOf(locator) {

@@ -1,4 +1,4 @@
-import { usTicker } from '@fmd/core/instruments.js';
+import { findListing } from '@fmd/core/lists/venues.js';
 import { instrumentFromRow } from './reference.js';
 
 const withoutSlash = (symbol) => symbol.toUpperCase().replace('/', '');
@@ -35,11 +35,8 @@ export async function loadInstruments({ store, bus }) {
 
     /** The instrument that a symbol from another product means: `nasdaq:aapl`, `BRK-B`, `EURUSD`. */
     match(symbol) {
-      if (byRic.has(symbol)) return byRic.get(symbol);
       byLooseRic ??= indexLoosely();
-      const bare = symbol.slice(symbol.indexOf(':') + 1);
-      const spellings = [symbol, bare, usTicker(bare)];
-      return spellings.map((text) => byLooseRic.get(withoutSlash(text))).find(Boolean) ?? null;
+      return findListing(symbol, (text) => byRic.get(text) ?? byLooseRic.get(withoutSlash(text)));
     },
   };
 }

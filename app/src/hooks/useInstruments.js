@@ -32,7 +32,8 @@ export function useInstruments(rics) {
     select: byRic,
     staleTime: 10 * MINUTE,
     // Prices cannot be put in their units without these, so a failure is tried again soon.
-    refetchInterval: ({ state }) => state.status === 'error' && 5 * SECOND,
+    refetchInterval: ({ state }) =>
+      state.status === 'error' ? 5 * SECOND : state.data?.errors?.length ? MINUTE : 10 * MINUTE,
     meta: { persist: true },
   });
   const savedVersion = useSavedVersion();

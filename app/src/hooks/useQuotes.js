@@ -5,7 +5,16 @@ import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import { api } from '../api/client';
 import { queryClient } from '../api/queryClient';
 import { useSavedVersion } from '../store/queryCache';
-import { agePolledQuotes, heldQuote, markUnknown, onQuote, receiveQuotes } from '../store/quotes';
+import {
+  agePolledQuotes,
+  heldQuote,
+  markUnavailable,
+  onAnyQuote,
+  onQuote,
+  receiveQuotes,
+  restoreQuotes,
+  withdrawQuotes,
+} from '../store/quotes';
 import { claimQuotes } from '../ws/quotes';
 import { useForeground } from './useForeground';
 import { useOnline } from './useOnline';
@@ -28,12 +37,15 @@ async function pollQuotes(rics, signal) {
   try {
     const { quotes, errors } = await api.get('/quotes', { params: { rics }, signal });
     receiveQuotes(quotes, 'polled', askedAt);
-    markUnknown(errors.filter(({ reason }) => /unknown|not_found/.test(reason)).map((e) => e.ric));
+    withdrawQuotes(errors, askedAt);
     // A reply that waited out the device's sleep is old on arrival.
     agePolledQuotes();
     return quotes;
   } catch (error) {
-    if (!signal.aborted) agePolledQuotes(0);
+    if (!signal.aborted) {
+      agePolledQuotes(0);
+      markUnavailable(rics.split(','));
+    }
     throw error;
   }
 }
@@ -55,12 +67,14 @@ export function usePolledQuotes(rics) {
     queryFn: ({ signal }) => pollQuotes(joined, signal),
     enabled: useForeground() && joined !== '',
     refetchInterval: (focused ? 5 : 30) * SECOND,
+    // Nearly every quote differs from the last poll's, and rows read the store, not this reply.
+    structuralSharing: false,
     meta: { persist: true },
   });
   const answered = query.data !== undefined;
   const savedVersion = useSavedVersion();
   useEffect(() => {
-    for (const quotes of savedReplies('quotes')) receiveQuotes(quotes, 'old');
+    for (const quotes of savedReplies('quotes')) restoreQuotes(quotes);
   }, [joined, answered, savedVersion]);
   return query;
 }
@@ -71,9 +85,13 @@ export function useWatchQuotes(rics) {
   return usePolledQuotes(rics);
 }
 
-export function useHeldQuote(ric) {
+function useHeld(ric, read) {
   const subscribe = useCallback((listener) => onQuote(ric, listener), [ric]);
-  return useSyncExternalStore(subscribe, () => heldQuote(ric));
+  return useSyncExternalStore(subscribe, read);
 }
 
-export const useQuote = (ric) => useHeldQuote(ric).quote;
+export const useHeldQuote = (ric) => useHeld(ric, () => heldQuote(ric));
+export const useQuote = (ric) => useHeld(ric, () => heldQuote(ric).quote);
+
+/** What `read` makes of the held quotes, redone once a second. It gives text or a number. */
+export const useSurvey = (read) => useSyncExternalStore(onAnyQuote, () => read(heldQuote));

@@ -1,86 +1,96 @@
 import { checkImportSize, previewImport, readSymbols } from '@fmd/core/lists/exchange.js';
 import { MAX_ITEMS, ricsOf } from '@fmd/core/watchlists.js';
-import { useState } from 'react';
-import { Button, Field, Panel, RuledRow } from '../components/primitives';
+import { useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Button, Field, Text } from '../components/primitives';
+import { ImportPreview } from '../components/watchlists/ImportPreview';
 import { matchSymbols } from '../hooks/useInstruments';
 import { useWatchlists, watchlistActions } from '../hooks/useWatchlists';
 import { StackScreen } from '../layout/StackScreen';
 import { pickTextFile } from '../services/files';
-
-const LEFT_OUT = {
-  unmatched: 'Not found',
-  repeated: 'Already in this list',
-  overflow: `Over the limit of ${MAX_ITEMS}`,
-};
-
-function Preview({ preview, onAdd }) {
-  const { added } = preview;
-  return (
-    <>
-      {added.length > 0 && <Button label={`Add ${added.length} to the list`} onPress={onAdd} />}
-      <Panel title={`${added.length} to add`}>
-        {Object.entries(LEFT_OUT)
-          .filter(([kind]) => preview[kind].length)
-          .map(([kind, label]) => (
-            <RuledRow key={kind} label={label} note={preview[kind].join(', ')} />
-          ))}
-        {added.map(({ ric, name }, index) => (
-          <RuledRow key={ric} label={ric} note={name} last={index === added.length - 1} />
-        ))}
-      </Panel>
-    </>
-  );
-}
+import { showToast } from '../store/toasts';
+import { space } from '../theme';
 
 export function WatchlistImportScreen({ route, navigation }) {
   const { listId } = route.params;
   const list = useWatchlists().lists.find(({ id }) => id === listId);
   const [text, setText] = useState('');
   const [{ matches, error, busy }, setOutcome] = useState({});
+  const asked = useRef(null);
   const held = list ? ricsOf(list) : [];
   const preview = matches && previewImport(matches, held, MAX_ITEMS - held.length);
   const fail = ({ message }) => setOutcome({ error: message });
 
   function type(typed) {
+    asked.current = null;
     setText(typed);
     setOutcome({});
   }
   async function match(source) {
+    const symbols = readSymbols(source);
+    asked.current = symbols;
+    Keyboard.dismiss();
     setOutcome({ busy: true });
-    setOutcome({ matches: await matchSymbols(readSymbols(source)) });
+    const found = await matchSymbols(symbols);
+    // The text may have been edited while the server answered.
+    if (asked.current === symbols) setOutcome({ matches: found });
   }
   async function pick() {
     const file = await pickTextFile();
     if (!file) return;
     checkImportSize(file.size);
-    await match(await file.text());
+    // A file's symbols join those typed, where they can be corrected.
+    const typed = text.trim() ? readSymbols(text) : [];
+    const joined = [...typed, ...readSymbols(await file.text())].join(', ');
+    type(joined);
+    await match(joined);
   }
   async function add() {
     const rics = preview.added.map(({ ric }) => ric);
     await watchlistActions.addItems(listId, rics);
+    showToast(`Added ${rics.length} to ${list.name}`);
     navigation.goBack();
   }
 
   return (
     <StackScreen scroll title={`Import to ${list?.name ?? 'list'}`}>
+      <Text variant="note" tone="muted">
+        Paste symbols, or choose a file: plain text, a CSV with a Symbol column, or a TradingView
+        export.
+      </Text>
       <Field
-        label="Symbols, separated by spaces or commas"
+        label="Symbols"
+        placeholder="AAPL, LSE:VOD, EURUSD"
         multiline
         numberOfLines={4}
+        textAlignVertical="top"
         autoCapitalize="none"
         autoCorrect={false}
         value={text}
         onChangeText={type}
         error={error}
       />
-      <Button
-        kind={preview ? 'secondary' : 'main'}
-        label="Find matches"
-        busy={busy}
-        onPress={() => match(text).catch(fail)}
-      />
-      <Button kind="secondary" label="Choose a file" onPress={() => pick().catch(fail)} />
-      {preview && <Preview preview={preview} onAdd={() => add().catch(fail)} />}
+      <View style={styles.buttons}>
+        <Button
+          kind="secondary"
+          label="Choose a file"
+          onPress={() => pick().catch(fail)}
+          style={styles.button}
+        />
+        <Button
+          kind={preview ? 'secondary' : 'main'}
+          label="Find matches"
+          busy={busy}
+          onPress={() => match(text).catch(fail)}
+          style={styles.button}
+        />
+      </View>
+      {preview && <ImportPreview preview={preview} onAdd={() => add().catch(fail)} />}
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1 },
+});

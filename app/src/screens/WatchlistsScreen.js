@@ -14,7 +14,7 @@ import { useWatchlists } from '../hooks/useWatchlists';
 import { TabScreen } from '../layout/TabScreen';
 import { createStyles, space } from '../theme';
 
-const WIDE = 900;
+const WIDE = 760;
 
 export function WatchlistsScreen({ navigation }) {
   const styles = useStyles();
@@ -27,6 +27,7 @@ export function WatchlistsScreen({ navigation }) {
   const list = lists.find(({ id }) => id === chosenId) ?? lists[0];
   const shown = list?.items.find(({ ric }) => ric === beside) ?? list?.items[0];
   const add = () => navigation.navigate('AddInstruments', { listId: list.id });
+  const importSymbols = () => navigation.navigate('WatchlistImport', { listId: list.id });
   const open = useCallback(
     (ric) => (wide ? setBeside(ric) : navigation.navigate('Instrument', { ric })),
     [navigation, wide],
@@ -50,7 +51,7 @@ export function WatchlistsScreen({ navigation }) {
     <TabScreen>
       {list ? (
         <View style={styles.panes}>
-          <View style={styles.list}>
+          <View style={[styles.list, wide && shown && styles.narrowed]}>
             <View style={styles.picker}>
               <Pills
                 label="Lists"
@@ -66,12 +67,21 @@ export function WatchlistsScreen({ navigation }) {
                 onPress={() => setMenuOpen(true)}
               />
             </View>
-            <Watchlist key={list.id} list={list} onAdd={add} onOpen={open} onRefresh={refresh} />
+            <Watchlist
+              key={list.id}
+              list={list}
+              chosen={wide ? shown?.ric : undefined}
+              onAdd={add}
+              onImport={importSymbols}
+              onOpen={open}
+              onRefresh={refresh}
+            />
             <ListMenu
               list={list}
               visible={menuOpen}
               onClose={() => setMenuOpen(false)}
               onName={setNaming}
+              onImport={importSymbols}
               onRefresh={refresh}
             />
           </View>
@@ -94,8 +104,9 @@ export function WatchlistsScreen({ navigation }) {
 
 const useStyles = createStyles(({ colors }) => ({
   panes: { flex: 1, flexDirection: 'row' },
-  list: { flex: 2, minWidth: 0 },
-  detail: { flex: 3, borderLeftWidth: 1, borderColor: colors.line },
+  list: { flex: 1, minWidth: 0 },
+  narrowed: { minWidth: 370, maxWidth: 460 },
+  detail: { flex: 1.5, minWidth: 0, borderLeftWidth: 1, borderColor: colors.line },
   symbol: { paddingTop: space.md, textAlign: 'center' },
   picker: { flexDirection: 'row', alignItems: 'center' },
   pills: { flexGrow: 1, flexShrink: 1 },

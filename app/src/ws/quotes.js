@@ -31,6 +31,12 @@ export function claimQuotes(rics) {
   };
 }
 
+/** Asks for whole quotes again: the server sends them only for symbols new to the socket. */
+export function renewSnapshot() {
+  stream.send({ type: 'watch', rics: [] });
+  sendWatch();
+}
+
 /** Reports the quotes of claimed symbols, and each new set of claims. Gives a stop function. */
 export function followQuotes({ onQuotes, onWatched }) {
   const decoder = createQuoteDecoder();

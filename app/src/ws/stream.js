@@ -1,13 +1,12 @@
+import { CLOSE, HEARTBEAT_MS } from '@fmd/core/stream/wire.js';
 import { SECOND } from '@fmd/core/time.js';
 import { create } from 'zustand';
 import { accessToken, refreshTokens } from '../api/tokens';
 import { SERVER_URL } from '../services/server';
 
 // Two missed heartbeats: a socket can die with no close event.
-const SILENCE = 11 * SECOND;
+const SILENCE = 2 * HEARTBEAT_MS + SECOND;
 const MAX_BACK_OFF = 15 * SECOND;
-const TOKEN_REFUSED = 4401;
-const NO_ACCESS = 4403;
 
 export const useConnection = create(() => ({ connected: false }));
 
@@ -16,6 +15,7 @@ let socket = null;
 let wanted = false;
 let failures = 0;
 let heardAt = 0;
+let quickestTrip = Infinity;
 let timer;
 
 function emit(type, message) {
@@ -39,13 +39,25 @@ function retry() {
   timer = setTimeout(connect, wait * (0.5 + Math.random() / 2));
 }
 
+// By the wall clock, which unlike a timer runs on while the device sleeps.
+const isSilent = () => Math.abs(Date.now() - heardAt) > SILENCE;
+
 function watchSilence() {
-  const left = heardAt + SILENCE - Date.now();
-  if (left <= 0) retry();
-  else timer = setTimeout(watchSilence, left);
+  if (isSilent()) retry();
+  else timer = setTimeout(watchSilence, SECOND);
+}
+
+/** On a choked link messages keep coming, ever later. The two clocks' own gap cancels out. */
+function isBehind({ serverTime }) {
+  if (!serverTime) return false;
+  const trip = Date.now() - Date.parse(serverTime);
+  quickestTrip = Math.min(quickestTrip, trip);
+  return trip - quickestTrip > SILENCE;
 }
 
 function receive(message) {
+  // What waited out a sleep or a queue is not live.
+  if (isSilent() || isBehind(message)) return retry();
   heardAt = Date.now();
   if (message.type === 'ready') {
     failures = 0;
@@ -60,6 +72,7 @@ function connect() {
   const whileCurrent = (handler) => (event) => socket === own && handler(event);
   socket = own;
   heardAt = Date.now();
+  quickestTrip = Infinity;
   watchSilence();
 
   own.onopen = whileCurrent(() =>
@@ -71,9 +84,9 @@ function connect() {
   own.onmessage = whileCurrent((event) => receive(JSON.parse(event.data)));
   own.onclose = whileCurrent(({ code }) => {
     retry();
-    if (code === NO_ACCESS) emit('no_access');
+    if (code === CLOSE.subscription) emit('no_access');
     // A refusal ends the session through the token's own events; other failures are retried.
-    if (code === TOKEN_REFUSED) refreshTokens().catch(() => {});
+    if (code === CLOSE.token) refreshTokens().catch(() => {});
   });
 }
 
@@ -82,7 +95,7 @@ export const stream = {
   /** Connects, unless a socket that has spoken lately is open. */
   open() {
     wanted = true;
-    if (!socket || Date.now() - heardAt > SILENCE) connect();
+    if (!socket || isSilent()) connect();
   },
   close() {
     wanted = false;

@@ -12,3 +12,5 @@ export function stateTone({ key, doubtful }) {
   if (key === 'delayed' || key === 'suspect') return 'delayed';
   return doubtful ? 'stale' : 'muted';
 }
+
+export const stateFill = (state) => (stateTone(state) === 'delayed' ? 'delayedTint' : 'chrome');

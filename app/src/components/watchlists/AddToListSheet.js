@@ -1,13 +1,19 @@
 import { ricsOf } from '@fmd/core/watchlists.js';
+import Check from 'lucide-react-native/icons/check';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useWatchlists, watchlistActions } from '../../hooks/useWatchlists';
 import { showToast } from '../../store/toasts';
-import { RuledRow, Sheet, Text } from '../primitives';
+import { useTheme } from '../../theme';
+import { FieldError, Loading, RuledRow, Sheet } from '../primitives';
+import { sizeOf } from './ManageLists';
 import { NameForm } from './NameForm';
 
 function Choices({ ric, onClose }) {
-  const { lists } = useWatchlists();
+  const { colors } = useTheme();
+  const { lists, isLoading } = useWatchlists();
   const [naming, setNaming] = useState(false);
   const [refusal, setRefusal] = useState(null);
 
@@ -17,27 +23,32 @@ function Choices({ ric, onClose }) {
     onClose();
   }
 
+  if (isLoading) return <Loading />;
   if (naming || !lists.length) {
     const create = async (name) => add(await watchlistActions.create(name), name);
     return <NameForm submitLabel="Create and add" onSubmit={create} />;
   }
   return (
     <>
-      {refusal && (
-        <Text role="alert" variant="note" tone="danger">
-          {refusal.message}
-        </Text>
-      )}
+      <FieldError message={refusal?.message} />
       <ScrollView>
         {lists.map((list) => (
           <RuledRow
             key={list.id}
             label={list.name}
-            note={ricsOf(list).includes(ric) ? `Holds ${ric}` : undefined}
+            note={ricsOf(list).includes(ric) ? `Holds ${ric}` : sizeOf(list)}
             onPress={() => add(list.id, list.name).catch(setRefusal)}
-          />
+          >
+            {ricsOf(list).includes(ric) ? (
+              <Check size={20} color={colors.up} />
+            ) : (
+              <Plus size={20} color={colors.title} />
+            )}
+          </RuledRow>
         ))}
-        <RuledRow last label="New list" onPress={() => setNaming(true)} />
+        <RuledRow last label="New list" onPress={() => setNaming(true)}>
+          <ListPlus size={20} color={colors.title} />
+        </RuledRow>
       </ScrollView>
     </>
   );

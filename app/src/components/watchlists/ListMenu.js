@@ -1,9 +1,17 @@
 import { toCsv } from '@fmd/core/lists/exchange.js';
 import { ricsOf } from '@fmd/core/watchlists.js';
 import { useNavigation } from '@react-navigation/native';
+import FileDown from 'lucide-react-native/icons/file-down';
+import FileUp from 'lucide-react-native/icons/file-up';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Settings2 from 'lucide-react-native/icons/settings-2';
+import { ScrollView } from 'react-native';
 import { useInstruments } from '../../hooks/useInstruments';
 import { report } from '../../hooks/useListEdits';
 import { shareText } from '../../services/files';
+import { useTheme } from '../../theme';
 import { RuledRow, Sheet } from '../primitives';
 
 const exportList = (list, instruments) =>
@@ -13,30 +21,38 @@ const exportList = (list, instruments) =>
     text: toCsv(ricsOf(list), instruments),
   });
 
-export function ListMenu({ list, visible, onClose, onName, onRefresh }) {
+function Entries({ list, onClose, onName, onImport, onRefresh }) {
+  const { colors } = useTheme();
   const { navigate } = useNavigation();
   const instruments = useInstruments(ricsOf(list));
+  const closing = (run) => () => {
+    onClose();
+    run();
+  };
   const entries = [
-    ['New list', () => onName({})],
-    ['Rename', () => onName(list)],
-    ['Import symbols', () => navigate('WatchlistImport', { listId: list.id })],
-    ['Export as CSV', () => exportList(list, instruments).catch(report)],
-    ['Refresh', onRefresh],
-    ['Manage lists', () => navigate('WatchlistEdit')],
+    ['New list', ListPlus, closing(() => onName({}))],
+    ['Rename', Pencil, closing(() => onName(list))],
+    ['Import symbols', FileDown, closing(onImport)],
+    // iOS shows its share sheet over this one, and would take it away with it.
+    ['Export as CSV', FileUp, () => exportList(list, instruments).catch(report).then(onClose)],
+    ['Refresh', RefreshCw, closing(onRefresh)],
+    ['Manage lists', Settings2, closing(() => navigate('WatchlistEdit'))],
   ];
   return (
-    <Sheet visible={visible} title={list.name} onClose={onClose}>
-      {entries.map(([label, run], index) => (
-        <RuledRow
-          key={label}
-          label={label}
-          last={index === entries.length - 1}
-          onPress={() => {
-            onClose();
-            run();
-          }}
-        />
+    <ScrollView>
+      {entries.map(([label, Icon, onPress], index) => (
+        <RuledRow key={label} label={label} last={index === entries.length - 1} onPress={onPress}>
+          <Icon size={20} color={colors.title} />
+        </RuledRow>
       ))}
+    </ScrollView>
+  );
+}
+
+export function ListMenu({ visible, ...props }) {
+  return (
+    <Sheet visible={visible} title={props.list.name} onClose={props.onClose}>
+      <Entries {...props} />
     </Sheet>
   );
 }

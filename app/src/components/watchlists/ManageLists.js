@@ -9,7 +9,7 @@ import { space } from '../../theme';
 import { Button, IconButton, Panel, RuledRow, Sheet } from '../primitives';
 import { NameForm } from './NameForm';
 
-const sizeOf = ({ items }) => `${items.length} instrument${items.length === 1 ? '' : 's'}`;
+export const sizeOf = ({ items }) => `${items.length} instrument${items.length === 1 ? '' : 's'}`;
 
 async function remove({ id, name }) {
   const agreed = await confirm({

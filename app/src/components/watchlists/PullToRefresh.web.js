@@ -1,11 +1,14 @@
 import { useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useTheme } from '../../theme';
 
 const REACH = 48;
 const yOf = ({ nativeEvent }) => (nativeEvent.touches?.[0] ?? nativeEvent).pageY;
 
 /** RefreshControl does nothing on the web. This one follows a finger or a mouse. */
-export function PullToRefresh({ refreshing, onRefresh, canPull, tintColor, style, children }) {
+export function PullToRefresh({ refreshing, onRefresh, gestures, style, children }) {
+  const { colors } = useTheme();
+  const { canPull, ignoreClick } = gestures;
   const origin = useRef(null);
   const [pulled, setPulled] = useState(0);
 
@@ -22,6 +25,7 @@ export function PullToRefresh({ refreshing, onRefresh, canPull, tintColor, style
     else cancel();
   }
   function release() {
+    if (pulled > 0) ignoreClick();
     if (pulled === REACH) onRefresh();
     cancel();
   }
@@ -40,7 +44,7 @@ export function PullToRefresh({ refreshing, onRefresh, canPull, tintColor, style
       onMouseLeave={cancel}
     >
       <View style={[styles.well, { height, opacity: height / REACH }]}>
-        {height > 0 && <ActivityIndicator aria-label="Refreshing" color={tintColor} />}
+        {height > 0 && <ActivityIndicator aria-label="Refreshing" color={colors.action} />}
       </View>
       {children}
     </View>

@@ -1,146 +1,158 @@
-import { formatCompact, formatMove, formatPrice } from '@fmd/core/prices/format.js';
+import {
+  formatChange,
+  formatCompact,
+  formatMove,
+  formatPercent,
+  formatPrice,
+} from '@fmd/core/prices/format.js';
 import { quoteState } from '@fmd/core/prices/state.js';
 import { spreadInPips } from '@fmd/core/quotes/arithmetic.js';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useHeldQuote } from '../../hooks/useQuotes';
-import { createStyles, radius, space } from '../../theme';
-import { Touchable } from '../primitives';
+import { createStyles, radius, space, TOUCH, useTextScale } from '../../theme';
 import { RangeTrack } from '../quotes/RangeTrack';
 import { moveTone } from '../quotes/tone';
-import { DealingPrice, Figure, Identity, Last, Move, Stamp } from './RowCells';
+import { Cell, DealingPrice, Figure, Identity, Last, Spread, Stamp, timeOf } from './RowCells';
 import { Sparkline } from './Sparkline';
 
-export const ROW_HEIGHTS = { compact: 46, detailed: 108, fx: 108 };
+const HEIGHTS = { compact: TOUCH, detailed: 100, fx: 124 };
+const YIELD = { quoteUnit: 'yield', decimals: 3 };
+const LOADING = { quote: null, absence: 'loading' };
+const UNAVAILABLE = { quote: null, absence: 'unavailable' };
 
-const ACTIONS = [
-  { name: 'activate' },
-  { name: 'up', label: 'Move up' },
-  { name: 'down', label: 'Move down' },
-  { name: 'remove', label: 'Remove from list' },
-];
+export const useRowHeight = (viewMode) => Math.ceil(HEIGHTS[viewMode] * useTextScale());
 
-// Browsers have no custom screen-reader actions, so the keyboard offers the same ones.
-function actionOfKey({ key, altKey }) {
-  return altKey ? { ArrowUp: 'up', ArrowDown: 'down' }[key] : { Delete: 'remove' }[key];
-}
-
-function Compact(row) {
+function Compact({ ric, instrument, quote, state, tone, flash }) {
   const styles = useStyles();
+  const change = formatChange(quote, instrument);
+  const isYield = instrument?.quoteUnit === 'yield';
   return (
-    <View style={[styles.line, styles.ruled]}>
-      <Identity {...row} />
+    <View style={styles.compact}>
+      <Identity ric={ric} name={instrument?.name} />
       <View style={styles.figures}>
-        <Last {...row} />
-        <Stamp {...row} />
+        <Last price={formatPrice(quote?.last, instrument)} state={state} flash={flash} />
+        <Stamp state={state} time={timeOf(quote)} />
       </View>
-      <Move {...row} stacked />
+      <View style={styles.move}>
+        <Cell variant="row" tone={tone} text={isYield ? change : formatPercent(quote?.pctChange)} />
+        <Cell tone={tone} text={isYield || quote?.change == null ? ' ' : change} />
+      </View>
     </View>
   );
 }
 
-function Card({ row, middle, children }) {
+function Card({ row, middle, flash, children }) {
   const styles = useStyles();
-  const { quote, instrument } = row;
+  const { ric, instrument, quote, state, tone } = row;
   return (
     <View style={styles.card}>
       <View style={styles.line}>
-        <Identity {...row} />
+        <Identity ric={ric} name={instrument?.name} />
         {middle}
-        <View style={styles.figures}>
-          <Last {...row} />
-          <Move {...row} />
+        <View style={styles.headline}>
+          <Last price={formatPrice(quote?.last, instrument)} state={state} flash={flash} />
+          <Cell variant="pill" tone={tone} text={formatMove(quote, instrument)} />
         </View>
       </View>
-      <View style={[styles.line, styles.spread]}>{children}</View>
+      <View style={styles.line}>{children}</View>
       <View style={styles.line}>
-        {!quote?.dated && (
+        {quote?.high != null && !quote.dated ? (
           <RangeTrack
-            low={quote?.low}
-            high={quote?.high}
-            value={quote?.last}
+            low={quote.low}
+            high={quote.high}
+            value={quote.last}
             instrument={instrument}
+            doubtful={state.doubtful}
             style={styles.range}
           />
-        )}
-        <Stamp {...row} style={styles.stamp} />
+        ) : null}
+        <View style={styles.stamp}>
+          <Stamp state={state} time={timeOf(quote)} />
+        </View>
       </View>
     </View>
   );
 }
 
+/** The figures that an instrument has: an index has no bid, and a bond a yield for its volume. */
+function figuresOf(quote, instrument) {
+  if (!quote) return [];
+  const price = (label, field) => [label, formatPrice(quote[field], instrument)];
+  const previous = price('Prev', 'previousClose');
+  if (quote.dated) return [previous, ['Currency', instrument.currency]];
+  const sided = (quote.bid ?? quote.ask) != null;
+  const first = sided
+    ? [price('Bid', 'bid'), price('Ask', 'ask')]
+    : [price('Open', 'open'), previous];
+  if (quote.yield != null) return [...first, ['Yld', formatPrice(quote.yield, YIELD)]];
+  if (quote.volume != null) return [...first, ['Vol', formatCompact(quote.volume)]];
+  return sided ? [...first, previous] : first;
+}
+
 function Detailed(row) {
-  const { quote, instrument, sparkline, tone } = row;
-  if (quote?.dated) {
-    return (
-      <Card row={row}>
-        <Figure label="Previous" value={formatPrice(quote.previousClose, instrument)} />
-        <Figure label="Currency" value={instrument.currency} />
-      </Card>
-    );
-  }
+  const { instrument, quote, state, tone, flash, sparkline } = row;
+  const line = quote && !quote.dated && (
+    <Sparkline prices={sparkline} base={quote.previousClose} tone={tone} />
+  );
+  const figures = figuresOf(quote, instrument);
   return (
-    <Card row={row} middle={<Sparkline prices={sparkline} tone={tone} />}>
-      <Figure label="Bid" value={formatPrice(quote?.bid, instrument)} />
-      <Figure label="Ask" value={formatPrice(quote?.ask, instrument)} />
-      <Figure label="Vol" value={formatCompact(quote?.volume)} />
+    <Card row={row} middle={line} flash={flash}>
+      {figures.map(([label, value], index) => (
+        <Figure
+          key={label}
+          label={label}
+          value={value}
+          doubtful={state.doubtful}
+          last={index === 2}
+        />
+      ))}
     </Card>
   );
 }
 
 function Fx(row) {
-  const { quote, instrument } = row;
+  const { instrument, quote, state, flash } = row;
   if (instrument?.assetClass !== 'fx') return <Detailed {...row} />;
-  const spread = spreadInPips(quote?.bid, quote?.ask, instrument);
+  const side = { instrument, doubtful: state.doubtful, flash };
   return (
-    <Card row={row}>
-      <DealingPrice label="Bid" value={quote?.bid} {...row} />
-      <Figure value={spread ? `${spread} pips` : 'No spread'} />
-      <DealingPrice label="Ask" value={quote?.ask} {...row} />
+    <Card row={row} flash={0}>
+      <DealingPrice label="Bid" value={quote?.bid} {...side} />
+      <Spread pips={spreadInPips(quote?.bid, quote?.ask, instrument)} />
+      <DealingPrice label="Ask" value={quote?.ask} {...side} />
     </Card>
   );
 }
 
 const VIEWS = { compact: Compact, detailed: Detailed, fx: Fx };
 
-export const QuoteRow = memo(function QuoteRow(props) {
-  const { ric, index, viewMode, instrument, sparkline, onAction } = props;
-  const styles = useStyles();
-  const held = useHeldQuote(ric);
+/** What a row shows of `held`, its entry in the quote store. Cells redraw only when they differ. */
+export const QuoteRow = memo(function QuoteRow({ ric, held, viewMode, instrument, sparkline }) {
   // A price waits for its instrument, without which pence could read as pounds.
-  const quote = instrument ? held.quote : null;
-  const state = quoteState({ ...held, quote });
-  const row = { ric, quote, instrument, sparkline, state, tone: moveTone(held) };
-  row.last = formatPrice(quote?.last, instrument);
-  row.move = formatMove(quote, instrument);
+  const waiting = held.freshness === 'old' ? UNAVAILABLE : LOADING;
+  const shown = instrument || !held.quote ? held : waiting;
+  const state = quoteState(shown);
   const Layout = VIEWS[viewMode];
   return (
-    <Touchable
-      testID={`row:${ric}`}
-      aria-label={[ric, instrument?.name, row.last, row.move, state.label]
-        .filter(Boolean)
-        .join(', ')}
-      accessibilityActions={ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) => onAction(nativeEvent.actionName, ric, index)}
-      onKeyDown={({ nativeEvent }) => onAction(actionOfKey(nativeEvent), ric, index)}
-      onPress={() => onAction('activate', ric, index)}
-      style={styles.row}
-    >
-      <Layout {...row} />
-    </Touchable>
+    <Layout
+      ric={ric}
+      instrument={instrument}
+      sparkline={sparkline}
+      quote={shown.quote}
+      state={state}
+      tone={moveTone(shown)}
+      flash={state.doubtful ? 0 : held.flash}
+    />
   );
 });
 
+// A touch must land on the row's frame: a browser loses one whose own element is redrawn away.
+const FACE = { flex: 1, marginHorizontal: space.md, pointerEvents: 'none' };
+const LINE = { flexDirection: 'row', alignItems: 'center', gap: space.sm };
+
 const useStyles = createStyles(({ colors }) => ({
-  row: { flex: 1, paddingHorizontal: space.md },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  ruled: { flex: 1, borderBottomWidth: 1, borderColor: colors.line },
-  spread: { justifyContent: 'space-between' },
-  figures: { alignItems: 'flex-end' },
-  range: { flex: 1 },
-  stamp: { minWidth: 84, marginLeft: 'auto', textAlign: 'right' },
+  compact: { ...FACE, ...LINE, borderBottomWidth: 1, borderColor: colors.line },
   card: {
-    flex: 1,
+    ...FACE,
     justifyContent: 'space-between',
     marginVertical: space.xs,
     paddingVertical: space.sm,
@@ -150,4 +162,10 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.row,
     backgroundColor: colors.card,
   },
+  line: LINE,
+  figures: { alignItems: 'flex-end' },
+  move: { minWidth: 68, alignItems: 'flex-end' },
+  headline: { minWidth: '38%', alignItems: 'flex-end' },
+  range: { flex: 1 },
+  stamp: { minWidth: 84, marginLeft: 'auto', alignItems: 'flex-end' },
 }));

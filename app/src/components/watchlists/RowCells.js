@@ -1,19 +1,38 @@
-import { compareDecimals } from '@fmd/core/decimal.js';
-import { formatChange, formatPercent, splitPips } from '@fmd/core/prices/format.js';
+import { DASH, splitPips } from '@fmd/core/prices/format.js';
 import { pipSizeOf } from '@fmd/core/quotes/arithmetic.js';
 import { format } from 'date-fns/format';
 import { isToday } from 'date-fns/isToday';
 import { parseISO } from 'date-fns/parseISO';
-import { useEffect, useState } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { createStyles, space } from '../../theme';
+import { createStyles, radius, space } from '../../theme';
 import { Text } from '../primitives';
-import { stateTone } from '../quotes/tone';
+import { stateFill, stateTone } from '../quotes/tone';
 
-const FLASH_MS = 450;
+/** The time of today's price, or the day of an older one. */
+export function timeOf(quote) {
+  if (!quote?.asOf) return '';
+  // A valuation's day is the same in every time zone.
+  if (quote.dated) return format(parseISO(quote.asOf.slice(0, 10)), 'd MMM');
+  const time = new Date(quote.asOf);
+  return isToday(time) ? time.toTimeString().slice(0, 8) : format(time, 'd MMM');
+}
 
-export function Identity({ ric, instrument }) {
+function useTint(flash, styles) {
+  if (useReducedMotion() || !flash) return null;
+  return flash > 0 ? styles.rose : styles.fell;
+}
+
+export const Cell = memo(function Cell({ text, variant = 'caption', tone }) {
+  return (
+    <Text variant={variant} tone={tone} tabular>
+      {text}
+    </Text>
+  );
+});
+
+export const Identity = memo(function Identity({ ric, name }) {
   const styles = useStyles();
   return (
     <View style={styles.identity}>
@@ -21,116 +40,104 @@ export function Identity({ ric, instrument }) {
         {ric}
       </Text>
       <Text variant="caption" tone="muted" numberOfLines={1}>
-        {instrument?.name ?? ' '}
+        {name ?? ' '}
       </Text>
     </View>
   );
-}
+});
 
-/** 1 or -1 for a moment after a symbol's price rises or falls. A recycled row does not flash. */
-function useFlash(ric, price) {
-  const [seen, setSeen] = useState({ ric, price, direction: 0 });
-  if (seen.ric !== ric || seen.price !== price) {
-    const moved = seen.ric === ric && seen.price != null && price != null;
-    setSeen({ ric, price, direction: moved ? compareDecimals(price, seen.price) : 0 });
-  }
-  useEffect(() => {
-    if (!seen.direction) return undefined;
-    const timer = setTimeout(() => setSeen({ ...seen, direction: 0 }), FLASH_MS);
-    return () => clearTimeout(timer);
-  }, [seen]);
-  return seen.direction;
-}
-
-export function Last({ ric, quote, last, state }) {
+export const Last = memo(function Last({ price, state, flash }) {
   const styles = useStyles();
-  const still = useReducedMotion() || state.doubtful;
-  const flash = useFlash(ric, still ? null : quote?.last);
+  const tint = useTint(flash, styles);
+  const tone = state.doubtful ? 'stale' : 'text';
   return (
-    <Text
-      variant="row"
-      tone={state.doubtful ? 'stale' : 'text'}
-      tabular
-      style={[styles.last, flash > 0 && styles.rose, flash < 0 && styles.fell]}
-    >
-      {last}
+    <Text testID="last" variant="row" tone={tone} tabular style={[styles.last, tint]}>
+      {price}
     </Text>
   );
-}
+});
 
-export function Move({ quote, instrument, move, tone, stacked }) {
+const USUAL = new Set(['live', 'polled', 'loading']);
+
+/** The price's state and its time. Any state but the usual ones stands out as a badge. */
+export const Stamp = memo(function Stamp({ state, time }) {
   const styles = useStyles();
-  if (!stacked) {
-    return (
-      <Text variant="caption" tone={tone} tabular style={styles.strong}>
-        {move}
-      </Text>
-    );
-  }
-  const change = formatChange(quote, instrument);
-  const isYield = instrument?.quoteUnit === 'yield';
+  if (USUAL.has(state.key)) return <Cell tone="muted" text={`${state.label} ${time}`.trim()} />;
   return (
-    <View style={styles.stack}>
-      <Text variant="row" tone={tone} tabular>
-        {isYield ? change : formatPercent(quote?.pctChange)}
-      </Text>
-      <Text variant="caption" tone={tone} tabular>
-        {isYield ? ' ' : change}
-      </Text>
-    </View>
-  );
-}
-
-function timeOf({ asOf, dated }) {
-  // A valuation's day is the same in every time zone.
-  if (dated) return format(parseISO(asOf.slice(0, 10)), 'd MMM');
-  const time = new Date(asOf);
-  return format(time, isToday(time) ? 'HH:mm:ss' : 'd MMM');
-}
-
-/** The price's state and its time. */
-export function Stamp({ quote, state, style }) {
-  return (
-    <Text variant="caption" tone="muted" tabular numberOfLines={1} style={style}>
-      <Text variant="caption" tone={state.key === 'live' ? 'muted' : stateTone(state)}>
+    <View style={styles.stamp}>
+      <Text
+        variant="badge"
+        tone={stateTone(state)}
+        style={[styles.badge, styles[stateFill(state)]]}
+      >
         {state.label}
       </Text>
-      {quote?.asOf ? ` ${timeOf(quote)}` : ''}
-    </Text>
+      {time ? <Cell tone="muted" text={time} /> : null}
+    </View>
   );
-}
+});
 
-export function Figure({ label, value }) {
+export const Figure = memo(function Figure({ label, value, doubtful, last }) {
+  const styles = useStyles();
   return (
-    <Text variant="pill" tone="muted" tabular numberOfLines={1}>
-      {label ? `${label} ` : ''}
-      <Text variant="pill">{value}</Text>
-    </Text>
+    <View style={[styles.figure, last && styles.lastFigure]}>
+      <Cell tone="muted" text={label} />
+      <Cell variant="pill" tone={doubtful ? 'stale' : 'text'} text={value} />
+    </View>
   );
-}
+});
 
 /** One side of a currency pair, with its pips enlarged. */
-export function DealingPrice({ label, value, instrument, state }) {
+export const DealingPrice = memo(function DealingPrice(props) {
+  const { label, value, instrument, doubtful, flash } = props;
+  const styles = useStyles();
+  const tint = useTint(flash, styles);
   const pair = { ...instrument, pipSize: pipSizeOf(instrument) };
   const { figure, pips, fraction } = splitPips(value, pair);
-  const tone = state.doubtful ? 'stale' : 'title';
+  const tone = doubtful ? 'stale' : 'title';
   return (
-    <Text variant="note" tone={tone} tabular numberOfLines={1}>
-      <Text variant="caption" tone="muted">{`${label} `}</Text>
-      {figure}
-      <Text variant="title" tone={tone} tabular>
-        {pips}
+    <View style={[styles.side, tint]}>
+      <Cell tone="muted" text={label} />
+      <Text variant="note" tone={tone} tabular>
+        {figure}
+        <Text variant="title" tone={tone} tabular>
+          {pips}
+        </Text>
+        {fraction}
       </Text>
-      {fraction}
-    </Text>
+    </View>
   );
-}
+});
+
+export const Spread = memo(function Spread({ pips }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.spread}>
+      <Cell variant="pill" tone="muted" text={pips ? `${pips} pips` : DASH} />
+    </View>
+  );
+});
 
 const useStyles = createStyles(({ colors }) => ({
   identity: { flex: 1, minWidth: 0 },
   last: { paddingHorizontal: space.xs, marginRight: -space.xs, borderRadius: space.xs },
   rose: { backgroundColor: colors.upTint },
   fell: { backgroundColor: colors.downTint },
-  strong: { fontWeight: '600', minWidth: 116, textAlign: 'right' },
-  stack: { minWidth: 70, alignItems: 'flex-end' },
+  stamp: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  badge: { paddingHorizontal: space.xs, borderRadius: space.xs, overflow: 'hidden' },
+  chrome: { backgroundColor: colors.chrome },
+  delayedTint: { backgroundColor: colors.delayedTint },
+  figure: { minWidth: '30%', flexDirection: 'row', alignItems: 'baseline', gap: space.xs },
+  lastFigure: { minWidth: 0, marginLeft: 'auto' },
+  side: {
+    flex: 1,
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.field,
+    backgroundColor: colors.panel,
+  },
+  spread: { minWidth: 52, alignItems: 'center' },
 }));

@@ -1,21 +1,37 @@
 import { memo } from 'react';
-import Svg, { Polyline } from 'react-native-svg';
+import { View } from 'react-native';
+import Svg, { Line, Polygon, Polyline } from 'react-native-svg';
 import { useTheme } from '../../theme';
 
-const [WIDTH, HEIGHT] = [60, 22];
+const [WIDTH, HEIGHT] = [60, 26];
 
-export const Sparkline = memo(function Sparkline({ prices, tone }) {
+/** The day's prices, against a dotted line at `base`, the previous close. */
+export const Sparkline = memo(function Sparkline({ prices, base, tone }) {
   const { colors } = useTheme();
   if (!(prices?.length > 1)) return null;
   const values = prices.map(Number);
-  const [low, high] = [Math.min(...values), Math.max(...values)];
-  const points = values.map((value, index) => {
-    const share = high > low ? (high - value) / (high - low) : 0.5;
-    return `${(WIDTH * index) / (values.length - 1)},${1 + share * (HEIGHT - 2)}`;
-  });
+  const level = Number(base ?? values[0]);
+  const [low, high] = [Math.min(level, ...values), Math.max(level, ...values)];
+  const yOf = (value) => 1 + (high > low ? (high - value) / (high - low) : 0.5) * (HEIGHT - 2);
+  const line = values
+    .map((value, index) => `${(WIDTH * index) / (values.length - 1)},${yOf(value)}`)
+    .join(' ');
+  const y = yOf(level);
   return (
-    <Svg aria-hidden width={WIDTH} height={HEIGHT}>
-      <Polyline points={points.join(' ')} fill="none" stroke={colors[tone]} strokeWidth={1.25} />
-    </Svg>
+    <View aria-hidden>
+      <Svg width={WIDTH} height={HEIGHT}>
+        <Polygon points={`0,${y} ${line} ${WIDTH},${y}`} fill={colors[tone]} fillOpacity={0.12} />
+        {base != null && (
+          <Line x1={0} x2={WIDTH} y1={y} y2={y} stroke={colors.outline} strokeDasharray="1 3" />
+        )}
+        <Polyline
+          points={line}
+          fill="none"
+          stroke={colors[tone]}
+          strokeWidth={1.25}
+          strokeLinejoin="round"
+        />
+      </Svg>
+    </View>
   );
 });

@@ -4,17 +4,16 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useInstruments } from '../../hooks/useInstruments';
+import { useInstruments, useSparklines } from '../../hooks/useInstruments';
 import { useListEdits } from '../../hooks/useListEdits';
 import { usePreference } from '../../hooks/usePreference';
-import { usePolledQuotes } from '../../hooks/useQuotes';
-import { heldQuote } from '../../store/quotes';
+import { usePolledQuotes, useSurvey } from '../../hooks/useQuotes';
 import { showToast } from '../../store/toasts';
 import { space, TOUCH, useTheme } from '../../theme';
-import { EmptyState, SubPills, Text, Touchable } from '../primitives';
+import { Button, EmptyState, SubPills, Text, Touchable } from '../primitives';
 import { ListSummary } from './ListSummary';
 import { QuoteList } from './QuoteList';
-import { SortSheet } from './SortSheet';
+import { directionIcon, SortSheet } from './SortSheet';
 
 const VIEWS = [
   { value: 'compact', label: 'Compact' },
@@ -22,33 +21,46 @@ const VIEWS = [
   { value: 'fx', label: 'FX' },
 ];
 
-/** One list with its tools. A sort by price is redone at each poll, and never under a finger. */
-export function Watchlist({ list, onAdd, onOpen, onRefresh }) {
+/** The symbols to show. A sort by price follows the market, once a second. */
+function useArranged(rics, instruments, order) {
+  // As text, so that an unchanged order redraws no row.
+  const joined = useSurvey((held) => {
+    const rows = rics.map((ric) => ({ ric, instrument: instruments[ric], quote: held(ric).quote }));
+    return arrange(rows, order).join(',');
+  });
+  return useMemo(() => joined.split(',').filter(Boolean), [joined]);
+}
+
+function SortButton({ order, count, onPress }) {
   const { colors } = useTheme();
+  const mark = { Icon: order.sort === 'manual' ? ArrowUpDown : directionIcon(order) };
+  const label = order.assetClass ? count : SORTS[order.sort].label;
+  return (
+    <Touchable aria-label={`Sort and filter: ${label}`} onPress={onPress} style={styles.sort}>
+      <mark.Icon size={14} color={colors.title} />
+      <Text variant="pill" tone="title">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** One list with its tools. `chosen` is the symbol shown beside it on a wide screen. */
+export function Watchlist({ list, chosen, onAdd, onImport, onOpen, onRefresh }) {
   const rics = ricsOf(list);
   const instruments = useInstruments(rics);
-  const { data: polled, isError } = usePolledQuotes(rics);
+  const sparklines = useSparklines(list.viewMode === 'compact' ? [] : rics);
+  const { isError } = usePolledQuotes(rics);
   const [order, setOrder] = usePreference(`order:${list.id}`, MANUAL_ORDER);
   const [sorting, setSorting] = useState(false);
-  const [frozen, setFrozen] = useState(null);
-  const edits = useListEdits(list);
-
-  const quotes = new Map(polled?.map((quote) => [quote.ric, quote]));
-  const rows = rics.map((ric) => ({
-    ric,
-    instrument: instruments[ric],
-    quote: quotes.get(ric) ?? heldQuote(ric).quote,
-  }));
-  // As text, so that an unchanged order redraws no row.
-  const joined = frozen ?? String(arrange(rows, order));
-  const shown = useMemo(() => joined.split(',').filter(Boolean), [joined]);
+  const shown = useArranged(rics, instruments, order);
+  const edits = useListEdits(list.id);
   const manual = order.sort === 'manual' && !order.assetClass;
 
   const actions = useMemo(
     () => ({
       ...edits,
       open: onOpen,
-      hold: (held) => setFrozen(held ? joined : null),
       refresh: onRefresh,
       mayReorder() {
         const action = { label: 'Use my order', onPress: () => setOrder(MANUAL_ORDER) };
@@ -56,7 +68,7 @@ export function Watchlist({ list, onAdd, onOpen, onRefresh }) {
         return manual;
       },
     }),
-    [edits, onOpen, joined, onRefresh, manual, setOrder],
+    [edits, onOpen, onRefresh, manual, setOrder],
   );
 
   if (!rics.length) {
@@ -66,7 +78,9 @@ export function Watchlist({ list, onAdd, onOpen, onRefresh }) {
         title="No instruments yet"
         note="Search for shares, currencies, bonds, funds and commodities."
         action={{ label: 'Add', onPress: onAdd }}
-      />
+      >
+        <Button kind="secondary" label="Import symbols" onPress={onImport} />
+      </EmptyState>
     );
   }
   return (
@@ -79,29 +93,21 @@ export function Watchlist({ list, onAdd, onOpen, onRefresh }) {
           onChange={edits.setView}
           style={styles.views}
         />
-        <Touchable
-          aria-label="Sort and filter"
+        <SortButton
+          order={order}
+          count={`${shown.length} of ${rics.length}`}
           onPress={() => setSorting(true)}
-          style={styles.sort}
-        >
-          <ArrowUpDown size={14} color={colors.title} />
-          <Text variant="pill" tone="title">
-            {order.assetClass ? `${shown.length} of ${rics.length}` : SORTS[order.sort].label}
-          </Text>
-        </Touchable>
+        />
       </View>
-      <ListSummary
-        quotes={rows.map(({ quote }) => quote)}
-        unsent={list.unsent}
-        failed={isError}
-        onRetry={actions.refresh}
-      />
+      <ListSummary rics={shown} failed={isError} onRetry={onRefresh} />
       {shown.length ? (
         <QuoteList
           key={list.viewMode}
           rics={shown}
           instruments={instruments}
+          sparklines={sparklines}
           viewMode={list.viewMode}
+          chosen={chosen}
           actions={actions}
         />
       ) : (
