@@ -30,7 +30,7 @@ async function readAll(server) {
 
 test('a store moved to PostgreSQL gives the same answers, and is not moved twice', async (t) => {
   const postgres = await startPostgres();
-  t.after(postgres.stop);
+  t.after(() => postgres.stop());
   const dataDir = temporaryFolder();
   await (await launch(['demo', '--still', '--data', dataDir])).stop();
   const now = Date.now();

@@ -27,8 +27,9 @@ async function runService(url, ready, launch) {
         child.stderr.on('data', (chunk) => ready.test((log += chunk)) && resolve());
         child.once('error', reject).once('exit', () => reject(new Error(log)));
       }),
-    async stop() {
-      if (child.kill('SIGINT')) await once(child, 'exit');
+    /** SIGINT is a clean stop, and SIGQUIT makes PostgreSQL end as in a crash. */
+    async stop(signal = 'SIGINT') {
+      if (child.kill(signal)) await once(child, 'exit');
     },
   };
   await service.start();

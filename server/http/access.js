@@ -9,7 +9,7 @@ export const bearerToken = (request) =>
  */
 export const accessOf = (route) => route.config?.access ?? 'subscriber';
 
-export function guardRoutes(app, { accounts, bus, countRequest }) {
+export function guardRoutes(app, { accounts, countRequest }) {
   app.decorateRequest('user', null);
   app.decorateRequest('sessionId', null);
   app.decorateRequest('feed', null);
@@ -17,8 +17,6 @@ export function guardRoutes(app, { accounts, bus, countRequest }) {
   async function admit(request, access) {
     if (access === 'feed') {
       request.feed = await accounts.authenticateFeed(bearerToken(request));
-      // The feed may have added these ticks' instruments through another server just now.
-      await bus.catchUp();
       return;
     }
     const { user, sessionId } = await accounts.authenticate(bearerToken(request));

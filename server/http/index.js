@@ -19,6 +19,16 @@ function allowEmptyJson(app) {
   );
 }
 
+/** A feed's calls may go to any server, so each must see the one before and outlast its server. */
+function orderFeedCalls(app, bus) {
+  app.addHook('preHandler', async ({ feed }) => {
+    if (feed) await bus.catchUp();
+  });
+  app.addHook('onSend', async ({ feed }) => {
+    if (feed) await bus.flush();
+  });
+}
+
 function logRequests(app) {
   app.addHook('onResponse', async ({ log, method, routeOptions, ip, user }, reply) => {
     const answer = { status: reply.statusCode, ms: Math.round(reply.elapsedTime) };
@@ -52,7 +62,8 @@ export async function createHttp(platform, subjects) {
     globalDecompression: false,
   });
   const countRequest = await createRateLimit(app, config.rateLimit);
-  guardRoutes(app, { accounts: subjects.accounts, bus, countRequest });
+  guardRoutes(app, { accounts: subjects.accounts, countRequest });
+  if (config.natsUrl) orderFeedCalls(app, bus);
   await describeRoutes(app);
   if (config.metricsToken) {
     (await import('../ops/metrics.js')).serveMetrics(app, platform, subjects);

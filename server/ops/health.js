@@ -1,4 +1,8 @@
 import { MESSAGES, Refusal } from '@fmd/core/errors.js';
+import { SECOND } from '@fmd/core/time.js';
+import { endsWithin } from '../platform/patience.js';
+
+const ANSWER_MS = 3 * SECOND;
 
 const open = (summary) => ({
   config: { access: 'open' },
@@ -16,7 +20,8 @@ export function healthRoutes(app, { config, store, bus }) {
   app.get('/ready', open('Whether the database, and NATS if set, answer'), async (request) => {
     if (!bus.isLinked()) throw unavailable();
     try {
-      await store.db.selectFrom('migrations').select('name').limit(1).execute();
+      const query = store.db.selectFrom('migrations').select('name').limit(1).execute();
+      if (!(await endsWithin(ANSWER_MS, query))) throw new Error('The query timed out.');
     } catch (error) {
       request.log.error({ err: error }, 'The database does not answer');
       throw unavailable();

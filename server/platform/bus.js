@@ -74,7 +74,9 @@ export async function createBus({ store, clock, log, link }) {
   return {
     settle,
     /** Waits a moment for what was just committed through another server. */
-    catchUp: () => link && catchUp(),
+    catchUp,
+    /** Waits a moment for what has been published to be safe from this server's death. */
+    flush: () => link?.flush(),
     /** Resolves if this server was away for so long that events it never read are gone. */
     outrun,
     isLinked: () => link?.isConnected() ?? true,

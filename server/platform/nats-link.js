@@ -74,6 +74,7 @@ export async function openNatsLink(urls, subject, log, { keptBytes = KEPT_BYTES 
 
   return {
     isConnected: nats.isConnected,
+    flush: nats.flush,
     send(message) {
       const bytes = Buffer.from(JSON.stringify(message));
       for (let start = 0; start < bytes.length; start += PART_BYTES) {

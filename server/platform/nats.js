@@ -40,8 +40,12 @@ export async function connectNats(urls, log) {
     }
   })();
 
+  /** Waits a moment for NATS to confirm what has been posted. */
+  const flush = () => isConnected() && endsWithin(SECOND, nats.flush()).catch(() => {});
+
   return {
     isConnected,
+    flush,
     post(subject, bytes) {
       if (isConnected()) nats.publish(subject, bytes);
     },
@@ -58,7 +62,7 @@ export async function connectNats(urls, log) {
         },
       }),
     async close() {
-      if (isConnected()) await endsWithin(2 * SECOND, nats.flush()).catch(() => {});
+      await flush();
       await nats.close();
     },
   };
