@@ -89,12 +89,16 @@ test('two servers under load', async (t) => {
         const { quotes } = await editors[0].call(server, 'GET', `/quotes?rics=${RICS}`);
         assert.deepEqual(new Map(quotes.map(({ ric, last }) => [ric, last])), feed.prices);
       });
+    }
+    for (const server of pair.servers) {
       for (const { call, version } of editors) {
         await eventually(async () => {
           const [list] = (await call(server, 'GET', '/watchlists')).watchlists.filter(
             ({ id }) => id === 'banks',
           );
           assert.deepEqual([list.name, list.version], [`Edit ${version}`, version]);
+          // A new owner judges a rule at its next tick.
+          await feed.send(null, Object.fromEntries(alerted.map((ric) => [ric, '103'])));
           const { fires } = await call(server, 'GET', '/alerts/fires');
           assert.deepEqual(fires.map(({ ruleId }) => ruleId).sort(), alerted.toSorted());
         });
