@@ -9,13 +9,13 @@ const FMD = fileURLToPath(new URL('../cli/fmd.js', import.meta.url));
 
 const SQLITE_COMMANDS = ['demo', 'backup', 'restore', 'move-to-postgres'];
 
-async function spawnFmd(args, env) {
+async function spawnFmd(args, env, bin = FMD) {
   const dataDir = args.includes('--data') && args[args.indexOf('--data') + 1];
   const chooses = !dataDir || env?.DATABASE_URL || SQLITE_COMMANDS.includes(args[0]);
   const { databaseUrl, natsUrl } = chooses ? {} : await backendFor(dataDir);
   // Never the developer's own DATABASE_URL.
   const settings = { FMD_LOG_LEVEL: 'error', DATABASE_URL: databaseUrl, NATS_URL: natsUrl };
-  return spawn(process.execPath, [FMD, ...args], { env: { ...process.env, ...settings, ...env } });
+  return spawn(process.execPath, [bin, ...args], { env: { ...process.env, ...settings, ...env } });
 }
 
 /** Runs an `fmd` command to its end: `{ code, stdout, stderr }`. */
@@ -30,9 +30,9 @@ export async function fmd(args, { input = '', env } = {}) {
   return { code, stdout, stderr };
 }
 
-/** Starts `fmd serve` or `fmd demo`, on a free port unless `args` names one. */
-export async function launch(args, { env } = {}) {
-  const child = await spawnFmd(args.includes('--port') ? args : [...args, '--port', '0'], env);
+/** Starts `fmd serve` or `fmd demo`, on a free port unless `args` names one. `bin` is another fmd. */
+export async function launch(args, { env, bin } = {}) {
+  const child = await spawnFmd(args.includes('--port') ? args : [...args, '--port', '0'], env, bin);
   child.stderr.pipe(process.stderr);
   const exited = once(child, 'exit');
   let output = '';
