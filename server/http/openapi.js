@@ -5,6 +5,16 @@ import { accessOf } from './access.js';
 const { version } = JSON.parse(readFileSync(new URL('../../package.json', import.meta.url)));
 const bearer = (description) => ({ type: 'http', scheme: 'bearer', description });
 
+const RESPONSES = {
+  '2XX': { description: 'Done. Decimals are strings, and instants are ISO 8601 in UTC.' },
+  default: {
+    description: 'Refused or failed. A 429 has a Retry-After header.',
+    type: 'object',
+    required: ['reason', 'message'],
+    properties: { reason: { type: 'string' }, message: { type: 'string' } },
+  },
+};
+
 /** Serves /openapi.json, generated from the routes registered after this call. */
 export async function describeRoutes(app) {
   await app.register(swagger, {
@@ -21,7 +31,9 @@ export async function describeRoutes(app) {
     },
     transform({ schema, url, route }) {
       const access = accessOf(route);
-      return { url, schema: { ...schema, security: access === 'open' ? [] : [{ [access]: [] }] } };
+      const security = access === 'open' ? [] : [{ [access]: [] }];
+      const tags = schema?.tags?.map((tag) => tag[0].toUpperCase() + tag.slice(1));
+      return { url, schema: { response: RESPONSES, ...schema, tags, security } };
     },
   });
   app.get('/openapi.json', { config: { access: 'open' }, schema: { hide: true } }, () =>

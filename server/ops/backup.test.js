@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync, readdirSync, statSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { fmd } from '../testing/cli.js';
 import { temporaryFolder } from '../testing/files.js';
 import { startServer } from '../testing/server.js';
@@ -19,6 +20,29 @@ test('a backup of a running server restores its users and their sessions', async
 
   const restored = await startServer(t, { dataDir });
   assert.deepEqual((await restored.client(await session.token()).get('/me')).body, session.user);
+});
+
+test('a backup taken amid edits holds every edit acknowledged before it', async (t) => {
+  const server = await startServer(t, { durable: true, sqlite: true });
+  const session = await server.signIn();
+  const file = join(temporaryFolder(), 'backup.sqlite');
+  const dataDir = temporaryFolder();
+  let version = 0;
+  async function edit() {
+    const list = { name: `Edit ${version + 1}`, items: [], version };
+    ({ version } = (await session.put('/watchlists/banks', list)).body);
+  }
+  await edit();
+  let backup;
+  fmd(['backup', file, '--data', server.config.dataDir]).then((ended) => (backup = ended));
+  while (!backup) await Promise.all([edit(), sleep(2)]);
+  assert.equal(backup.stderr, '');
+  await restore(file, dataDir);
+
+  const restored = await startServer(t, { dataDir });
+  const [list] = (await restored.client(session.token).get('/watchlists')).body.watchlists;
+  assert.equal(list.name, `Edit ${list.version}`);
+  assert.ok(list.version >= 1 && list.version <= version);
 });
 
 test('nothing is overwritten, and a damaged backup is refused', async (t) => {

@@ -43,7 +43,7 @@ export function serveMetrics(app, { config, clock, store, bus, duties }, { strea
   );
 
   const heardAt = new Map();
-  bus.subscribe('market.ticks', ({ feed }) => void heardAt.set(feed, clock.now()));
+  bus.subscribe('market.ticks', ({ feed, at }) => void heardAt.set(feed, at));
   bus.subscribe('feed.revoked', ({ name }) => void heardAt.delete(name));
   const feedAges = () => [...heardAt].map(([feed, instant]) => [feed, secondsSince(instant)]);
   gauge('fmd_feed_age_seconds', "Time since the feed's last batch or heartbeat", feedAges, 'feed');

@@ -26,3 +26,29 @@ test('the holder of the metrics token sees clients and the age of the last price
   assert.match(body, /^fmd_price_age_seconds 3$/m);
   assert.match(body, /^fmd_request_seconds_count{method="GET",route="\/me",status="200"} 1$/m);
 });
+
+test('metrics show the age of each feed, the health of each source and the duties', async (t) => {
+  const server = await startServer(t, { metricsToken: 'scraper' });
+  const feed = await server.feed('desk');
+  await feed.post('/ingest/ticks', { ticks: [] });
+  await server.clock.advance(2000);
+  // No event announces these rows, so nothing polls them.
+  const source = { url: 'http://127.0.0.1:9/', sourceType: 'web', premium: 0, everySeconds: 60 };
+  const rows = [
+    { ...source, source: 'Flaky', failures: 3, succeededAt: server.clock.now() - 90_000 },
+    { ...source, source: 'New', failures: 0, succeededAt: null },
+  ];
+  await server.store.write((trx) => trx.insertInto('newsSources').values(rows).execute());
+
+  const lines = (await server.client('scraper').get('/metrics')).body.split('\n');
+  for (const line of [
+    'fmd_feed_age_seconds{feed="desk"} 2',
+    'fmd_source_failures{source="Flaky"} 3',
+    'fmd_source_age_seconds{source="Flaky"} 90',
+    'fmd_source_age_seconds{source="New"} +Inf',
+    'fmd_duty_held{duty="alerts"} 1',
+    'fmd_database_up 1',
+  ]) {
+    assert.ok(lines.includes(line), line);
+  }
+});

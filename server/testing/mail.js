@@ -29,6 +29,8 @@ export async function startMailServer(t) {
     },
   });
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  // A killed sender resets its connection.
+  smtp.on('error', () => {});
   t.after(() => new Promise((resolve) => smtp.close(resolve)));
 
   return {

@@ -17,7 +17,7 @@ export const OPEN_ROUTES = {
   'GET /auth/sso/start/:id': 'nothing to guard',
   'GET /auth/sso/callback': 'the state of a sign-on',
   'GET /report-viewer/pdf': 'a signed ticket',
-  'GET /report-viewer/:file': 'the viewer holds no report',
+  'GET /report-viewer/*': 'the viewer holds no report',
 };
 
 /** The id of the owner's watchlist and rule, and of a company. */

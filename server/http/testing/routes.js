@@ -29,7 +29,7 @@ function describe(route, method) {
   );
   const call = (client) =>
     client[method.toLowerCase()](`${path}?${new URLSearchParams(query)}`, body);
-  return { name, schema, access: accessOf(route), feature: config?.feature, call };
+  return { name, access: accessOf(route), feature: config?.feature, call };
 }
 
 /** A server, and every route that it registers, each with `call(client)` for a valid request. */
