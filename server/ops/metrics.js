@@ -7,7 +7,11 @@ import { listSources } from '../news/sources.js';
 import { endsWithin } from '../platform/patience.js';
 
 /** Prometheus metrics at /metrics, for the holder of the metrics token. */
-export function serveMetrics(app, { config, clock, store, bus, duties }, { stream, market }) {
+export function serveMetrics(
+  app,
+  { config, clock, store, bus, duties },
+  { stream, market, alerts },
+) {
   const registry = new Registry();
   collectDefaultMetrics({ register: registry });
   const registers = [registry];
@@ -63,6 +67,15 @@ export function serveMetrics(app, { config, clock, store, bus, duties }, { strea
   bySource('fmd_source_age_seconds', 'Time since the last good poll', ({ succeededAt }) =>
     succeededAt === null ? Infinity : secondsSince(succeededAt),
   );
+
+  gauge('fmd_alert_backlog', 'Rules with a change that is not committed yet', alerts.backlog);
+  const alertLag = new Histogram({
+    name: 'fmd_alert_lag_seconds',
+    help: 'Time from a price or story to the commit of its alert',
+    buckets: [0.01, 0.05, 0.25, 1, 5, 30, 300],
+    registers,
+  });
+  alerts.onFired((lagMs) => alertLag.observe(lagMs / SECOND));
 
   const requests = new Histogram({
     name: 'fmd_request_seconds',

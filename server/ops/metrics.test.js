@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { startAlertDesk } from '../testing/alerts.js';
 import { addInstruments, sendTicks } from '../testing/market.js';
 import { startServer } from '../testing/server.js';
 import { openStream } from '../testing/stream.js';
@@ -51,4 +52,15 @@ test('metrics show the age of each feed, the health of each source and the dutie
   ]) {
     assert.ok(lines.includes(line), line);
   }
+});
+
+test('metrics count each alert with its lag', async (t) => {
+  const { server, save, tick, fires } = await startAlertDesk(t, { metricsToken: 'scraper' });
+  await save({});
+  await fires();
+  tick('106');
+  assert.equal((await fires()).length, 1);
+  const { body } = await server.client('scraper').get('/metrics');
+  assert.match(body, /^fmd_alert_lag_seconds_bucket{le="0.01"} 1$/m);
+  assert.match(body, /^fmd_alert_backlog 0$/m);
 });
