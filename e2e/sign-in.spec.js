@@ -86,10 +86,7 @@ test("closing the organisation's page cancels, and it can be opened again", asyn
   await first.getByLabel('Account').waitFor();
   await first.close();
   await expect(page.getByText('Sign-in was cancelled.')).toBeVisible();
-  const [second] = await Promise.all([
-    page.waitForEvent('popup'),
-    button(page, 'Open sign-in page').tap(),
-  ]);
+  const [second] = await Promise.all([page.waitForEvent('popup'), button(page, 'Continue').tap()]);
   await button(second, 'Continue').click({ noWaitAfter: true });
   await expect(tab(page, 'Watchlists')).toBeVisible();
 });

@@ -10,12 +10,15 @@ import { showToast } from '../store/toasts';
 const fileName = (title) =>
   `${[...title.replace(/[^\p{L}\p{N}-]+/gu, ' ').trim()].slice(0, 60).join('') || 'Report'}.pdf`;
 
+const useEntitlement = (name) => useSession(({ user }) => hasEntitlement(user, name));
+
 onSessionEnd(forgetSharedPdfs);
 
 export function useReport(id) {
   const path = `/reports/${encodeURIComponent(id)}`;
   const [opening, setOpening] = useState(0);
-  const [mayRead, mayShare] = [useEntitlement('research'), useEntitlement('research_share')];
+  const mayRead = useEntitlement('research');
+  const mayShare = useEntitlement('research_share');
   // Its address expires, so it is never reused; nor refreshed, which would reload the page being read.
   const query = useQuery({
     queryKey: ['report', id, mayRead, opening],
@@ -40,5 +43,3 @@ export function useReport(id) {
     share: mayShare && query.data ? share : null,
   };
 }
-
-const useEntitlement = (name) => useSession(({ user }) => hasEntitlement(user, name));

@@ -15,7 +15,7 @@ const RECHECK_EVERY = 30 * SECOND;
 const noteFor = ({ userId, subscriptionStatus }) =>
   subscriptionStatus === 'suspended'
     ? `The subscription of ${userId} is suspended. To renew it, contact your account manager.`
-    : `${userId} has no subscription. To sign up, contact our sales team or your account manager.`;
+    : `There is no subscription for ${userId}. To sign up, contact our sales team.`;
 
 export function NoAccessScreen() {
   const user = useSession((session) => session.user);

@@ -1,6 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import Share from 'lucide-react-native/icons/share';
 import { ReportView } from '../components/company/ReportView';
+import { RESEARCH_LOCKED } from '../components/company/reportWording';
 import { EmptyState, IconButton, QueryState } from '../components/primitives';
 import { useReport } from '../hooks/useReport';
 import { StackScreen } from '../layout/StackScreen';
@@ -22,11 +23,7 @@ export function ReportScreen({ route }) {
       }
     >
       {query.error?.reason === 'feature' ? (
-        <EmptyState
-          icon={Lock}
-          title="This report is locked"
-          note="Your subscription does not include research. Ask your account manager to add it."
-        />
+        <EmptyState icon={Lock} title="This report is locked" note={RESEARCH_LOCKED} />
       ) : (
         <QueryState query={query}>
           {(report) => <ReportView key={report.viewUrl} report={report} onRetry={reopen} />}

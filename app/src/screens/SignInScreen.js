@@ -64,7 +64,7 @@ export function SignInScreen() {
                 onSubmit={identify}
               />
               <Text variant="note" tone="muted" style={styles.centred}>
-                Not a subscriber? Sign up with our sales team, outside this app.
+                Not a subscriber yet? Contact our sales team.
               </Text>
               <DemoAccounts onPick={identify} />
             </>

@@ -97,7 +97,15 @@ test('a cancelled or forged return is said, and signs no one in', async () => {
   await screen.findByText('Sign-in was cancelled.');
 
   returnWith(() => 'code=theirs&state=other&error_description=Call+this+number');
-  fireEvent.press(screen.getByLabelText('Open sign-in page'));
+  fireEvent.press(screen.getByLabelText('Continue'));
   await screen.findByText('That sign-in could not be verified. Try again.');
-  expect([proofs, asked('prompt')]).toEqual([[], 'login']);
+  expect([proofs, asked('prompt')]).toEqual([[], null]);
+});
+
+test('after signing on as someone else, the page is made to ask again', async () => {
+  returnWith(() => `error=access_denied&error_description=Someone+else.&state=${asked('state')}`);
+  await identify(SSO);
+  await screen.findByText('Someone else.');
+  fireEvent.press(screen.getByLabelText('Continue'));
+  await waitFor(() => expect(asked('prompt')).toBe('login'));
 });

@@ -3,7 +3,7 @@ import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { SIGN_ON_RETURN } from './server';
 
 const UNVERIFIED = 'That sign-in could not be verified. Try again.';
-const BLOCKED = 'Your browser blocked the sign-in window. Open it with the button.';
+const BLOCKED = 'Your browser blocked the sign-in window. Press Continue to open it.';
 
 // In the web's pop-up window, hands the result to the page that opened it.
 maybeCompleteAuthSession();
@@ -17,7 +17,7 @@ function explain({ type, error, params }) {
 
 /**
  * Opens the organisation's page, and gives the proof that `/auth/token` takes. `afresh` makes the
- * page ask who is signing in, even if it remembers someone.
+ * page ask who is signing in, even if it remembers someone, as is right after a `refused` error.
  */
 export async function visitOrganisation(ssoUrl, { afresh }) {
   const request = new AuthRequest({
@@ -29,6 +29,8 @@ export async function visitOrganisation(ssoUrl, { afresh }) {
     const blocked = cause.code === 'ERR_WEB_BROWSER_BLOCKED';
     throw new Error(blocked ? BLOCKED : "Couldn't open the sign-in page.", { cause });
   });
-  if (result.type !== 'success') throw new Error(explain(result));
+  if (result.type !== 'success') {
+    throw Object.assign(new Error(explain(result)), { refused: result.type === 'error' });
+  }
   return { code: result.params.code, codeVerifier: request.codeVerifier };
 }

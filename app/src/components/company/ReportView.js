@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { PdfView } from '../../services/pdf';
 import { space, useTheme } from '../../theme';
 import { ErrorState, Text } from '../primitives';
-import { reportByline } from './wording';
+import { reportByline } from './reportWording';
 
 export function ReportView({ report, onRetry }) {
   const { dark } = useTheme();

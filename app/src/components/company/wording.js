@@ -15,9 +15,6 @@ export const formatExact = (value) => groupDigits(value).replace('-', '−');
 export const formatAmount = (value, currency) =>
   value == null ? null : `${formatCompact(value)} ${currency}`;
 
-export const reportByline = ({ broker, published, pages }) =>
-  `${broker} · ${formatDay(published)} · ${pages} ${pages === 1 ? 'page' : 'pages'}`;
-
 /** One scale for the whole table, chosen by the size of the company's newest figures. */
 export function scaleOf(periods) {
   const values = Object.values(periods[0].lines).map(({ value }) => Math.abs(value));

@@ -23,9 +23,9 @@ export function SignOnStep({ account: { userId, ssoUrl }, onBack }) {
       </View>
       <StepButtons
         onBack={onBack}
-        label={isPending ? 'Signing in' : 'Open sign-in page'}
+        label={isPending ? 'Signing in' : 'Continue'}
         busy={isPending}
-        onPress={() => mutate({ afresh: true })}
+        onPress={() => mutate({ afresh: error?.refused })}
       />
     </>
   );

@@ -5,7 +5,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { View } from 'react-native';
 import { createStyles, radius, space, useTheme } from '../../../theme';
 import { Tag, Text, Touchable } from '../../primitives';
-import { reportByline } from '../wording';
+import { reportByline, RESEARCH_LOCKED } from '../reportWording';
 import { SectionList } from './SectionList';
 
 const EMPTY = {
@@ -27,7 +27,7 @@ function ReportCard({ report }) {
           {report.title}
         </Text>
         <Text variant="note" tone="muted">
-          {reportByline(report)}
+          {reportByline(report, '\n')}
         </Text>
       </View>
     </>
@@ -50,7 +50,7 @@ export function Research({ company }) {
   const header = (reports) =>
     reports.some(({ locked }) => locked) ? (
       <Text variant="note" tone="muted" style={styles.notice}>
-        Your subscription does not include research. Ask your account manager to add it.
+        {RESEARCH_LOCKED}
       </Text>
     ) : null;
   const row = (report) => <ReportCard report={report} />;
