@@ -21,6 +21,17 @@ export function eventSpan({ start, end, allDay }) {
   return { from, to: end ? Date.parse(end) : from + HOUR };
 }
 
+/** An all-day event in this device's time, from its first midnight to its last second. */
+export const localDays = ({ start, end }) => ({
+  startDate: wallTime(start, 0, 0, 0),
+  endDate: wallTime(end ?? start, 23, 59, 59),
+});
+
+function wallTime(day, ...clock) {
+  const [year, month, date] = day.split('-').map(Number);
+  return new Date(year, month - 1, date, ...clock);
+}
+
 const FORM_NAMES = {
   '10-K': 'Annual report',
   '20-F': 'Annual report',

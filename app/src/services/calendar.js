@@ -1,6 +1,6 @@
-import { eventSpan } from '@fmd/core/companies.js';
+import { eventSpan, localDays } from '@fmd/core/companies.js';
 import { Refusal } from '@fmd/core/errors.js';
-import { DAY, SECOND } from '@fmd/core/time.js';
+import { DAY } from '@fmd/core/time.js';
 import * as Calendar from 'expo-calendar/legacy';
 import { Linking, Platform } from 'react-native';
 
@@ -9,19 +9,11 @@ export const requestCalendar = async () =>
 
 export const openCalendarSettings = () => Linking.openSettings();
 
-function localMidnight(utcMidnight) {
-  const day = new Date(utcMidnight);
-  return new Date(day.getUTCFullYear(), day.getUTCMonth(), day.getUTCDate()).getTime();
-}
-
 function describe(event) {
   const { from, to } = eventSpan(event);
   const details = { title: event.title, allDay: event.allDay };
   // iOS reads an all-day event in local time with its end included; Android between UTC midnights.
-  if (event.allDay && Platform.OS === 'ios') {
-    const endDate = new Date(localMidnight(to) - SECOND);
-    return { ...details, startDate: new Date(localMidnight(from)), endDate };
-  }
+  if (event.allDay && Platform.OS === 'ios') return { ...details, ...localDays(event) };
   // Android saves an event with no zone, and then does not show it.
   const timeZone = event.allDay ? 'UTC' : Intl.DateTimeFormat().resolvedOptions().timeZone;
   return { ...details, startDate: new Date(from), endDate: new Date(to), timeZone };
