@@ -98,9 +98,10 @@ test('a reader who follows the changes ends with the same feed as a new reader',
 });
 
 test('a premium body is withheld without the entitlement, on every route', async (t) => {
-  const { server, send, page, search } = await openNewsroom(t);
+  const { server, feed, send, page, search } = await openNewsroom(t);
   const basic = await server.signIn('basic', { entitlements: [] });
-  const story = { id: '1', body: `Secret terms. ${BODY}`, url: 'https://example.com/secret' };
+  await feed.post('/ingest/instruments', { instruments: [equity('SECRET', 'Secret Bidder')] });
+  const story = { id: '1', body: `Secret Bidder won. ${BODY}`, url: 'https://example.com/secret' };
   await send({ ...story, headline: 'Société wins', premium: true });
   await send({ ...story, headline: 'Société wins its case' });
 

@@ -28,8 +28,6 @@ function correction(stored, content, revision, now) {
     revision,
     published: stored.published,
     modified: content.modified ?? stored.modified,
-    // A correction that leaves the flag out must not unlock the body.
-    premium: content.premium ?? stored.premium,
     updated: edited ? 1 : stored.updated,
   };
 }
@@ -46,7 +44,6 @@ function arrival(key, content, twin, edition, now) {
     groupId: twin?.groupId ?? key,
     position: archive ? content.published : edition.positionAt(now),
     received: now,
-    premium: content.premium ?? 0,
     archive: Number(archive),
     updated: 0,
   };
@@ -65,12 +62,15 @@ function contentOf(story, tag, now) {
   const { source, sourceType, headline, body, url, modified, premium, withdrawn } = story;
   const { topics, market } = classify(story);
   return {
-    ...{ source, sourceType, market, headline, body, url, modified },
+    ...{ source, sourceType, market, headline, body, url },
+    // A version dated far ahead would shut out every correction until then.
+    modified: modified > now + DAY ? null : modified,
     ...fingerprints(story),
     published: Math.min(story.published ?? now, now),
-    premium: premium === null ? null : Number(premium),
+    premium: Number(premium),
     withdrawn: Number(withdrawn),
-    rics: JSON.stringify(tag(story)),
+    // Tags are shown to everyone, so none may come from a premium body.
+    rics: JSON.stringify(tag(premium ? { ...story, body: null } : story)),
     topics: JSON.stringify(topics),
   };
 }
@@ -85,7 +85,7 @@ async function saveOne(trx, story, { tag, boilerplate, edition, now }) {
   const known = await keys.executeTakeFirst();
   if (known?.digest === digest) return false;
 
-  const content = contentOf(story, tag, now);
+  let content = contentOf(story, tag, now);
   let same;
   let twin;
   if (known) {
@@ -94,6 +94,10 @@ async function saveOne(trx, story, { tag, boilerplate, edition, now }) {
     ({ same, twin } = await findRelatives(trx, content, boilerplate));
   }
   if (same && isOutdated(content, same)) return false;
+  // A correction that leaves the flag out must not unlock the body.
+  if (same?.premium && story.premium === null) {
+    content = contentOf({ ...story, premium: true }, tag, now);
+  }
 
   const row = same
     ? correction(same, content, edition.nextRevision(), now)

@@ -76,6 +76,8 @@ test('versions apply in their own order, whichever arrives first', async (t) => 
   assert.deepEqual(await list(), []);
   await send(version(5, { headline: 'Reinstated' }));
   await send({ id: '2', withdrawn: true }, { id: '2', headline: 'Withdrawn before it came' });
+  await send({ id: '3', headline: 'Misdated', modified: '2030-01-01' });
+  await send(version(6, { id: '3', withdrawn: true }));
   assert.deepEqual(await list(), ['Reinstated']);
 });
 

@@ -20,7 +20,7 @@ export function SearchScreen() {
       value={text}
       onChangeText={setText}
       onSubmitEditing={() => remember(typed)}
-      placeholder="Symbol, company or news"
+      placeholder="Search"
       style={styles.box}
     />
   );
@@ -28,6 +28,8 @@ export function SearchScreen() {
   return (
     <TabScreen centre={box}>
       <ScrollView
+        // New results start from the top.
+        key={typed}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         automaticallyAdjustKeyboardInsets

@@ -27,7 +27,7 @@ function Heading({ story }) {
         </Text>
         {story.premium ? <PremiumTag locked={story.locked} /> : null}
       </View>
-      <Text role="heading" variant="headline" tone="title" selectable>
+      <Text role="heading" variant="headline" tone="title" maxFontSizeMultiplier={1.25} selectable>
         {headline}
       </Text>
       <View style={styles.byline}>

@@ -7,11 +7,11 @@ import { stateTone } from '../quotes/tone';
 const WORTH_A_WORD = new Set(['delayed', 'stale', 'suspect', 'feedDown']);
 
 /** The day's move where there is no room for a badge: only a price that may mislead gets a word. */
-export function Move({ ric }) {
+export function Move({ ric, style }) {
   const state = quoteState(useHeldQuote(ric));
   if (state.key === 'unknown') return null;
   return (
-    <Text variant="pill">
+    <Text variant="pill" style={style}>
       <LiveChange ric={ric} />
       {WORTH_A_WORD.has(state.key) ? (
         <Text variant="caption" tone={stateTone(state)}>

@@ -82,8 +82,13 @@ const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
   topics: { flexGrow: 1, flexShrink: 1 },
   rule: { width: 1, height: 30, backgroundColor: colors.line },
-  inUse: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.md },
-  target: { flexShrink: 1, minHeight: TOUCH, justifyContent: 'center' },
+  inUse: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+    paddingHorizontal: space.md,
+  },
+  target: { maxWidth: '100%', minHeight: TOUCH, justifyContent: 'center' },
   set: {
     minHeight: 28,
     flexDirection: 'row',

@@ -24,7 +24,7 @@ function Price({ instrument }) {
       <Text variant="row" tabular>
         {formatPrice(quote.last, instrument)}
       </Text>
-      <Move ric={instrument.ric} />
+      <Move ric={instrument.ric} style={styles.move} />
     </View>
   );
 }
@@ -76,4 +76,7 @@ export function SearchResults({ instruments, companies, news, onOpen }) {
   );
 }
 
-const styles = StyleSheet.create({ price: { alignItems: 'flex-end', gap: 2 } });
+const styles = StyleSheet.create({
+  price: { maxWidth: '50%', alignItems: 'flex-end', gap: 2 },
+  move: { textAlign: 'right' },
+});
