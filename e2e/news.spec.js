@@ -124,7 +124,7 @@ test('long stories are readable offline, and with the server gone after a restar
   context,
   demo,
 }) => {
-  const body = (n) => `Text number ${n}.\n\n${'A long paragraph follows here. '.repeat(60)}${n}`;
+  const body = (n) => `Text number ${n}.\n\n${'A long paragraph follows here. '.repeat(300)}${n}`;
   await publish(demo, ...numbered('Long', 50).map((story, n) => ({ ...story, body: body(n + 1) })));
   await openNews(page, demo);
   await context.setOffline(true);
