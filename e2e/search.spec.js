@@ -1,5 +1,5 @@
 import { button, expect, signIn, tab, test } from './support/fixtures.js';
-import { card, publish } from './support/news.js';
+import { card, publish, restart } from './support/news.js';
 
 test.use({ still: true });
 
@@ -24,7 +24,7 @@ test('results are grouped, and searches are remembered until forgotten', async (
   await result(page, /^Halvard Motors Consumer/).tap();
   await expect(tab(page, 'Financials')).toBeVisible();
 
-  await page.goto(demo.url);
+  await restart(page, demo);
   await tab(page, 'Search').tap();
   await button(page, 'Forget halvrad motors').tap();
   await expect(button(page, 'halvrad motors')).toBeHidden();

@@ -28,3 +28,13 @@ export async function scrollFeed(page, pixels) {
   await page.mouse.move(195, 500);
   await page.mouse.wheel(0, pixels);
 }
+
+/** Launches the app afresh, once the writes that it has begun are on the disk. */
+export async function restart(page, demo) {
+  await page.evaluate(async () => {
+    const settled = (request) => new Promise((resolve) => (request.onsuccess = resolve));
+    const { target } = await settled(indexedDB.open('fmd'));
+    await settled(target.result.transaction('values').objectStore('values').count());
+  });
+  await page.goto(demo.url);
+}

@@ -8,7 +8,8 @@ const CATCH_UP_CALLS = 4;
 // A feed that stays open drops its oldest stories once it has grown by this many.
 const SLACK = 800;
 const OFFLINE_STORIES = 100;
-const OFFLINE_BODY_CHARACTERS = 150_000;
+// Below the size of the largest value that the device's cache keeps.
+const OFFLINE_CHARACTERS = 220_000;
 
 function withChanges(feed, { stories: changed, removed, cursor }) {
   // What lies below the loaded stories comes with the older pages.
@@ -57,12 +58,16 @@ export async function loadOlder(key, filter, pageSize) {
   });
 }
 
+const sizeOf = (value) => JSON.stringify(value).length;
+const withoutBody = (story) => ({ ...story, body: null, bodyLeftOut: true });
+
 /** The part of a feed that is kept on the device: its newest stories, and the bodies that fit. */
 export function offlineCopy(feed) {
-  let left = OFFLINE_BODY_CHARACTERS;
-  const stories = feed.stories.slice(0, OFFLINE_STORIES).map((story) => {
-    const size = story.body?.length ?? 0;
-    if (size > left) return { ...story, body: null, bodyLeftOut: true };
+  const newest = feed.stories.slice(0, OFFLINE_STORIES);
+  let left = OFFLINE_CHARACTERS - sizeOf(newest.map(withoutBody));
+  const stories = newest.map((story) => {
+    const size = story.body ? sizeOf(story.body) : 0;
+    if (size > Math.max(0, left)) return withoutBody(story);
     left -= size;
     return story;
   });
