@@ -1,5 +1,5 @@
 import { change, pctChange } from '@fmd/core/quotes/arithmetic.js';
-import { MINUTE, toInstant } from '@fmd/core/time.js';
+import { MINUTE, SECOND, toInstant } from '@fmd/core/time.js';
 import { blankState, isValued, rollTo } from './quote-state.js';
 
 const STALE_AFTER = 15 * MINUTE;
@@ -20,6 +20,19 @@ const blankEntry = (ric) => ({
   feedDown: false,
 });
 
+/** `toInstant` at a fraction of its cost, for times that mostly share their second. */
+function createSpeller() {
+  let second = NaN;
+  let start = '';
+  return (ms) => {
+    if (Math.floor(ms / SECOND) !== second) {
+      second = Math.floor(ms / SECOND);
+      start = toInstant(ms).slice(0, -4);
+    }
+    return `${start}${String(ms - second * SECOND).padStart(3, '0')}Z`;
+  };
+}
+
 function subscribe(listeners, listener) {
   listeners.add(listener);
   return () => listeners.delete(listener);
@@ -39,6 +52,7 @@ export const toPrice = ({ ric, state }, tickLow, tickHigh) => ({
 /** The quotes of the market as it stood `delay` ms ago. */
 export function createBook({ clock, log, instruments, calendars, splits, feeds, sequence }, delay) {
   const entries = new Map();
+  const spell = createSpeller();
   const changeListeners = new Set();
   const priceListeners = new Set();
 
@@ -103,7 +117,7 @@ export function createBook({ clock, log, instruments, calendars, splits, feeds, 
       previousClose,
       volume,
       yield: state.yield,
-      asOf: toInstant(state.asOf),
+      asOf: spell(state.asOf),
       delayed: delay > 0 || instrument.delayMinutes > 0,
       marketState,
       stale,

@@ -1,20 +1,20 @@
 const BEHIND_BYTES = 64 * 1024;
 const HOPELESS_BYTES = 1024 * 1024;
+const TEXT_FRAME = 0x81;
+const [OPEN, COMMA, CLOSE] = Buffer.from('[,]');
 
-/** JSON as its UTF-8 bytes, one to a character: encoded once, then joined and written as it is. */
-export function toBytes(value) {
-  const text = JSON.stringify(value);
-  const ascii = Buffer.byteLength(text) === text.length;
-  return ascii ? text : Buffer.from(text).toString('latin1');
-}
+/** A message or a row, encoded once however many clients it goes to. */
+export const toBytes = (value) => Buffer.from(JSON.stringify(value));
 
-/** The start of an unmasked text frame (RFC 6455, 5.2). */
-function frameHeader(length) {
-  if (length < 126) return String.fromCharCode(0x81, length);
-  if (length < 0x10000) return String.fromCharCode(0x81, 126, length >> 8, length & 0xff);
-  const header = Buffer.from([0x81, 127, 0, 0, 0, 0, 0, 0, 0, 0]);
-  header.writeUInt32BE(length, 6);
-  return header.toString('latin1');
+/** An unmasked text frame (RFC 6455, 5.2) whose last `length` bytes are still to be filled in. */
+function blankFrame(length) {
+  const lengthBytes = length < 126 ? 0 : length < 0x10000 ? 2 : 8;
+  const frame = Buffer.allocUnsafe(2 + lengthBytes + length);
+  frame[0] = TEXT_FRAME;
+  frame[1] = lengthBytes === 0 ? length : lengthBytes === 2 ? 126 : 127;
+  if (lengthBytes === 2) frame.writeUInt16BE(length, 2);
+  if (lengthBytes === 8) frame.writeBigUInt64BE(BigInt(length), 2);
+  return frame;
 }
 
 /**
@@ -26,7 +26,6 @@ export class Outlet {
   #ws;
   #socket;
   #onCaughtUp;
-  #rows = '';
   #behind = false;
 
   /** A client that falls behind gets no rows, and `onCaughtUp` is called once it has read all. */
@@ -36,23 +35,38 @@ export class Outlet {
     this.#onCaughtUp = onCaughtUp;
   }
 
-  send(bytes) {
+  #write(frame) {
     if (this.#ws.readyState !== this.#ws.OPEN) return;
     if (this.#socket.writableLength > HOPELESS_BYTES) return this.#ws.terminate();
-    this.#socket.write(frameHeader(bytes.length) + bytes, 'latin1');
+    this.#socket.write(frame);
   }
 
-  /** Adds a delta row to the next frame, and says whether it is the first. */
-  addRow(bytes) {
-    if (this.#behind) return false;
-    const first = this.#rows === '';
-    this.#rows += first ? bytes : ',' + bytes;
-    return first;
+  send(bytes) {
+    const frame = blankFrame(bytes.length);
+    frame.set(bytes, frame.length - bytes.length);
+    this.#write(frame);
   }
 
-  sendRows() {
-    this.send('[' + this.#rows + ']');
-    this.#rows = '';
+  /** Sends the `row` of each channel that has one, as a JSON array. */
+  sendRows(channels) {
+    if (this.#behind) return;
+    let length = 1;
+    for (const { row } of channels) if (row !== null) length += row.length + 1;
+    if (length === 1) return;
+
+    const frame = blankFrame(length);
+    const start = frame.length - length;
+    let offset = start;
+    for (const { row } of channels) {
+      if (row === null) continue;
+      frame[offset] = COMMA;
+      frame.set(row, offset + 1);
+      offset += row.length + 1;
+    }
+    frame[start] = OPEN;
+    frame[offset] = CLOSE;
+    this.#write(frame);
+
     if (this.#socket.writableLength <= BEHIND_BYTES) return;
     this.#behind = true;
     this.#socket.once('drain', () => {
