@@ -16,5 +16,3 @@ export function useRecords(kind, { deleted = false } = {}) {
 }
 
 export const recordActions = (kind) => createRecordActions(edit, randomUUID, kind);
-
-export const useUnsentCount = () => useSync((state) => state.unsent);

@@ -1,6 +1,7 @@
 import { SECOND } from '@fmd/core/time.js';
 import { useEffect } from 'react';
 import { queryClient } from '../api/queryClient';
+import { announce } from '../services/screenReader';
 import { useReachability, watchReachability } from '../store/online';
 import { useSession } from '../store/session';
 import { closeSync, openSync, receiveRecord, syncNow, useSync } from '../store/sync';
@@ -17,8 +18,10 @@ function retry() {
   if (behind && useReachability.getState().online) syncNow();
 }
 
-function catchUp({ online }, before) {
-  if (!online || before.online) return;
+function followConnection({ online }, before) {
+  if (online === before.online) return;
+  announce(online ? 'Back online' : 'Offline');
+  if (!online) return;
   syncNow();
   stream.open();
   queryClient.invalidateQueries();
@@ -35,7 +38,7 @@ export function useSyncEngine() {
     openSync(owner);
     const stops = [
       watchReachability(),
-      useReachability.subscribe(catchUp),
+      useReachability.subscribe(followConnection),
       stream.on('ready', syncNow),
       stream.on('record', receiveRecord),
       closeSync,

@@ -1,63 +1,40 @@
 import { format } from 'date-fns/format';
 import { isToday } from 'date-fns/isToday';
-import { View } from 'react-native';
-import { Text, Touchable } from '../components/primitives';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { DroppedEdits } from '../components/sync/DroppedEdits';
+import { StatusStrip } from '../components/sync/StatusStrip';
+import { useForeground } from '../hooks/useForeground';
 import { useOnline } from '../hooks/useOnline';
 import { usePreference } from '../hooks/usePreference';
-import { useUnsentCount } from '../hooks/useRecords';
-import { dismissDropped, useSync } from '../store/sync';
-import { createStyles, space, TOUCH } from '../theme';
+import { useSync } from '../store/sync';
 
 const lastUpdated = (at) =>
   at ? `Offline, last updated ${format(at, isToday(at) ? 'HH:mm' : 'd MMM HH:mm')}` : 'Offline';
 
-/** Says when the screen is not current, and reports each dropped edit until it is dismissed. */
-export function OfflineBanner() {
-  const styles = useStyles();
+function ConnectionStatus() {
   const online = useOnline();
-  const unsent = useUnsentCount();
+  const stuck = useSync(({ unsent, error }) => (error || !online ? unsent : 0));
   const [lastContact] = usePreference('lastContact');
-  const dropped = useSync((state) => state.dropped[0]?.message);
-  const dismiss = () => dismissDropped(useSync.getState().dropped[0].key);
+  // Drawn again on each return to the app, which may be on another day.
+  useForeground();
+  const waiting = stuck > 0 && (stuck === 1 ? '1 edit to send' : `${stuck} edits to send`);
 
+  if (!online) {
+    return <StatusStrip icon={WifiOff} message={lastUpdated(lastContact)} detail={waiting} />;
+  }
+  return waiting ? (
+    <StatusStrip icon={CloudUpload} message={waiting} detail="Trying again" />
+  ) : null;
+}
+
+/** Says when the screen is not current or edits are held up, and reports those that were dropped. */
+export function OfflineBanner() {
+  const dropped = useSync((state) => state.dropped);
   return (
     <>
-      {online ? null : (
-        <View role="status" aria-live="polite" style={[styles.banner, styles.offline]}>
-          <Text variant="pill" tone="page" style={styles.message}>
-            {lastUpdated(lastContact)}
-          </Text>
-          {unsent > 0 ? (
-            <Text variant="pill" tone="page">
-              {unsent === 1 ? '1 edit to send' : `${unsent} edits to send`}
-            </Text>
-          ) : null}
-        </View>
-      )}
-      {dropped ? (
-        <View role="alert" style={[styles.banner, styles.dropped]}>
-          <Text variant="note" style={styles.message}>
-            {dropped}
-          </Text>
-          <Touchable role="button" onPress={dismiss} style={styles.dismiss}>
-            <Text variant="pill">Dismiss</Text>
-          </Touchable>
-        </View>
-      ) : null}
+      <ConnectionStatus />
+      {dropped.length > 0 ? <DroppedEdits dropped={dropped} /> : null}
     </>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
-  },
-  offline: { backgroundColor: colors.text },
-  dropped: { backgroundColor: colors.delayedTint },
-  message: { flex: 1 },
-  dismiss: { minHeight: TOUCH, minWidth: TOUCH, justifyContent: 'center' },
-}));

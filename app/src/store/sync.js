@@ -2,9 +2,11 @@ import { ALERT_RULES } from '@fmd/core/alerts/rules.js';
 import { MESSAGES, Refusal } from '@fmd/core/errors.js';
 import { createSyncEngine } from '@fmd/core/sync/engine.js';
 import { USER_SETTINGS, WATCHLISTS } from '@fmd/core/sync/kinds.js';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { api } from '../api/client';
+import { announce } from '../services/screenReader';
 import { tabs } from '../services/tabs';
 import { engineStorage, wipeAllCaches, wipeCaches, wipeEverything } from './deviceData';
 import { closePreferences, openPreferences } from './preferences';
@@ -25,19 +27,12 @@ function transport({ method, url, body, key }) {
   return body ? api[method](url, body, options) : api[method](url, options);
 }
 
-/** Keeps each kind's array while its records are the same, so that screens redraw only on change. */
+/** Keeps each part of the state that is unchanged, so that screens redraw only on change. */
 function show(state) {
-  const shown = useSync.getState().records;
-  const steady = ([kind, records]) => {
-    const same =
-      shown[kind]?.length === records.length &&
-      records.every((record, index) => record === shown[kind][index]);
-    return [kind, same ? shown[kind] : records];
-  };
-  useSync.setState({
-    ...state,
-    records: Object.fromEntries(Object.entries(state.records).map(steady)),
-  });
+  const shown = useSync.getState();
+  const reported = new Set(shown.dropped.map(({ key }) => key));
+  for (const { key, message } of state.dropped) if (!reported.has(key)) announce(message);
+  useSync.setState(replaceEqualDeep(shown, state));
 }
 
 export async function closeSync() {
@@ -76,7 +71,8 @@ export async function edit(kind, id, draft) {
 
 export const syncNow = async () => current?.engine.sync();
 export const receiveRecord = ({ kind, record }) => current?.engine.receive(kind, record);
-export const dismissDropped = (key) => current?.engine.dismiss(key);
+export const dismissDropped = (reports) =>
+  Promise.allSettled(reports.map(({ key }) => current?.engine.dismiss(key)));
 
 onSessionEnd(async ({ reason, user }) => {
   if (reason === 'signed_out') tabs.tell({ type: 'signed_out', owner: user.id });
