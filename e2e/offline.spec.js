@@ -23,11 +23,13 @@ test('check 10: prices stay offline, and a rename syncs on reconnecting', async 
   await page.context().setOffline(true);
   await expectCachedPrice(page);
   await renameList(page, 'Equities', 'Shares');
+  await expect(page.getByText('Edits not sent yet')).toBeVisible();
   await expect(tab(secondDevice, 'Equities')).toBeVisible();
 
   await page.context().setOffline(false);
   await expect(tab(secondDevice, 'Shares')).toBeVisible();
   await expect(offlineBanner(page)).toBeHidden();
+  await expect(page.getByText('Edits not sent yet')).toBeHidden();
 });
 
 test('check 10: an edit outlives a restart offline, and a clash is reported', async ({
@@ -78,7 +80,7 @@ test('a new release runs at the next start', async ({ page, demo }) => {
   await page.goto(demo.url);
   await untilSaved(page, []);
   await page.context().route('**/app/', (route) => route.fulfill({ body: 'The next release' }));
-  await page.reload();
+  await page.goto(`${demo.url}/app/`);
   await expect(page.getByText('The next release')).toBeVisible();
 });
 

@@ -19,7 +19,10 @@ export async function serveWebApp(app) {
   app.get('/app', OPEN, (_request, reply) => reply.redirect('/app/'));
   app.get('/app/*', OPEN, (request, reply) => {
     const path = request.params['*'];
-    if (WORKERS.includes(path)) return reply.sendFile(path, { maxAge: 0 });
+    if (WORKERS.includes(path)) {
+      // The first screen's address is /app, which lies outside a worker's default scope.
+      return reply.header('service-worker-allowed', '/app').sendFile(path, { maxAge: 0 });
+    }
     return BUILT_FILE.test(path)
       ? reply.sendFile(path, { immutable: path !== 'favicon.ico', maxAge: '30d' })
       : reply.sendFile('index.html', { maxAge: 0 });

@@ -1,6 +1,7 @@
 import { createRecordActions } from '@fmd/core/sync/actions.js';
+import { SECOND } from '@fmd/core/time.js';
 import { randomUUID } from 'expo-crypto';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { edit, syncNow, useSync } from '../store/sync';
 
 /** The records of a kind with unsent edits applied. `error` is set only with nothing to show. */
@@ -16,3 +17,17 @@ export function useRecords(kind, { deleted = false } = {}) {
 }
 
 export const recordActions = (kind) => createRecordActions(edit, randomUUID, kind);
+
+/** Whether to mark a record as unsent. An edit that goes straight through never flashes the mark. */
+export function useUnsentMark({ unsent }) {
+  const [lingering, setLingering] = useState(false);
+  useEffect(() => {
+    if (!unsent) return undefined;
+    const timer = setTimeout(() => setLingering(true), 0.5 * SECOND);
+    return () => {
+      clearTimeout(timer);
+      setLingering(false);
+    };
+  }, [unsent]);
+  return lingering;
+}

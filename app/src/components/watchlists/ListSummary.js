@@ -12,6 +12,7 @@ const MODES = {
   polling: { label: 'Polling every 5 s', tone: 'delayed' },
   offline: { label: 'Not connected', tone: 'stale' },
 };
+const UNSENT = { label: 'Edits not sent yet', tone: 'delayed' };
 
 function Movers({ rics }) {
   const styles = useStyles();
@@ -37,9 +38,10 @@ function Movers({ rics }) {
 }
 
 /** Risers and fallers, and how prices are arriving, which is apart from any price's own state. */
-export const ListSummary = memo(function ListSummary({ rics, failed, onRetry }) {
+export const ListSummary = memo(function ListSummary({ rics, unsent, failed, onRetry }) {
   const styles = useStyles();
   const mode = useFeedMode();
+  const { label, tone } = unsent ? UNSENT : MODES[mode];
   if (failed && mode !== 'offline') {
     return (
       <View role="alert" style={styles.line}>
@@ -54,9 +56,9 @@ export const ListSummary = memo(function ListSummary({ rics, failed, onRetry }) 
     <View style={styles.line}>
       <Movers rics={rics} />
       <View style={styles.connection}>
-        <View style={[styles.dot, styles[MODES[mode].tone]]} />
+        <View style={[styles.dot, styles[tone]]} />
         <Text variant="caption" tone="muted" numberOfLines={1}>
-          {MODES[mode].label}
+          {label}
         </Text>
       </View>
     </View>

@@ -8,6 +8,7 @@ import { useInstruments, useSparklines } from '../../hooks/useInstruments';
 import { useListEdits } from '../../hooks/useListEdits';
 import { usePreference } from '../../hooks/usePreference';
 import { usePolledQuotes, useSurvey } from '../../hooks/useQuotes';
+import { useUnsentMark } from '../../hooks/useRecords';
 import { showToast } from '../../store/toasts';
 import { space, TOUCH, useTheme } from '../../theme';
 import { Button, EmptyState, SubPills, Text, Touchable } from '../primitives';
@@ -55,6 +56,7 @@ export function Watchlist({ list, chosen, onAdd, onImport, onOpen, onRefresh }) 
   const [sorting, setSorting] = useState(false);
   const shown = useArranged(rics, instruments, order);
   const edits = useListEdits(list.id);
+  const unsent = useUnsentMark(list);
   const manual = order.sort === 'manual' && !order.assetClass;
 
   const actions = useMemo(
@@ -99,7 +101,7 @@ export function Watchlist({ list, chosen, onAdd, onImport, onOpen, onRefresh }) 
           onPress={() => setSorting(true)}
         />
       </View>
-      <ListSummary rics={shown} failed={isError} onRetry={onRefresh} />
+      <ListSummary rics={shown} unsent={unsent} failed={isError} onRetry={onRefresh} />
       {shown.length ? (
         <QuoteList
           key={list.viewMode}
