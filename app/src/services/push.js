@@ -4,7 +4,8 @@ import { api } from '../api/client';
 import { loadTokens } from '../api/tokens';
 import { onSessionEnd, useSession } from '../store/session';
 import { notifier } from './notifier';
-import { exclusively, storage } from './storage';
+import { storage } from './storage';
+import { tabs } from './tabs';
 
 const SHOWN_APART = 5;
 const IDS_KEPT = 100;
@@ -17,7 +18,7 @@ let waitingTap = null;
 function takingTurns(name) {
   let last = Promise.resolve();
   return (work) => {
-    const run = () => exclusively(name, work);
+    const run = () => tabs.exclusively(name, work);
     last = last.then(run, run);
     return last;
   };
