@@ -1,6 +1,15 @@
 /** The band that no price lies in, so that the next one steps its rule. */
 export const WIDE_AWAKE = { low: Infinity, high: -Infinity };
 
+// Spelt out: a spread would give each group a shape of its own, and slow every tick's look-up.
+const newGroup = () => ({
+  low: Infinity,
+  high: -Infinity,
+  previousClose: null,
+  tradingDay: '',
+  bands: new Map(),
+});
+
 /**
  * Rules by instrument, each with the band of prices that cannot affect it. A tick inside the
  * tightest band of its instrument costs one look-up. Bands are floats with their edges counted as
@@ -14,11 +23,9 @@ export function createPriceIndex(step) {
   return {
     /** Adds a rule, or wakes it, so that the next price steps it. */
     add(ric, entry) {
-      if (!groups.has(ric)) {
-        groups.set(ric, { ...WIDE_AWAKE, previousClose: null, tradingDay: '', bands: new Map() });
-      }
+      if (!groups.has(ric)) groups.set(ric, newGroup());
       const group = groups.get(ric);
-      group.bands.set(entry, { ...WIDE_AWAKE });
+      group.bands.set(entry, { low: Infinity, high: -Infinity });
       group.low = Infinity;
     },
 

@@ -37,7 +37,7 @@ export function createRulebook({ now, books, onChange }) {
   function fireGathered(entry, at) {
     const { state } = entry;
     if (!state.gathered || isCooling(state.lastFiredAt, at)) return;
-    entry.fires.push({ firedAt: at, ...state.gathered });
+    entry.fires.push({ firedAt: at, count: state.gathered.count, items: state.gathered.items });
     state.lastFiredAt = at;
     state.gathered = null;
     state.fresh = false;

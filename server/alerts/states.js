@@ -11,12 +11,20 @@ const keyOf = (owner, id) => `${owner} ${id}`;
  */
 export function toState({ state, armedVersion, changedAt }) {
   const kept = JSON.parse(state);
-  if (kept.armedVersion === armedVersion) {
-    return { ...kept, since: Math.max(kept.since, changedAt) };
-  }
-  const { lastFiredAt, gathered, stories, storySeq, splitDay } = kept;
-  const carried = { lastFiredAt, gathered, stories, storySeq, splitDay };
-  return { ...carried, armedVersion, fresh: true, since: changedAt };
+  const armed = kept.armedVersion === armedVersion ? kept : { fresh: true, since: 0 };
+  return {
+    armedVersion,
+    since: Math.max(armed.since, changedAt),
+    fresh: armed.fresh,
+    crossed: armed.crossed,
+    moves: armed.moves,
+    delayed: armed.delayed,
+    lastFiredAt: kept.lastFiredAt,
+    gathered: kept.gathered,
+    stories: kept.stories,
+    storySeq: kept.storySeq,
+    splitDay: kept.splitDay,
+  };
 }
 
 /** The states of a user's rules, by rule id. */
@@ -71,6 +79,7 @@ export async function readEntries(db, { market, sync }, owner) {
       createdAt: Date.parse(rule.createdAt),
       book: market.bookFor(user),
       fires: [],
+      behind: false,
     });
   }
   return entries;
