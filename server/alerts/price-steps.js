@@ -1,12 +1,12 @@
 import { isCooling, isPastLevel, moveLevels, reachesMove } from '@fmd/core/alerts/conditions.js';
 import { DAY, toUtcDay } from '@fmd/core/time.js';
-import { LRUCache } from 'lru-cache';
 
 /*
  * What one price does to one rule. A step changes `state`, and gives `{ changed, hits, low, high }`:
  * the rule need not be stepped again while prices stay strictly between `low` and `high`.
  */
 
+const DIRECTIONS = ['up', 'down'];
 const UNAFFECTED = { changed: false, hits: [], low: -Infinity, high: Infinity };
 
 /** `state.crossed`: waiting to cross back. `state.fresh`: saved since it last fired. */
@@ -32,11 +32,19 @@ function stepLevel(rule, state, price, cooling) {
   };
 }
 
-// When thousands of rules share a move, its exact levels are worked out once.
-const knownLevels = new LRUCache({
-  max: 10_000,
-  memoMethod: (_key, _stale, { context }) => moveLevels(...context) ?? false,
-});
+const known = { previousClose: null, levels: new Map() };
+
+/** One tick may step thousands of rules that share a few moves, whose levels are worked out once. */
+function levelsOf(threshold, previousClose) {
+  if (previousClose !== known.previousClose) {
+    known.previousClose = previousClose;
+    known.levels.clear();
+  }
+  if (!known.levels.has(threshold)) {
+    known.levels.set(threshold, moveLevels(threshold, previousClose));
+  }
+  return known.levels.get(threshold);
+}
 
 /** A rule on one instrument files its moves under no symbol, as the symbol may change. */
 export const moveKey = (rule, ric) => (rule.watchlistId ? ric : '');
@@ -49,18 +57,16 @@ function forgetOldMoves(moves = {}, now) {
 
 /** Each of `state.moves` is `{ day, up, down }`: the directions already reported on that day. */
 function stepMove(rule, state, price, cooling, now) {
-  const context = [rule.threshold, price.previousClose];
-  const levels = knownLevels.memo(context.join(), { context });
+  const levels = levelsOf(rule.threshold, price.previousClose);
   const key = moveKey(rule, price.ric);
   const kept = state.moves?.[key];
   if (!levels || kept?.day > price.tradingDay) return UNAFFECTED;
 
-  const done = kept?.day === price.tradingDay ? kept : { day: price.tradingDay };
+  const done =
+    kept?.day === price.tradingDay ? kept : { day: price.tradingDay, up: false, down: false };
   const hits = [];
-  for (const [direction, value] of [
-    ['up', price.tickHigh],
-    ['down', price.tickLow],
-  ]) {
+  for (const direction of DIRECTIONS) {
+    const value = direction === 'up' ? price.tickHigh : price.tickLow;
     // One instrument waits out the cooldown; a watchlist gathers its moves for a digest.
     const waits = !rule.watchlistId && (cooling || hits.length > 0);
     if (done[direction] || waits || !reachesMove(levels, direction, value)) continue;
@@ -68,8 +74,8 @@ function stepMove(rule, state, price, cooling, now) {
     hits.push({ value, direction });
   }
   if (hits.length > 0 && done !== kept) {
-    const others = rule.watchlistId && forgetOldMoves(state.moves, now);
-    state.moves = { ...others, [key]: done };
+    state.moves = rule.watchlistId ? forgetOldMoves(state.moves, now) : {};
+    state.moves[key] = done;
   }
   return {
     changed: hits.length > 0,
