@@ -40,6 +40,8 @@ test('pasted symbols are previewed and added, and the export reads back', async 
   await chooseFile(page, await download.path());
   await expect(page.getByText('3 left out')).toBeVisible();
   await expect(page.getByText('Already in this list')).toBeVisible();
+  await button(page, 'Back').tap();
+  await expect(page.getByText('Discard your changes?')).toBeVisible();
 });
 
 test("TradingView's files add only what is listed where they say", async ({ page, demo }) => {

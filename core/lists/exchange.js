@@ -6,6 +6,7 @@ const MAX_SYMBOLS = 1000;
 const HEADER_ROWS = 20;
 const SYMBOL_HEADING = /^((\w+[ _])?(symbol|ticker)s?|ric|code)$/i;
 const OTHER_HEADING = /^((company|security) )?(name|description)$|^(price|last|quantity|isin)$/i;
+const FILLER = /^(Total|`*)$/;
 const SEPARATORS = [',', ';', '\t', '|'];
 const FORMULA_GUARD = /^'(?=[=+\-@])/;
 
@@ -35,7 +36,7 @@ function symbolColumn(text) {
       if (errors.some(({ code }) => code === 'MissingQuotes')) {
         throw invalid('A quotation mark in that table is never closed.');
       }
-      if (data.length > index + 1) return data.slice(index + 1).map((row) => row[column] ?? '');
+      return data.slice(index + 1).map((row) => row[column] ?? '');
     }
   }
   // Read as a plain list, the words of its names would match other companies' tickers.
@@ -50,10 +51,10 @@ const toSymbol = (word) => word.replace(FORMULA_GUARD, '').replace(/[\s,;|"]+/g,
 export function readSymbols(text) {
   checkImportSize(text.length);
   if (text.includes('\0')) throw invalid('That is not UTF-8 text. Save it as CSV and try again.');
-  const words = symbolColumn(text) ?? text.replace(/###[^,\r\n]*/g, '').split(/[\s,;|"]+/);
-  const symbols = new Set(words.map(toSymbol));
-  symbols.delete('');
-  for (const symbol of symbols) if (/^(symbol|ticker)s?$/i.test(symbol)) symbols.delete(symbol);
+  const words =
+    symbolColumn(text.replace(/\r\n?/g, '\n')) ??
+    text.replace(/###[^,\r\n]*/g, '').split(/[\s,;|"]+/);
+  const symbols = new Set(words.filter((word) => !FILLER.test(word)).map(toSymbol));
   if (!symbols.size) throw invalid('No symbols were found.');
   if (symbols.size > MAX_SYMBOLS) throw invalid(`Import up to ${MAX_SYMBOLS} symbols at a time.`);
   return [...symbols];

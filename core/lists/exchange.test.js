@@ -16,6 +16,10 @@ test('a table gives its symbol column, whatever its separator or title', () => {
   }
 });
 
+test('mixed line ends lose no row, and a total is no symbol', () => {
+  assert.deepEqual(readSymbols('Symbol,Qty\r\nA,1\nB,2\rBRK B,3\r\nTotal,6'), ['A', 'B', 'BRK.B']);
+});
+
 test("TradingView's section names are not symbols", () => {
   assert.deepEqual(readSymbols('###Big banks,NYSE:A,###Tech\nNASDAQ:B'), ['NYSE:A', 'NASDAQ:B']);
 });

@@ -3,7 +3,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { api } from '../api/client';
 import { useSavedVersion } from '../store/queryCache';
-import { joinRics, savedReplies } from './useQuotes';
+import { joinRics, savedAs, savedReplies } from './useQuotes';
 
 const NONE = {};
 const byRic = ({ instruments }) => Object.fromEntries(instruments.map((one) => [one.ric, one]));
@@ -19,29 +19,36 @@ function useRicsQuery(subject, rics, options) {
   return query.data;
 }
 
+/** Prices cannot be put in their units without instruments, so a gap is asked about again soon. */
+function askAgainIn({ state }) {
+  if (state.status === 'error') return 5 * SECOND;
+  return state.data?.errors?.length ? MINUTE : 10 * MINUTE;
+}
+
 function savedInstruments(joined) {
   const wanted = new Set(joined.split(','));
   const saved = savedReplies('instruments').flatMap(({ instruments }) => instruments);
   return byRic({ instruments: saved.filter(({ ric }) => wanted.has(ric)).reverse() });
 }
 
-/** An object of instruments by symbol. One that is unknown, or not loaded yet, is absent. */
-export function useInstruments(rics) {
+/**
+ * An object of instruments by symbol. One that is unknown, or not loaded yet, is absent.
+ * With a `slot` they are saved for offline use.
+ */
+export function useInstruments(rics, slot) {
   const joined = joinRics(rics);
   const loaded = useRicsQuery('instruments', rics, {
     select: byRic,
     staleTime: 10 * MINUTE,
-    // Prices cannot be put in their units without these, so a failure is tried again soon.
-    refetchInterval: ({ state }) =>
-      state.status === 'error' ? 5 * SECOND : state.data?.errors?.length ? MINUTE : 10 * MINUTE,
-    meta: { persist: true },
+    refetchInterval: askAgainIn,
+    ...(slot && savedAs(slot)),
   });
   const savedVersion = useSavedVersion();
   // eslint-disable-next-line react-hooks/exhaustive-deps -- the saved replies lie outside React
   return useMemo(() => loaded ?? savedInstruments(joined), [loaded, joined, savedVersion]);
 }
 
-export const useInstrument = (ric) => useInstruments(ric ? [ric] : [])[ric];
+export const useInstrument = (ric, slot) => useInstruments(ric ? [ric] : [], slot)[ric];
 
 /** An object of the day's prices by symbol, in one request. */
 export const useSparklines = (rics) =>

@@ -58,8 +58,14 @@ export function useStreamedQuotes(rics) {
   useEffect(() => (wanted ? claimQuotes(joined.split(',')) : undefined), [wanted, joined]);
 }
 
-/** Polls `rics` every 5 s in front, every 30 s behind another screen, and not in the background. */
-export function usePolledQuotes(rics) {
+/** Options that keep a reply for offline use, in the place of the last one with the same `slot`. */
+export const savedAs = (slot) => ({ meta: { persist: true, slot } });
+
+/**
+ * Polls `rics` every 5 s in front, every 30 s behind another screen, and not in the background.
+ * Without a `slot` they are a passing set, such as search results, and are not saved.
+ */
+export function usePolledQuotes(rics, slot) {
   const joined = joinRics(rics);
   const focused = useIsFocused();
   const query = useQuery({
@@ -69,7 +75,7 @@ export function usePolledQuotes(rics) {
     refetchInterval: (focused ? 5 : 30) * SECOND,
     // Nearly every quote differs from the last poll's, and rows read the store, not this reply.
     structuralSharing: false,
-    meta: { persist: true },
+    ...(slot ? savedAs(slot) : { gcTime: 0 }),
   });
   const answered = query.data !== undefined;
   const savedVersion = useSavedVersion();
@@ -80,9 +86,9 @@ export function usePolledQuotes(rics) {
 }
 
 /** Declares the symbols that a screen shows. */
-export function useWatchQuotes(rics) {
+export function useWatchQuotes(rics, slot) {
   useStreamedQuotes(rics);
-  return usePolledQuotes(rics);
+  return usePolledQuotes(rics, slot);
 }
 
 function useHeld(ric, read) {

@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button, Field, Text } from '../components/primitives';
 import { ImportPreview } from '../components/watchlists/ImportPreview';
+import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { matchSymbols } from '../hooks/useInstruments';
 import { useWatchlists, watchlistActions } from '../hooks/useWatchlists';
 import { StackScreen } from '../layout/StackScreen';
@@ -11,11 +12,12 @@ import { pickTextFile } from '../services/files';
 import { showToast } from '../store/toasts';
 import { space } from '../theme';
 
-export function WatchlistImportScreen({ route, navigation }) {
+export function WatchlistImportScreen({ route }) {
   const { listId } = route.params;
   const list = useWatchlists().lists.find(({ id }) => id === listId);
   const [text, setText] = useState('');
   const [{ matches, error, busy }, setOutcome] = useState({});
+  const leave = useDiscardGuard(text.trim() !== '');
   const asked = useRef(null);
   const held = list ? ricsOf(list) : [];
   const preview = matches && previewImport(matches, held, MAX_ITEMS - held.length);
@@ -49,7 +51,7 @@ export function WatchlistImportScreen({ route, navigation }) {
     const rics = preview.added.map(({ ric }) => ric);
     await watchlistActions.addItems(listId, rics);
     showToast(`Added ${rics.length} to ${list.name}`);
-    navigation.goBack();
+    leave();
   }
 
   return (
@@ -62,8 +64,6 @@ export function WatchlistImportScreen({ route, navigation }) {
         label="Symbols"
         placeholder="AAPL, LSE:VOD, EURUSD"
         multiline
-        numberOfLines={4}
-        textAlignVertical="top"
         autoCapitalize="none"
         autoCorrect={false}
         value={text}

@@ -26,8 +26,8 @@ function LastRow({ route }) {
   const { rics } = route.params;
   const ric = rics.at(-1);
   useEffect(() => keepQueries(USER.id), []);
-  useWatchQuotes(rics);
-  const [name, price] = [useInstruments(rics)[ric]?.name, useQuote(ric)?.last];
+  useWatchQuotes(rics, rics[0]);
+  const [name, price] = [useInstruments(rics, rics[0])[ric]?.name, useQuote(ric)?.last];
   return <Text>{`${name} ${price}`}</Text>;
 }
 

@@ -17,8 +17,8 @@ export function RuleList() {
   const { lists } = useWatchlists();
   const states = useAlertStatus().data?.states;
   const rics = rules.flatMap((rule) => rule.ric ?? []);
-  const instruments = useInstruments(rics);
-  useWatchQuotes(rics);
+  const instruments = useInstruments(rics, 'alerts');
+  useWatchQuotes(rics, 'alerts');
 
   if (isLoading) return <Loading />;
   if (error) return <ErrorState error={error} onRetry={refetch} />;

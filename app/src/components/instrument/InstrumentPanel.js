@@ -38,8 +38,8 @@ function Actions({ instrument: { ric, companyId } }) {
 }
 
 export function InstrumentPanel({ ric }) {
-  const instrument = useInstrument(ric);
-  const poll = useWatchQuotes([ric]);
+  const instrument = useInstrument(ric, ric);
+  const poll = useWatchQuotes([ric], ric);
 
   if (!instrument) {
     const unknown = <EmptyState title={`${ric} is not available`} note="Search for its name." />;

@@ -24,7 +24,7 @@ export function Field({ label, error, accessory, style, ...input }) {
           placeholderTextColor={colors.muted}
           aria-invalid={Boolean(error)}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          style={atUserSize(styles.input, MAX_TEXT_SCALE)}
+          style={atUserSize([styles.input, input.multiline && styles.lines], MAX_TEXT_SCALE)}
           {...input}
         />
         {accessory}
@@ -44,6 +44,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.field,
     backgroundColor: colors.card,
   },
+  lines: { minHeight: 104, maxHeight: 160, paddingVertical: space.md, textAlignVertical: 'top' },
   wrong: { borderColor: colors.danger },
   input: {
     flex: 1,

@@ -24,7 +24,7 @@ const exportList = (list, instruments) =>
 function Entries({ list, onClose, onName, onImport, onRefresh }) {
   const { colors } = useTheme();
   const { navigate } = useNavigation();
-  const instruments = useInstruments(ricsOf(list));
+  const instruments = useInstruments(ricsOf(list), list.id);
   const closing = (run) => () => {
     onClose();
     run();

@@ -49,9 +49,9 @@ function SortButton({ order, count, onPress }) {
 /** One list with its tools. `chosen` is the symbol shown beside it on a wide screen. */
 export function Watchlist({ list, chosen, onAdd, onImport, onOpen, onRefresh }) {
   const rics = ricsOf(list);
-  const instruments = useInstruments(rics);
+  const instruments = useInstruments(rics, list.id);
   const sparklines = useSparklines(list.viewMode === 'compact' ? [] : rics);
-  const { isError } = usePolledQuotes(rics);
+  const { isError } = usePolledQuotes(rics, list.id);
   const [order, setOrder] = usePreference(`order:${list.id}`, MANUAL_ORDER);
   const [sorting, setSorting] = useState(false);
   const shown = useArranged(rics, instruments, order);
