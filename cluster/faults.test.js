@@ -1,6 +1,7 @@
 // Two `fmd serve` processes on one PostgreSQL and one NATS, under load. The steps build on each other.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { addFeedKey } from '../server/accounts/feed-keys.js';
 import { addUser } from '../server/accounts/users.js';
 import { openStore } from '../server/platform/database/store.js';
@@ -16,7 +17,9 @@ const USERS = ['ann', 'bob', 'cho'];
 const WATCHERS_EACH = 8;
 // One for each fault. It ticks only then, so no later tick can hide the loss of its price.
 const QUIET = Array.from({ length: 7 }, (_, n) => `QUIET${n}`);
-const RICS = [...BUSY, ...QUIET];
+// These pass their alert level during the fault, and come straight back.
+const SPIKED = Array.from({ length: 7 }, (_, n) => `SPIKED${n}`);
+const RICS = [...BUSY, ...QUIET, ...SPIKED];
 
 async function addAccounts(databaseUrl) {
   const store = await openStore({ databaseUrl, log: createLog('error') });
@@ -89,16 +92,12 @@ test('two servers under load', async (t) => {
         const { quotes } = await editors[0].call(server, 'GET', `/quotes?rics=${RICS}`);
         assert.deepEqual(new Map(quotes.map(({ ric, last }) => [ric, last])), feed.prices);
       });
-    }
-    for (const server of pair.servers) {
       for (const { call, version } of editors) {
         await eventually(async () => {
           const [list] = (await call(server, 'GET', '/watchlists')).watchlists.filter(
             ({ id }) => id === 'banks',
           );
           assert.deepEqual([list.name, list.version], [`Edit ${version}`, version]);
-          // A new owner judges a rule at its next tick.
-          await feed.send(null, Object.fromEntries(alerted.map((ric) => [ric, '103'])));
           const { fires } = await call(server, 'GET', '/alerts/fires');
           assert.deepEqual(fires.map(({ ruleId }) => ruleId).sort(), alerted.toSorted());
         });
@@ -116,19 +115,25 @@ test('two servers under load', async (t) => {
     return eventually(() => assert.ok(editors.every(({ version }, n) => version >= wanted[n])));
   }
 
-  /** Runs `fault` amid the load. Its `cross(server)` sends the quiet symbol past its alert level. */
+  /** Runs `fault` amid the load. Its `cross(server)` sends two symbols past their alert level. */
   let step = 0;
   let passed = 0;
   const survives = (name, fault) =>
     t.test(name, { skip: passed < step && 'an earlier step failed' }, async () => {
-      const [busy, quiet] = [BUSY[step], QUIET[step++]];
+      const [busy, quiet, spiked] = [BUSY[step], QUIET[step], SPIKED[step++]];
       const [owner, other] = await pair.byDuty();
       await addRule(quiet);
+      await addRule(spiked);
+      async function cross(server) {
+        await feed.send(server, { [spiked]: '103' });
+        await feed.send(server, { [spiked]: '100.5', [quiet]: '103' });
+      }
       const stops = [feed, ...editors].map((part) => part.start());
       try {
-        await moreEdits();
+        // The journal, which a new owner replays, tells a rule's save from a price by the second.
+        await Promise.all([moreEdits(), sleep(2000)]);
         await addRule(busy);
-        await fault({ owner, other, cross: (server) => feed.send(server, { [quiet]: '103' }) });
+        await fault({ owner, other, cross });
         await moreEdits();
       } finally {
         await Promise.all(stops.map((stop) => stop()));

@@ -27,7 +27,9 @@ export async function openStore(options) {
     await migrate(opened);
   } catch (error) {
     await db.destroy();
-    throw error;
+    throw new Error(`The database cannot be opened: ${error.message || error.code}`, {
+      cause: error,
+    });
   }
   const listeners = new Set();
 
