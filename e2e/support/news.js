@@ -1,4 +1,5 @@
 import { expect, signIn, tab } from './fixtures.js';
+import { storedKeys } from './offline.js';
 
 /** Pushes stories as a wire does. A story's id is its headline unless it has its own. */
 export async function publish({ url, feedKey }, ...stories) {
@@ -31,10 +32,7 @@ export async function scrollFeed(page, pixels) {
 
 /** Launches the app afresh, once the writes that it has begun are on the disk. */
 export async function restart(page, demo) {
-  await page.evaluate(async () => {
-    const settled = (request) => new Promise((resolve) => (request.onsuccess = resolve));
-    const { target } = await settled(indexedDB.open('fmd'));
-    await settled(target.result.transaction('values').objectStore('values').count());
-  });
+  // A read waits its turn behind them.
+  await storedKeys(page);
   await page.goto(demo.url);
 }

@@ -1,9 +1,24 @@
-import { readBatch } from '../market/batch.js';
+import { setImmediate } from 'node:timers/promises';
+import { inChunks, readBatch } from '../market/batch.js';
 import { startPolling } from './polling.js';
 import { createReader } from './read.js';
 import { addRoutes } from './routes.js';
 import { followSymbol, saveStories } from './save.js';
 import { readStory } from './story.js';
+
+/** Checks a wire's batch in slices, so that a large one does not hold up prices. */
+async function readStories(batch) {
+  const records = [];
+  const rejected = [];
+  for (const slice of inChunks(batch, 100)) {
+    const start = records.length + rejected.length;
+    const part = readBatch(slice, readStory);
+    records.push(...part.records);
+    rejected.push(...part.answer.rejected.map((one) => ({ ...one, index: start + one.index })));
+    await setImmediate();
+  }
+  return { records, answer: { accepted: records.length, rejected } };
+}
 
 export function createNews(platform, { market, sync }) {
   const { store, bus, duties } = platform;
@@ -29,7 +44,7 @@ export function createNews(platform, { market, sync }) {
   }
 
   async function ingest(batch) {
-    const { records, answer } = readBatch(batch, readStory);
+    const { records, answer } = await readStories(batch);
     await save(records);
     return answer;
   }

@@ -19,7 +19,7 @@ function retryAfterMs(header, now) {
 }
 
 function describeFailure({ cause, message }) {
-  return cause?.code ? `Failed: ${cause.code}.` : (cause?.message ?? message);
+  return cause?.code ? `Failed: ${cause.message || cause.code}.` : (cause?.message ?? message);
 }
 
 /** Fetches and stores a source's feed once, and gives what its row should now say. */

@@ -27,7 +27,8 @@ test('a future-dated story does not stick on top (case 35)', async (t) => {
 test('paging either way through a burst loses nothing', async (t) => {
   const { send, page } = await openNewsroom(t);
   const names = Array.from({ length: 230 }, (_, n) => `Story ${n}`);
-  await send(...names.map((headline) => ({ headline })));
+  const { rejected } = await send(...names.map((headline) => ({ headline })), { id: 'broken' });
+  assert.equal(rejected[0].index, 230);
 
   let [forwards, backwards] = [[], []];
   for (let next = { cursor: 0, hasMore: true }; next.hasMore;) {
