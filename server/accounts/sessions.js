@@ -30,12 +30,22 @@ export function createSessions({ store, clock }, signer) {
     };
   }
 
-  /** The session of its current refresh token, or of the one before: a reply may have been lost. */
-  async function findByRefreshToken(db, refreshToken) {
+  /** `isLive` finds the session of its current token, or of the one before: a reply may be lost. */
+  function readRefreshToken(refreshToken) {
     const [id, secret = ''] = refreshToken.split('.');
-    const row = await db.selectFrom('sessions').selectAll().where('id', '=', id).executeTakeFirst();
-    const known = row && [row.refreshHash, row.previousHash].includes(digest(secret));
-    return known && row.expiresAt > clock.now() ? { id, owner: row.owner, secret } : null;
+    const hash = digest(secret);
+    const isLive = (eb) =>
+      eb.and([
+        eb('id', '=', id),
+        eb('expiresAt', '>', clock.now()),
+        eb.or([eb('refreshHash', '=', hash), eb('previousHash', '=', hash)]),
+      ]);
+    return { id, secret, isLive };
+  }
+
+  function findByRefreshToken(db, refreshToken) {
+    const { isLive } = readRefreshToken(refreshToken);
+    return db.selectFrom('sessions').select('id').where(isLive).executeTakeFirst();
   }
 
   return {
@@ -49,22 +59,24 @@ export function createSessions({ store, clock }, signer) {
 
     // The next secret follows from the one presented, so a retry, or a second browser tab, gets
     // the same token again. A token dies once its successor has been used.
-    refresh: (refreshToken) =>
-      store.write(async (trx) => {
-        const session = await findByRefreshToken(trx, refreshToken);
-        if (!session) throw signedOut();
-        const next = signer.mac('refresh', session.secret);
-        await trx
+    async refresh(refreshToken) {
+      const { id, secret, isLive } = readRefreshToken(refreshToken);
+      const next = signer.mac('refresh', secret);
+      const session = await store.writeRow((db) =>
+        db
           .updateTable('sessions')
           .set({
-            previousHash: digest(session.secret),
+            previousHash: digest(secret),
             refreshHash: digest(next),
             expiresAt: clock.now() + SESSION_LIFE,
           })
-          .where('id', '=', session.id)
-          .execute();
-        return tokens(session, next);
-      }),
+          .where(isLive)
+          .returning('owner')
+          .executeTakeFirst(),
+      );
+      if (!session) throw signedOut();
+      return tokens({ id, ...session }, next);
+    },
 
     end: ({ accessToken, refreshToken }) =>
       store.write(async (trx, announce) => {

@@ -57,6 +57,12 @@ export async function openStore(options) {
       return result;
     },
 
+    /**
+     * Runs `work(db)`, which is one statement that checks and changes one row and announces nothing.
+     * That is safe beside the writer, so on PostgreSQL it does not wait its turn.
+     */
+    writeRow: (work) => (engine === 'postgres' ? work(db) : transact(work)),
+
     onAnnounced(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
