@@ -6,6 +6,7 @@ import { useSyncEngine } from '../hooks/useSyncEngine';
 import { useWatchlists, watchlistActions } from '../hooks/useWatchlists';
 import { storage } from '../services/storage';
 import { signOut } from '../store/session';
+import { syncNow } from '../store/sync';
 import { answer, renderScreen } from '../testing/render';
 import { http } from '../api/http';
 import { OfflineBanner } from './OfflineBanner';
@@ -66,4 +67,24 @@ test('a cold start offline shows the cache and keeps an edit until its fate is k
 
   await act(signOut);
   expect(await storage.keys()).toEqual([]);
+});
+
+test('edits that the server fails to take are counted, and several drops open as a list', async () => {
+  serverHolds(BANKS, { 'PUT /watchlists/banks': () => Promise.reject({ status: 500 }) });
+  await renderScreen(Screen);
+  await screen.findByText('Banks', {}, PATIENT);
+  await act(() => watchlistActions.rename('banks', 'Mine'));
+  await act(() => watchlistActions.addItems('banks', ['A']));
+  await screen.findByText('2 edits to send', {}, PATIENT);
+  await screen.findByText('Trying again', {}, PATIENT);
+
+  const current = { ...BANKS, version: 2, deletedAt: new Date().toISOString() };
+  const conflict = () => Promise.reject({ status: 409, data: { reason: 'conflict', current } });
+  serverHolds(current, { 'PUT /watchlists/banks': conflict });
+  await act(syncNow);
+  fireEvent.press(await screen.findByText('Review', {}, PATIENT));
+  screen.getByText('Adding A to “Mine” was not saved. It was deleted on another device.');
+  fireEvent.press(screen.getByText('Dismiss all'));
+  await waitFor(() => expect(screen.queryByText(/not saved/)).toBeNull(), PATIENT);
+  await act(signOut);
 });

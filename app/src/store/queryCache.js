@@ -17,6 +17,8 @@ const MAX_AGE = 30 * DAY;
 /** Changes when replies have been restored for queries that nothing may be watching. */
 export const useSavedVersion = create(() => 0);
 
+const noteRestored = () => useSavedVersion.setState((version) => version + 1);
+
 const asIs = (value) => value;
 const subjectOf = (query) => `${query.queryKey[0]}/`;
 const nameOf = (query) => subjectOf(query) + (query.meta.slot ?? query.queryHash);
@@ -24,8 +26,9 @@ const nameOf = (query) => subjectOf(query) + (query.meta.slot ?? query.queryHash
 const buster = () => `${useSession.getState().user?.entitlements}`;
 
 /**
- * Keeps queries on the device until the function that it gives is called. Each is restored when a
- * screen first asks for it, so a start costs the same however much is saved.
+ * Keeps queries on the device until `stop()`. `restored` brings back the latest of each subject,
+ * which the first screen is likely to show. Any other is restored when a screen first asks for it,
+ * so a start costs the same however much is saved.
  *
  * `meta.persist` is true, or a function that cuts the data down to what is worth saving. Queries
  * with the same `meta.slot` replace each other, as a list's quotes do when its rows change.
@@ -52,15 +55,23 @@ export function keepQueries(owner) {
   const restore = (persister) =>
     persistQueryClientRestore({ queryClient, persister, buster: buster(), maxAge: MAX_AGE });
 
+  async function restoreLatest() {
+    const oldestFirst = (await cache.names()).reverse();
+    const latest = new Map(oldestFirst.map((name) => [name.split('/', 1)[0], name]));
+    await Promise.all([...latest.values()].map((name) => restore(persisterFor(name))));
+  }
+
   /** With no copy of its own, as for a list edited offline, its subject's others may help. */
   async function restoreFor(query) {
     await restore(persisters.get(query));
+    if (query.state.data !== undefined) return;
+    noteRestored();
     const subject = subjectOf(query);
-    if (query.state.data !== undefined || searched.has(subject)) return;
+    if (searched.has(subject)) return;
     searched.add(subject);
     const names = (await cache.names()).filter((name) => name.startsWith(subject));
     for (const name of names) await restore(persisterFor(name));
-    if (names.length > 0) useSavedVersion.setState((version) => version + 1);
+    noteRestored();
   }
 
   function save(query) {
@@ -93,8 +104,11 @@ export function keepQueries(owner) {
     follow({ query, action: { type: query.state.status } });
   }
   const unsubscribe = queries.subscribe(follow);
-  return () => {
-    stopped = true;
-    unsubscribe();
+  return {
+    restored: restoreLatest().catch(() => {}),
+    stop() {
+      stopped = true;
+      unsubscribe();
+    },
   };
 }

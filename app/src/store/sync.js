@@ -38,7 +38,7 @@ function show(state) {
 export async function closeSync() {
   const closing = current;
   current = null;
-  closing?.stopKeeping();
+  closing?.queries.stop();
   closePreferences();
   useSync.setState(CLOSED);
   await closing?.engine.close();
@@ -47,6 +47,8 @@ export async function closeSync() {
 /** Shows what the device holds for `owner`, then catches up with the server. */
 export async function openSync(owner) {
   closeSync();
+  // The first rows wait for the chosen list and its prices, and so are drawn only once.
+  let ready = false;
   const engine = createSyncEngine({
     kinds: KINDS,
     owner,
@@ -55,12 +57,16 @@ export async function openSync(owner) {
     now: Date.now,
     newId: randomUUID,
     exclusive: (work) => tabs.exclusively(`fmd/${owner}/sending`, work),
-    onChange: show,
+    onChange: (state) => ready && show(state),
     onConflict: () => showToast(MESSAGES.conflict),
   });
-  current = { engine, stopKeeping: keepQueries(owner) };
+  const queries = keepQueries(owner);
+  current = { engine, queries };
   tabs.tell({ type: 'signed_in', owner });
-  await Promise.allSettled([openPreferences(owner), engine.load()]);
+  await Promise.allSettled([openPreferences(owner), queries.restored, engine.load()]);
+  if (current?.engine !== engine) return;
+  ready = true;
+  show(engine.state());
   await engine.sync();
 }
 

@@ -43,6 +43,8 @@ const useStyles = createStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.page,
     backgroundColor: colors.delayedTint,
   },
   message: { flex: 1, paddingVertical: space.sm, paddingLeft: space.sm },
