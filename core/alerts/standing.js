@@ -40,9 +40,9 @@ function armedDetail(rule, { quote, instrument, list }) {
 export function describeStanding(rule, context) {
   const { state, quote, instrument, list, now } = context;
   const standing = (phase, label, detail = null) => ({ phase, label, detail });
-  if (rule.unsent) return standing('pending', 'Pending', 'not sent yet');
+  if (rule.unsent) return standing('waiting', 'Pending', 'not sent yet');
   if (!rule.enabled) return standing('off', 'Off');
-  if (rule.watchlistId && !list) return standing('pending', 'Paused', 'its watchlist was deleted');
+  if (rule.watchlistId && !list) return standing('waiting', 'Paused', 'its watchlist was deleted');
 
   const lastFiredAt = state?.lastFiredAt ? Date.parse(state.lastFiredAt) : null;
   if (isCooling(lastFiredAt, now)) {

@@ -16,11 +16,14 @@ function describeItem(rule, item, instruments) {
 
 /**
  * Words a fire of `count` prices or stories. A digest opens its first, lists up to ten as `items`,
- * and counts the rest in `more`.
+ * and counts the rest in `more`. `because` names the rule, where the title does not.
  */
 export function toPayload({ rule, listName }, { count, items }, instruments) {
   const described = items.map((item) => describeItem(rule, item, instruments));
-  const [first] = described;
+  const [{ companyName }] = items;
+  const named = rule.kind === 'news' || rule.condition === 'pct_move';
+  const because = named ? describeRule(rule, { listName, companyName }) : undefined;
+  const first = { ...described[0], because };
   if (count === 1) return first;
   const more = count - items.length;
   const lines = [...described.map(({ title }) => title), ...(more ? [`and ${more} more`] : [])];
@@ -40,6 +43,7 @@ export function toMail({ firedAt, payload }, publicUrl) {
     [item.title, item.body, linkTo(item, publicUrl)].filter(Boolean).join('\n'),
   );
   if (payload.more) paragraphs.push(`And ${payload.more} more.`);
+  if (payload.because) paragraphs.push(`Your alert: ${payload.because}`);
   paragraphs.push(`Fired ${toInstant(firedAt).slice(0, 19).replace('T', ' at ')} UTC.`);
   return { subject: `Alert: ${payload.title}`, text: paragraphs.join('\n\n') };
 }

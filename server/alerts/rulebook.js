@@ -100,7 +100,7 @@ export function createRulebook({ now, books, onChange }) {
       else for (const ric of entry.rics) indexes.get(entry.book).remove(ric, entry);
     },
 
-    onStory(story, { whole, readableBy }) {
+    onStory(story, { whole, nameOf, readableBy }) {
       for (const entry of stories.candidates(whole)) {
         const { state } = entry;
         const reported = state.stories ?? [];
@@ -110,7 +110,9 @@ export function createRulebook({ now, books, onChange }) {
         if (!matchesStory(entry.rule, readableBy(entry.user), entry.rics)) continue;
         state.stories = [...reported, story.groupId].slice(-STORIES_KEPT);
         state.storySeq = story.seq;
-        report(entry, { storyId: story.id, headline: story.headline, source: story.source }, now());
+        const { id: storyId, headline, source } = story;
+        const companyName = nameOf(entry.rule.companyId);
+        report(entry, { storyId, headline, source, companyName }, now());
       }
     },
 

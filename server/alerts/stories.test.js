@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE } from '@fmd/core/time.js';
 import { startAlertDesk } from '../testing/alerts.js';
+import { addInstruments } from '../testing/market.js';
 
 async function startNewsDesk(t, rule, options) {
   const desk = await startAlertDesk(t, options);
@@ -56,8 +57,8 @@ test('a long digest lists ten stories and counts the rest', async (t) => {
   const { publish, wait, fires } = await startNewsDesk(t, { keywords: ['oil'] });
   for (let index = 0; index <= 12; index++) await publish(`Oil story ${index}`);
   await wait(15 * MINUTE);
-  const { title, items, more } = (await fires())[1].payload;
-  assert.deepEqual([title, items.length, more], ['12 stories', 10, 2]);
+  const { title, items, more, because } = (await fires())[1].payload;
+  assert.deepEqual([title, items.length, more, because], ['12 stories', 10, 2, 'News on “oil”']);
 });
 
 test('a rule on a watchlist hears of its current members only', async (t) => {
@@ -87,4 +88,14 @@ test('switching a rule off drops the digest that it was gathering (case 32)', as
   await save({ ...(await save({ ...rule, enabled: false })), enabled: true });
   await wait(15 * MINUTE);
   assert.deepEqual(await titles(), ['Oil climbs']);
+});
+
+test('a rule on a company hears of any of its shares, and the fire names the company', async (t) => {
+  const { server, save, publish, fires } = await startAlertDesk(t);
+  await addInstruments(server, { ric: 'CCC.L', name: 'Corvid plc', companyId: 'corvid' });
+  await save({ kind: 'news', companyId: 'corvid' });
+  await publish('Another falls', { rics: ['AAA'] });
+  await publish('Dividend is raised', { rics: ['CCC.L'] });
+  const told = (await fires()).map(({ payload }) => [payload.title, payload.because]);
+  assert.deepEqual(told, [['Dividend is raised', 'News on Corvid plc']]);
 });

@@ -39,7 +39,13 @@ export function Capsules({ label, options, value, onChange }) {
 
 const useStyles = createStyles(({ colors }) => ({
   options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  target: { minHeight: TOUCH, minWidth: TOUCH, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: TOUCH,
+    minWidth: TOUCH,
+    paddingVertical: space.xs,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
   capsule: {
     paddingVertical: space.sm,
     paddingHorizontal: space.lg,

@@ -59,6 +59,11 @@ export function FireCard({ fire }) {
           {payload.body}
         </Text>
       )}
+      {payload.because ? (
+        <Text variant="note" tone="muted" numberOfLines={2}>
+          Your alert: {payload.because}
+        </Text>
+      ) : null}
       <View style={styles.foot}>
         <Text variant="caption" tone={EMAIL_TONES[delivery.email] ?? 'muted'} style={styles.grow}>
           {describeDelivery(delivery)}

@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 import { useHeldQuote } from '../../hooks/useQuotes';
 import { Text } from '../primitives';
 
-const TONES = { armed: 'up', waiting: 'title', pending: 'delayed', off: 'muted' };
+const TONES = { armed: 'up', waiting: 'delayed', off: 'muted' };
 
 /** The time, brought up to date when a cooldown ends. */
 function useNow(lastFiredAt) {

@@ -103,7 +103,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: space.xs,
   },
   suggestions: { flexDirection: 'row', gap: space.sm },
-  target: { flex: 1, minHeight: TOUCH, justifyContent: 'center' },
+  target: { flex: 1, minHeight: TOUCH, paddingVertical: space.xs, justifyContent: 'center' },
   suggestion: {
     alignItems: 'center',
     paddingVertical: 7,
