@@ -45,17 +45,17 @@ test('a suspension stops alerts, and nothing from it is sent once it ends', asyn
 });
 
 test('losing realtime does not repeat a spike 15 minutes later', async (t) => {
-  const { server, save, setUser, tick, wait, fires } = await startDesk(t);
+  const { save, setUser, tick, wait, fires } = await startDesk(t);
   await save({});
   await wait(SECOND);
   tick('106', '104');
   await wait(MINUTE);
   await setUser({ entitlements: [] });
-  await server.clock.advance(15 * MINUTE);
+  await wait(15 * MINUTE);
   assert.equal((await fires()).length, 1);
   tick('107');
   assert.equal((await fires()).length, 1);
-  await server.clock.advance(16 * MINUTE);
+  await wait(16 * MINUTE);
   assert.match((await fires())[1].payload.body, /107\.00 \(delayed\)/);
 });
 
@@ -128,17 +128,17 @@ for (const [who, entitlements] of [
   ['delayed', []],
 ]) {
   test(`a split told after the open fires nothing on ${who} prices in the old shares`, async (t) => {
-    const { server, save, act, tick, titles } = await startDesk(t, { user: { entitlements } });
+    const { save, act, tick, wait, titles } = await startDesk(t, { user: { entitlements } });
     await save({});
     await save({ condition: 'below', threshold: '90' });
     await save({ condition: 'pct_move', threshold: '5' });
     tick('100');
-    await server.clock.advance(MINUTE);
+    await wait(MINUTE);
     tick('101');
     await act({ ...FOUR_FOR_ONE, day: '2027-01-06' });
-    await server.clock.advance(MINUTE);
+    await wait(MINUTE);
     tick({ last: '25.5', previousClose: '25' });
-    await server.clock.advance(16 * MINUTE);
+    await wait(16 * MINUTE);
     assert.deepEqual(await titles(), ['AAA split 4 for 1', 'AAA split 4 for 1']);
   });
 }

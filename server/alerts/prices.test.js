@@ -94,12 +94,12 @@ test('a level on a pence instrument is in pence (case 1)', async (t) => {
 });
 
 test('a user without realtime is alerted 15 minutes later', async (t) => {
-  const { server, save, tick, fires } = await startAlertDesk(t, { user: { entitlements: [] } });
+  const { save, tick, wait, fires } = await startAlertDesk(t, { user: { entitlements: [] } });
   await save({});
   tick('106');
-  await server.clock.advance(14 * MINUTE);
+  await wait(14 * MINUTE);
   assert.deepEqual(await fires(), []);
-  await server.clock.advance(2 * MINUTE);
+  await wait(2 * MINUTE);
   assert.match((await fires())[0].payload.body, /delayed/);
 });
 
