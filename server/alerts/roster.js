@@ -35,7 +35,7 @@ export function createRoster({ store, clock }, { market, sync, rulebook }) {
   /** When an entry's unseen prices begin. A change of book repeats or skips the delay's worth. */
   function resumePoint({ state, book }, judgedAt) {
     const gainedRealtime = book === live && state.delayed === true;
-    if (book === delayed && state.delayed === false) state.since += delayed.delay + SECOND;
+    if (book === delayed && state.delayed === false) state.judgedLiveTo = state.since + SECOND;
     state.delayed = book === delayed;
     return Math.max(state.since, gainedRealtime ? judgedAt - delayed.delay : judgedAt);
   }

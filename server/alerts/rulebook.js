@@ -25,7 +25,7 @@ function unseenPart(price, since, delay) {
  * state has changed or it has new `fires`.
  */
 export function createRulebook({ now, books, onChange }) {
-  const indexes = new Map(books.map((book) => [book, createPriceIndex(stepNow)]));
+  const indexes = new Map(books.map((book) => [book, createPriceIndex(step)]));
   const stories = createStoryIndex();
   const cooling = new Set();
 
@@ -52,7 +52,9 @@ export function createRulebook({ now, books, onChange }) {
     fireGathered(entry, at);
   }
 
-  function step(entry, price, at) {
+  function step(entry, price, at = now()) {
+    // For a user who has just lost `realtime`, the delayed book repeats what was judged live.
+    if (price.asOf <= entry.state.judgedLiveTo) return WIDE_AWAKE;
     const outcome = stepPrice(entry.rule, entry.state, price, at);
     for (const { value, direction } of outcome.hits) {
       const { ric, previousClose } = price;
@@ -60,13 +62,6 @@ export function createRulebook({ now, books, onChange }) {
     }
     if (outcome.changed) changed(entry, at);
     return outcome;
-  }
-
-  function stepNow(entry, price) {
-    const at = now();
-    // For a user who has just lost `realtime`, the delayed book repeats what was judged live.
-    if (entry.book.delay > 0 && at < entry.state.since) return WIDE_AWAKE;
-    return step(entry, price, at);
   }
 
   return {
@@ -127,7 +122,7 @@ export function createRulebook({ now, books, onChange }) {
         const mayHaveWaited = rule.ric && (state.fresh || rule.condition === 'pct_move');
         const price = mayHaveWaited && latestPrice(book, rule.ric);
         if (!price) continue;
-        stepNow(entry, price);
+        step(entry, price, at);
         indexes.get(book).add(rule.ric, entry);
       }
     },

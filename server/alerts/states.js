@@ -19,6 +19,7 @@ export function toState({ state, armedVersion, changedAt }) {
     crossed: armed.crossed,
     moves: armed.moves,
     delayed: armed.delayed,
+    judgedLiveTo: armed.judgedLiveTo,
     lastFiredAt: kept.lastFiredAt,
     gathered: kept.gathered,
     stories: kept.stories,

@@ -1,9 +1,9 @@
 import { ALERT_RULES } from '@fmd/core/alerts/rules.js';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { ruleActions, saveRule, useRules } from '../../hooks/useAlerts';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { StackScreen } from '../../layout/StackScreen';
 import { confirm } from '../../store/dialogs';
 import { showToast } from '../../store/toasts';
@@ -16,42 +16,25 @@ const DELETE = {
   confirmLabel: 'Delete',
   destructive: true,
 };
-const DISCARD = {
-  title: 'Discard your changes?',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  destructive: true,
-};
 
 const changesFrom = (opened, fields) =>
   Object.entries(fields).filter(([name, value]) => `${value}` !== `${opened[name]}`);
 
 export function EditRule({ id }) {
-  const navigation = useNavigation();
   const rule = useRules().records.find((held) => held.id === id);
   const [opened] = useState(rule);
   const [edited, setEdited] = useState(false);
-  const [done, setDone] = useState(false);
-
-  usePreventRemove(Boolean(rule) && edited && !done, async ({ data }) => {
-    if (await confirm(DISCARD)) navigation.dispatch(data.action);
-  });
-  useEffect(() => {
-    if (done) navigation.goBack();
-  }, [done, navigation]);
+  const leave = useDiscardGuard(Boolean(rule) && edited);
 
   /** Sends only what was changed here, so that a split or another device's edit is not undone. */
   async function save(values) {
     const changes = Object.fromEntries(changesFrom(opened, ALERT_RULES.parse(values)));
     await saveRule(id, ALERT_RULES.parse({ ...rule, ...changes, enabled: true }));
-    setDone(true);
+    leave();
   }
   async function remove() {
     if (!(await confirm(DELETE))) return;
-    await ruleActions.remove(id).then(
-      () => setDone(true),
-      (error) => showToast(error.message),
-    );
+    await ruleActions.remove(id).then(leave, (error) => showToast(error.message));
   }
 
   return (
