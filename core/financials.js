@@ -44,7 +44,7 @@ export const LINES = [
   ]),
   ...lines('cashFlow', [
     ['operatingCashFlow', 'Operating cash flow', { total: true }],
-    ['depreciation', 'Depreciation and amortisation'],
+    ['depreciation', 'Depreciation, amortisation'],
     ['investingCashFlow', 'Investing cash flow', { total: true }],
     ['capitalExpenditure', 'Capital expenditure'],
     ['freeCashFlow', 'Free cash flow', { total: true }],

@@ -86,11 +86,11 @@ export function formatMove(quote, instrument) {
 }
 
 /** "1234567" → "1.2M" */
-export function formatCompact(value) {
+export function formatCompact(value, places = 1) {
   if (value == null) return DASH;
   const number = new Decimal(value);
   const scale = SCALES.find(({ from }) => number.abs().gte(from));
-  if (scale) return fixed(number.times(scale.factor), 1) + scale.letter;
+  if (scale) return fixed(number.times(scale.factor), places) + scale.letter;
   return fixed(number, Math.min(2, number.decimalPlaces()));
 }
 

@@ -60,7 +60,7 @@ function parseCalendarDay(text, order) {
 let recent = {};
 function readCalendarDay(text, order) {
   if (recent.text !== text || recent.order !== order) {
-    recent = { text, order, day: parseCalendarDay(text, order) };
+    recent = { text, order, day: parseCalendarDay(text.normalize('NFKC'), order) };
   }
   return recent.day;
 }

@@ -9,6 +9,7 @@ const POWERS = { k: 3, m: 6, b: 9, t: 12 };
 /** Drops currency, spaces and Swiss apostrophes, and brings an accountant's minus to the front. */
 const undress = (text) =>
   text
+    .normalize('NFKC')
     .replace(/^(?:[A-Z]{3}\s?|[A-Z]{1,2}(?=\$))|\s[A-Z]{3}$|[\s\p{Sc}%'’]/gu, '')
     .replace('−', '-')
     .replace(/^\((.+)\)$|^([^-]+)-$/, '-$1$2');

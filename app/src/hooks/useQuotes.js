@@ -99,5 +99,9 @@ function useHeld(ric, read) {
 export const useHeldQuote = (ric) => useHeld(ric, () => heldQuote(ric));
 export const useQuote = (ric) => useHeld(ric, () => heldQuote(ric).quote);
 
+/** The last price of an imported or valued instrument, else null. A live tick renders nothing. */
+export const useDatedClose = (ric) =>
+  useHeld(ric, () => (heldQuote(ric).quote?.dated ? heldQuote(ric).quote.last : null));
+
 /** What `read` makes of the held quotes, redone once a second. It gives text or a number. */
 export const useSurvey = (read) => useSyncExternalStore(onAnyQuote, () => read(heldQuote));

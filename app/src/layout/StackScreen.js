@@ -7,10 +7,10 @@ import { createStyles, READING_WIDTH, space, TOUCH } from '../theme';
 import { HeaderBar } from './HeaderBar';
 
 /** A scrolling column of padded, spaced content. */
-export function Page({ children }) {
+export function Page({ children, ...props }) {
   const styles = useStyles();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page} {...props}>
       {children}
     </ScrollView>
   );

@@ -59,7 +59,11 @@ function addRatios(period, earlier) {
     const figure = period.lines[key];
     if (!figure) continue;
     const before = earlier?.lines[key];
-    const comparable = Number(before?.value) > 0 && before.shareBase === figure.shareBase;
+    // A percentage from or into a loss means nothing.
+    const comparable =
+      Number(before?.value) > 0 &&
+      Number(figure.value) >= 0 &&
+      before.shareBase === figure.shareBase;
     figure.growth = comparable ? pctChange(figure.value, before.value) : null;
     if (margin && Number(revenue) > 0) {
       figure.margin = toPlaces(new Decimal(figure.value).times(100).div(revenue), 2);

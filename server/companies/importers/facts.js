@@ -43,19 +43,24 @@ async function importFile({ store }, file, report) {
   const facts = [];
   let read = 0;
   let skipped = 0;
+  let firstProblem;
   for (const [concept, unit, entry] of entriesOf(document.facts)) {
     read += 1;
     if (!KNOWN_CONCEPTS.has(concept)) continue;
     const problem = problemWith(entry);
     if (problem) {
       skipped += 1;
+      firstProblem ??= problem;
       report.skip(`a fact of ${concept}`, problem);
     } else if (REPORT_FORM.test(entry.form)) {
       facts.push(toFact(concept, unit, entry));
     }
   }
   if (!buildStatements(facts)) {
-    throw invalid('It reports no fiscal year or quarter in US GAAP or IFRS.');
+    const cause = skipped
+      ? ` ${skipped} facts were skipped, the first because: ${firstProblem}`
+      : '';
+    throw invalid(`It reports no fiscal year or quarter in US GAAP or IFRS.${cause}`);
   }
   const companyId = await companyOfCik(store, document.cik, document.entityName);
   await store.write((trx) => saveFacts(trx, companyId, facts));

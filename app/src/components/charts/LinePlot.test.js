@@ -1,34 +1,71 @@
-import { render, screen } from '@testing-library/react-native';
-import { Circle, Path } from 'react-native-svg';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { Path } from 'react-native-svg';
+import { timeAxis } from './axes';
 import { LinePlot } from './LinePlot';
-import { compareInPercent, followQuote } from './points';
+import { INSET } from './Lines';
 
-function draw(values) {
-  render(<LinePlot lines={[{ values, color: '#137136' }]} formatPlace={String} label="Chart" />);
-  const paths = screen.UNSAFE_queryAllByType(Path).map(({ props }) => props);
+const COLOR = '#137136';
+
+function draw(values, { sessionStarts, ...props } = {}) {
+  const times = values.map((_, place) => `2027-01-06T15:0${place}:00.000Z`);
+  const time = timeAxis(times, {
+    range: '1W',
+    intraday: true,
+    sessionStarts: sessionStarts?.map((place) => times[place]),
+  });
+  render(
+    <LinePlot
+      lines={[{ values, color: COLOR }]}
+      time={time}
+      formatValue={String}
+      label="Chart"
+      {...props}
+    />,
+  );
+  fireEvent(screen.getByLabelText('Chart'), 'layout', { nativeEvent: { layout: { width: 360 } } });
+  const paths = screen.UNSAFE_queryAllByType(Path).map((path) => path.props);
   expect(paths.map(({ d }) => d).join()).not.toMatch(/NaN|Infinity/);
-  return paths.find(({ stroke }) => stroke === '#137136')?.d;
+  return paths
+    .filter(({ stroke }) => stroke === COLOR)
+    .map(({ d }) => d)
+    .join(' ');
 }
 
+const numbers = (path) => path.match(/[\d.]+/g).map(Number);
+const dot = () => StyleSheet.flatten(screen.getByTestId('point').props.style);
+
 test('one price is a dot, equal prices a flat line, a missing one a gap (case 21)', () => {
-  draw(['7']);
-  expect(screen.UNSAFE_queryAllByType(Circle)).toHaveLength(1);
-  const [, firstY, , secondY] = draw(['7', '7']).match(/[\d.]+/g);
+  expect(draw(['7'])).not.toMatch(/L/);
+  expect(dot().top).toBeGreaterThan(0);
+  const [, firstY, , secondY] = numbers(draw(['7', '7']));
   expect(firstY).toBe(secondY);
-  expect(draw(['7', null, '8']) ?? '').not.toMatch(/L/);
+  expect(draw(['7', null, '8'])).not.toMatch(/L/);
 });
 
-test('the last point follows a newer quote, but not a trade after hours', () => {
-  const bars = [{ time: '2027-01-06', close: '1' }];
-  const history = { bars, intraday: false, asOf: '2027-01-06T15:00:00Z' };
-  const quote = { last: '2', asOf: '2027-01-06T15:00:01Z', marketState: 'open' };
-  expect(followQuote(history, quote)).toEqual([{ time: '2027-01-06', close: '2' }]);
-  expect(followQuote(history, { ...quote, marketState: 'post' })).toBe(bars);
+test('no line joins one session to the next', () => {
+  expect(
+    draw(['7', '8', '9', '8'], { sessionStarts: [2] })
+      .match(/[ML]/g)
+      .join(''),
+  ).toBe('MLML');
 });
 
-test('a comparison covers only the days that both instruments have', () => {
-  const days = (first, ...closes) =>
-    closes.map((close, day) => ({ time: `2027-01-0${first + day}`, close }));
-  const points = compareInPercent(days(1, '5', '10', '11', '12'), days(2, '200', '100'));
-  expect(points.map(({ own, other }) => `${own} ${other}`)).toEqual(['0.00 0.00', '10.00 -50.00']);
+test('the dot sits on the line, at its end or under the crosshair', () => {
+  for (const place of [undefined, 1]) {
+    const [x, y] = numbers(draw(['7', '12', '9'], { place })).slice(2 * (place ?? 2));
+    expect(dot().left).toBeCloseTo(x - INSET.left, 1);
+    expect(dot().top).toBeCloseTo(y - INSET.top, 1);
+    expect(screen.queryByTestId('crosshair') !== null).toBe(place === 1);
+  }
+});
+
+test('a drag picks the nearest point, and lifting the finger lets go', async () => {
+  const onScrub = jest.fn();
+  draw(['7', '12', '9'], { onScrub });
+  // The detector takes up the measured plot's gesture a moment after its render.
+  await act(() => new Promise(setImmediate));
+  fireGestureHandler(getByGestureTestId('scrub'), [{ x: 10 }, { x: 10 }, { x: 170 }, { x: 999 }]);
+  expect([...new Set(onScrub.mock.calls.flat())]).toEqual([0, 1, 2, null]);
 });

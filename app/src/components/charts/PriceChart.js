@@ -1,91 +1,146 @@
-import { formatMove, formatPercent, formatPrice, signOf } from '@fmd/core/prices/format.js';
+import { formatMove, formatPercent, formatPrice } from '@fmd/core/prices/format.js';
 import { change, pctChange } from '@fmd/core/quotes/arithmetic.js';
-import { format, parseISO } from 'date-fns';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { usePacedQuote } from '../../hooks/usePacedQuote';
 import { space, useTheme } from '../../theme';
-import { EmptyState, Text } from '../primitives';
+import { EmptyState } from '../primitives';
+import { signTone } from '../quotes/tone';
+import { formatTime, timeAxis } from './axes';
 import { LinePlot } from './LinePlot';
-import { compareInPercent, followQuote } from './points';
+import { compareInPercent, extremesOf, liveClose } from './points';
+import { Readout } from './Readout';
 
-const AXIS_TIMES = { '1D': 'HH:mm', '1W': 'd MMM', '1M': 'd MMM', '1Y': 'MMM yy', '5Y': 'MMM yy' };
+const DAY = 'd MMM yyyy';
+const column = (points, field) => points.map((point) => point[field]);
 
-const moveOf = (close, base) => ({
-  change: change(close, base),
-  pctChange: pctChange(close, base),
-});
-const toneOf = (value) => ['down', 'muted', 'up'][signOf(value) + 1];
-const show = (time, pattern) => format(parseISO(time), pattern);
+function useTimeAxis(points, range, { bars, intraday, breaks }) {
+  return useMemo(() => {
+    const sessionStarts = breaks?.map((place) => bars[place].time);
+    return timeAxis(column(points, 'time'), { range, intraday, sessionStarts });
+  }, [points, range, bars, intraday, breaks]);
+}
 
-/** A range's line under a readout, which follows the finger. `rival` is `{ ric, history }`. */
-export function PriceChart({ instrument, range, history, quote, rival }) {
+/** The time under the finger, or else the days that the chart covers. */
+function captionOf(points, place, intraday) {
+  if (points[place]) return formatTime(points[place].time, intraday ? `${DAY}, HH:mm` : DAY);
+  const days = [points[0], points.at(-1)].map(({ time }) => formatTime(time, DAY));
+  return [...new Set(days)].join(' – ');
+}
+
+/** Holds `history` still under a finger, so that a new reading never moves the crosshair. */
+function useScrub(history) {
+  const [scrub, setScrub] = useState(null);
+  const onScrub = useCallback(
+    (place) =>
+      setScrub((held) => {
+        if (place === null) return null;
+        return held?.place === place ? held : { history, ...held, place };
+      }),
+    [history],
+  );
+  return { shown: scrub?.history ?? history, place: scrub?.place ?? null, onScrub };
+}
+
+/** One instrument's range, coloured by its change, with a last point that follows the quote. */
+export function PriceChart({ instrument, range, history }) {
   const { colors } = useTheme();
-  const [place, setPlace] = useState(null);
-  const { intraday, baseline } = history;
-  const others = rival?.history;
-
-  const points = useMemo(() => {
-    const own = followQuote(history, quote);
-    if (!others) return own;
-    return others.intraday === history.intraday ? compareInPercent(own, others.bars) : [];
-  }, [history, quote, others]);
-
-  const plot = useMemo(() => {
-    const values = (field) => points.map((point) => point[field]);
-    const pattern = intraday || range !== '1D' ? AXIS_TIMES[range] : 'd MMM';
-    const formatPlace = (at) => (points[at] ? show(points[at].time, pattern) : '');
-    if (others) {
-      const lines = [
-        { values: values('own'), color: colors.action },
-        { values: values('other'), color: colors.delayed },
-      ];
-      return { lines, reference: '0', formatPlace, formatValue: formatPercent };
-    }
-    const tone = toneOf(change(points.at(-1)?.close, baseline));
-    return {
-      lines: [{ values: values('close'), color: colors[tone] }],
-      reference: range === '1D' ? baseline : null,
-      formatPlace,
-      formatValue: (value) => formatPrice(String(Number(value.toPrecision(7))), instrument),
-    };
-  }, [points, others, intraday, range, baseline, colors, instrument]);
-
-  if (others && points.length === 0) {
-    return <EmptyState title="No prices in common" note="Try a longer range." />;
+  const { shown, place, onScrub } = useScrub(history);
+  const { bars, intraday, baseline } = shown;
+  const quote = usePacedQuote(instrument.ric, { paused: place !== null });
+  const close = liveClose(shown, quote) ?? bars.at(-1)?.close;
+  const points = useMemo(
+    () => bars.map((bar, at) => (at === bars.length - 1 ? { ...bar, close } : bar)),
+    [bars, close],
+  );
+  const { high, low } = useMemo(() => extremesOf(points), [points]);
+  const time = useTimeAxis(bars, range, shown);
+  const moveTo = (point) => ({
+    change: change(point.close, baseline),
+    pctChange: pctChange(point.close, baseline),
+  });
+  const color = colors[signTone(change(close, baseline))];
+  const lines = useMemo(() => [{ values: column(points, 'close'), color }], [points, color]);
+  const volumes = useMemo(
+    () => (intraday ? null : column(bars, 'volume').map(Number)),
+    [bars, intraday],
+  );
+  const formatValue = useCallback(
+    (value, decimals = instrument.decimals) => formatPrice(value, { ...instrument, decimals }),
+    [instrument],
+  );
+  if (bars.length === 0) {
+    return <EmptyState title="No prices in this range" note="Try a longer one." />;
   }
-  const point = points[place] ?? points.at(-1);
-  const move = moveOf(point?.close, baseline);
-  const when = point && show(point.time, intraday ? 'd MMM yyyy, HH:mm' : 'd MMM yyyy');
-  const label = `${instrument.ric} ${range} chart, ${formatMove(move, instrument)}`;
+
+  const move = moveTo(points[place] ?? points.at(-1));
+  const figures = [{ text: formatMove(move, instrument), tone: signTone(move.change) }];
+  if (points[place]) figures.unshift({ text: formatValue(points[place].close), tone: 'title' });
+  const reference = range === '1D' ? baseline : null;
+  const since =
+    reference != null && place === null ? ` · Previous close ${formatValue(reference)}` : '';
 
   return (
     <View style={styles.chart}>
-      {point ? (
-        <View style={styles.readout}>
-          <Text variant="note" tone="muted" tabular>
-            {when} · {formatPrice(point.close, instrument)}
-          </Text>
-          {others ? (
-            <Text variant="row" tone="action" tabular>
-              {instrument.ric} {formatPercent(point.own)}
-              {'   '}
-              <Text variant="row" tone="delayed" tabular>
-                {rival.ric} {formatPercent(point.other)}
-              </Text>
-            </Text>
-          ) : (
-            <Text variant="row" tone={toneOf(move.change)} tabular>
-              {formatMove(move, instrument)}
-            </Text>
-          )}
-        </View>
-      ) : null}
-      <LinePlot {...plot} label={label} onScrub={setPlace} />
+      <Readout
+        caption={captionOf(points, place, intraday) + since}
+        figures={figures}
+        aside={
+          range === '1D' || place !== null
+            ? []
+            : [`High ${formatValue(high)}`, `Low ${formatValue(low)}`]
+        }
+      />
+      <LinePlot
+        {...{ lines, volumes, reference, time, formatValue, place, onScrub }}
+        label={`${instrument.ric} ${range} chart, ${formatMove(moveTo(points.at(-1)), instrument)}`}
+      />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  chart: { flexGrow: 1, gap: space.xs },
-  readout: { alignItems: 'center', gap: 2 },
-});
+const formatShare = (value, places) =>
+  places === 0 ? formatPercent(value).replace('.00', '') : formatPercent(value);
+
+/** Two instruments in percent. `rival` is `{ ric, history }`. */
+export function ComparisonChart({ instrument: { ric }, range, history, rival }) {
+  const { colors } = useTheme();
+  const others = rival.history;
+  const compared = useMemo(
+    () => (others.intraday === history.intraday ? compareInPercent(history.bars, others.bars) : []),
+    [history, others],
+  );
+  const { shown: points, place, onScrub } = useScrub(compared);
+  const time = useTimeAxis(points, range, history);
+  const lines = useMemo(
+    () => [
+      { values: column(points, 'own'), color: colors.action },
+      { values: column(points, 'other'), color: colors.delayed },
+    ],
+    [points, colors],
+  );
+  if (points.length === 0) {
+    return (
+      <EmptyState title={`No prices in common with ${rival.ric}`} note="Try a longer range." />
+    );
+  }
+
+  const { own, other } = points[place] ?? points.at(-1);
+  const figures = [
+    { text: `${ric} ${formatPercent(own)}`, tone: 'action' },
+    { text: `${rival.ric} ${formatPercent(other)}`, tone: 'delayed' },
+  ];
+  return (
+    <View style={styles.chart}>
+      <Readout caption={captionOf(points, place, history.intraday)} figures={figures} />
+      <LinePlot
+        {...{ lines, time, place, onScrub }}
+        reference="0"
+        formatValue={formatShare}
+        label={`${ric} ${range} chart, compared with ${rival.ric}`}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ chart: { gap: space.sm } });

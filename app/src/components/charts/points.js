@@ -1,23 +1,28 @@
+import { compareDecimals } from '@fmd/core/decimal.js';
 import { pctChange } from '@fmd/core/quotes/arithmetic.js';
+import { MINUTE } from '@fmd/core/time.js';
 
-/** A chart's `{ time, close }` points, the last of which follows a newer quote. */
-export function followQuote({ bars, intraday, asOf }, quote) {
-  const follows =
-    asOf && quote?.last != null && quote.asOf >= asOf && (intraday || quote.marketState === 'open');
-  if (!follows || bars.length === 0) return bars;
-  const time = intraday ? quote.asOf : bars.at(-1).time;
-  return [...bars.slice(0, -1), { time, close: quote.last }];
+// A quote any later may belong to another session, and waits for the chart's next reading.
+const FOLLOWS_FOR = 30 * MINUTE;
+
+/** The price that a chart's last point takes from a newer quote, or null if it keeps its own. */
+export function liveClose({ intraday, asOf }, quote) {
+  const ahead = Date.parse(quote?.asOf) - Date.parse(asOf);
+  const follows = ahead >= 0 && ahead < FOLLOWS_FOR && (intraday || quote.marketState === 'open');
+  return follows ? quote.last : null;
 }
 
-/** Both series in percent from the first time that they share: `{ time, close, own, other }`. */
+/** Both series in percent over the time that they share: `{ time, close, own, other }`. */
 export function compareInPercent(points, others) {
+  if (others.at(-1)?.time < points[0]?.time) return [];
   const paired = [];
   let place = -1;
   for (const point of points) {
     while (others[place + 1]?.time <= point.time) place += 1;
-    if (place >= 0 && others.at(-1).time >= points[0].time) paired.push([point, others[place]]);
+    if (place < 0) continue;
+    paired.push([point, others[place]]);
     // The other series is not drawn on past its own end.
-    if (place >= 0 && place === others.length - 1) break;
+    if (place === others.length - 1) break;
   }
   return paired.map(([point, other]) => ({
     ...point,
@@ -26,10 +31,13 @@ export function compareInPercent(points, others) {
   }));
 }
 
-/** The span of the vertical axis, with air above and below, also for a flat line. */
-export function verticalSpan(values) {
-  const known = values.filter((value) => value != null).map(Number);
-  const [low, high] = [Math.min(...known), Math.max(...known)];
-  const air = (high - low) * 0.08 || Math.abs(high) * 0.01 || 1;
-  return { min: low - air, max: high + air };
+/** The highest and lowest price of a range, which may lie between its closes. */
+export function extremesOf(points) {
+  const prices = points.flatMap(({ high, low, close }) => [high ?? close, low ?? close, close]);
+  const furthest = (direction) =>
+    prices.reduce(
+      (best, price) => (compareDecimals(price, best) === direction ? price : best),
+      prices[0],
+    );
+  return { high: furthest(1), low: furthest(-1) };
 }

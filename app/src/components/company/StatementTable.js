@@ -1,121 +1,184 @@
-import { formatPercent } from '@fmd/core/prices/format.js';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { createStyles, space } from '../../theme';
+import { DASH, formatPercent } from '@fmd/core/prices/format.js';
+import { useEffect, useMemo } from 'react';
+import { Animated, View } from 'react-native';
+import { createStyles, radius, space, TOUCH } from '../../theme';
 import { Text, Touchable } from '../primitives';
-import { formatDay, formatExact, formatFigure } from './wording';
+import { signTone } from '../quotes/tone';
+import { formatExact, formatFigure, marksOf } from './figures';
+import { formatDay } from './wording';
 
-const ROW_HEIGHT = 48;
-const MARGIN_HEIGHT = 30;
+const MARGIN_HEIGHT = 28;
+const NARROWEST = 78;
+const LETTER_WIDTH = 9;
 
 function Figure({ line, period, scale, style, onOpen }) {
   const figure = period.lines[line.key];
   if (!figure) {
     return (
       <View style={style}>
-        <Text tone="muted">—</Text>
+        <Text variant="note" tone="muted">
+          {DASH}
+        </Text>
       </View>
     );
   }
   const text = formatFigure(figure.value, line, scale);
-  const marks = [figure.derived && 'Derived', figure.restated && 'Restated'].filter(Boolean);
-  const growth = figure.growth == null ? ' ' : formatPercent(figure.growth);
+  const marks = marksOf(figure);
+  const growth = (line.total || line.kind === 'perShare') && figure.growth;
   return (
     <Touchable
-      aria-label={[line.label, period.label, text, ...marks].join(', ')}
+      aria-label={[line.label, period.label, text, ...marks.map(({ name }) => name)].join(', ')}
       onPress={() => onOpen({ line, period })}
       style={style}
     >
       <Text variant={line.total ? 'row' : 'note'} tabular numberOfLines={1}>
         <Text variant="badge" tone="delayed">
-          {marks.map((mark) => `${mark[0]} `)}
+          {marks.map(({ letter }) => `${letter} `)}
         </Text>
         {text}
       </Text>
-      <Text variant="caption" tone="muted" tabular numberOfLines={1}>
-        {growth}
-      </Text>
+      {growth ? (
+        <Text variant="caption" tone={signTone(growth)} tabular numberOfLines={1}>
+          {formatPercent(growth)}
+        </Text>
+      ) : null}
     </Touchable>
   );
 }
 
-/** Labels stay put while the periods scroll, so every row has a set height that grows with the text. */
-export function StatementTable({ lines, periods, scale, currency, charted, onChart, onOpen }) {
+function Labels({ lines, layout, charted, onChart }) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
-  const row = [styles.row, { height: ROW_HEIGHT * Math.max(fontScale, 1) }];
-  const marginRow = [styles.row, { height: MARGIN_HEIGHT * fontScale }];
-  const lineRow = (line) => [row, line === charted && styles.charted];
+  return lines.map((line) => (
+    <View key={line.key}>
+      <Touchable
+        aria-label={`Chart ${line.label}`}
+        onPress={() => onChart(line.key)}
+        style={[styles.row, layout.row, line === charted && styles.charted]}
+      >
+        <Text variant={line.total ? 'row' : 'note'} numberOfLines={2}>
+          {line.label}
+        </Text>
+      </Touchable>
+      {line.margin ? (
+        <View style={[styles.row, layout.marginRow]}>
+          <Text variant="pill" tone="muted" numberOfLines={1}>
+            {line.margin}
+          </Text>
+        </View>
+      ) : null}
+    </View>
+  ));
+}
 
+function Column({ period, lines, scale, layout, charted, onOpen }) {
+  const styles = useStyles();
+  return lines.map((line) => {
+    const margin = period.lines[line.key]?.margin;
+    const style = [styles.row, styles.figure, layout.row, line === charted && styles.charted];
+    return (
+      <View key={line.key}>
+        <Figure line={line} period={period} scale={scale} style={style} onOpen={onOpen} />
+        {line.margin ? (
+          <View style={[styles.row, styles.figure, layout.marginRow]}>
+            <Text variant="pill" tone="muted" tabular numberOfLines={1}>
+              {margin ? `${formatExact(margin)}%` : DASH}
+            </Text>
+          </View>
+        ) : null}
+      </View>
+    );
+  });
+}
+
+/** The head, labels and figures scroll apart from each other, so every cell has a set size. */
+export function layOut({ lines, periods, scale }, textScale) {
+  const lengths = periods.flatMap((period) =>
+    lines.map((line) => {
+      const figure = period.lines[line.key];
+      return figure ? formatFigure(figure.value, line, scale).length + marksOf(figure).length : 0;
+    }),
+  );
+  const width = Math.max(NARROWEST, Math.max(...lengths) * LETTER_WIDTH) * textScale + 2 * space.sm;
+  return {
+    row: { height: TOUCH * textScale },
+    marginRow: { height: MARGIN_HEIGHT * textScale },
+    column: { flexGrow: 1, width },
+    columns: { flexDirection: 'row', flexGrow: 1, flexShrink: 0, width: width * periods.length },
+  };
+}
+
+/** The periods' names. They follow the table's sideways scroll, `offset`, and may stick to the page's top. */
+export function StatementHead({ periods, scale, currency, layout, offset }) {
+  const styles = useStyles();
+  const follow = { transform: [{ translateX: Animated.multiply(offset, -1) }] };
+  return (
+    <View style={styles.head}>
+      <View style={[styles.row, styles.labels, layout.row]}>
+        <Text variant="pill" tone="muted">{`${currency} ${scale.name}`}</Text>
+      </View>
+      <View style={styles.window}>
+        <Animated.View style={[layout.columns, follow]}>
+          {periods.map(({ label, end }) => (
+            <View key={end} style={[styles.row, styles.figure, layout.row, layout.column]}>
+              <Text variant="row" tone="title" numberOfLines={1}>
+                {label}
+              </Text>
+              <Text variant="caption" tone="muted" numberOfLines={1}>
+                {formatDay(end)}
+              </Text>
+            </View>
+          ))}
+        </Animated.View>
+      </View>
+    </View>
+  );
+}
+
+export function StatementTable({ periods, offset, onChart, ...table }) {
+  const styles = useStyles();
+  const onScroll = useMemo(
+    () =>
+      Animated.event([{ nativeEvent: { contentOffset: { x: offset } } }], {
+        useNativeDriver: true,
+      }),
+    [offset],
+  );
+  // A new table starts unscrolled, and says so by no event.
+  useEffect(() => offset.setValue(0), [offset]);
   return (
     <View style={styles.table}>
       <View style={styles.labels}>
-        <View style={row}>
-          <Text variant="pill" tone="muted">{`${currency} ${scale.name}`}</Text>
-        </View>
-        {lines.map((line) => (
-          <View key={line.key}>
-            <Touchable
-              aria-label={`Chart ${line.label}`}
-              onPress={() => onChart(line.key)}
-              style={lineRow(line)}
-            >
-              <Text variant={line.total ? 'row' : 'note'} numberOfLines={2}>
-                {line.label}
-              </Text>
-            </Touchable>
-            {line.margin ? (
-              <View style={marginRow}>
-                <Text variant="pill" tone="muted" numberOfLines={1}>
-                  {line.margin}
-                </Text>
-              </View>
-            ) : null}
-          </View>
-        ))}
+        <Labels {...table} onChart={onChart} />
       </View>
-      <ScrollView horizontal>
+      <Animated.ScrollView
+        horizontal
+        onScroll={onScroll}
+        scrollEventThrottle={1}
+        style={styles.figures}
+        contentContainerStyle={table.layout.columns}
+      >
         {periods.map((period) => (
-          <View key={period.end} style={styles.column}>
-            <View style={[row, styles.figure]}>
-              <Text variant="row" tone="title">
-                {period.label}
-              </Text>
-              <Text variant="caption" tone="muted">
-                {formatDay(period.end)}
-              </Text>
-            </View>
-            {lines.map((line) => {
-              const margin = period.lines[line.key]?.margin;
-              return (
-                <View key={line.key}>
-                  <Figure
-                    line={line}
-                    period={period}
-                    scale={scale}
-                    style={[lineRow(line), styles.figure]}
-                    onOpen={onOpen}
-                  />
-                  {line.margin ? (
-                    <View style={[marginRow, styles.figure]}>
-                      <Text variant="pill" tone="muted" tabular>
-                        {margin ? `${formatExact(margin)}%` : '—'}
-                      </Text>
-                    </View>
-                  ) : null}
-                </View>
-              );
-            })}
+          <View key={period.end} style={table.layout.column}>
+            <Column {...table} period={period} />
           </View>
         ))}
-      </ScrollView>
+      </Animated.ScrollView>
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  table: { flexDirection: 'row' },
-  labels: { width: '38%', maxWidth: 220, borderRightWidth: 1, borderColor: colors.line },
-  column: { minWidth: 92 },
+  head: {
+    flexDirection: 'row',
+    backgroundColor: colors.panel,
+    borderTopLeftRadius: radius.field,
+    borderTopRightRadius: radius.field,
+  },
+  window: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
+  // Closes the page's gap under the head.
+  table: { flexDirection: 'row', marginTop: -space.lg },
+  labels: { width: '39%', maxWidth: 220, borderRightWidth: 1, borderColor: colors.line },
+  figures: { flex: 1 },
   row: {
     justifyContent: 'center',
     paddingHorizontal: space.sm,
@@ -123,5 +186,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.line,
   },
   figure: { alignItems: 'flex-end' },
-  charted: { backgroundColor: colors.panel },
+  charted: { backgroundColor: colors.chrome },
 }));

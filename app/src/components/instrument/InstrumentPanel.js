@@ -1,65 +1,41 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useMemo } from 'react';
 import { useInstrument } from '../../hooks/useInstruments';
-import { useWatchQuotes } from '../../hooks/useQuotes';
+import { useDatedClose, useWatchQuotes } from '../../hooks/useQuotes';
 import { Page } from '../../layout/StackScreen';
-import { space } from '../../theme';
 import { RelatedNews } from '../news/RelatedNews';
-import { Button, EmptyState, Loading, QueryState } from '../primitives';
-import { AddToListSheet } from '../watchlists/AddToListSheet';
+import { EmptyState, Loading, QueryState } from '../primitives';
+import { Actions } from './Actions';
 import { ChartSection } from './ChartSection';
 import { KeyStatistics } from './KeyStatistics';
+import { placesOfClose } from './precision';
 import { PriceHeader } from './PriceHeader';
+import { isValued } from './statistics';
 
-function Actions({ instrument: { ric, companyId } }) {
-  const { navigate } = useNavigation();
-  const [adding, setAdding] = useState(false);
-  return (
-    <View style={styles.actions}>
-      <Button label="Add to watchlist" onPress={() => setAdding(true)} style={styles.main} />
-      <Button
-        label="Create alert"
-        kind="secondary"
-        onPress={() => navigate('AlertEditor', { ric })}
-        style={styles.action}
-      />
-      {companyId ? (
-        <Button
-          label="Company"
-          kind="secondary"
-          onPress={() => navigate('Company', { id: companyId })}
-          style={styles.action}
-        />
-      ) : null}
-      <AddToListSheet ric={ric} visible={adding} onClose={() => setAdding(false)} />
-    </View>
+/** `datedClose` is the last price of an instrument that no feed quotes. */
+const Details = memo(function Details({ listed, datedClose }) {
+  const instrument = useMemo(
+    () => ({ ...listed, decimals: listed.decimals ?? (datedClose && placesOfClose(datedClose)) }),
+    [listed, datedClose],
   );
-}
-
-export function InstrumentPanel({ ric }) {
-  const instrument = useInstrument(ric, ric);
-  const poll = useWatchQuotes([ric], ric);
-
-  if (!instrument) {
-    const unknown = <EmptyState title={`${ric} is not available`} note="Search for its name." />;
-    return (
-      <QueryState query={poll}>{(quotes) => (quotes.length ? <Loading /> : unknown)}</QueryState>
-    );
-  }
   return (
-    <Page key={ric}>
+    <Page>
       <PriceHeader instrument={instrument} />
-      <ChartSection instrument={instrument} />
+      <ChartSection instrument={instrument} dated={Boolean(datedClose) || isValued(instrument)} />
       <Actions instrument={instrument} />
       <KeyStatistics instrument={instrument} />
-      <RelatedNews ric={ric} />
+      <RelatedNews ric={instrument.ric} />
     </Page>
   );
-}
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  main: { width: '100%' },
-  action: { flex: 1 },
 });
+
+export function InstrumentPanel({ ric }) {
+  const listed = useInstrument(ric, ric);
+  const poll = useWatchQuotes([ric], ric);
+  const datedClose = useDatedClose(ric);
+
+  if (listed) return <Details key={ric} listed={listed} datedClose={datedClose} />;
+  const unknown = <EmptyState title={`${ric} is not available`} note="Search for its name." />;
+  return (
+    <QueryState query={poll}>{(quotes) => (quotes.length ? <Loading /> : unknown)}</QueryState>
+  );
+}

@@ -1,13 +1,16 @@
 import { compareDecimals } from '@fmd/core/decimal.js';
-import { StyleSheet, View } from 'react-native';
+import { MESSAGES } from '@fmd/core/errors.js';
+import { DASH } from '@fmd/core/prices/format.js';
+import { View } from 'react-native';
 import { useStatistics } from '../../hooks/useHistory';
-import { useQuote } from '../../hooks/useQuotes';
-import { space } from '../../theme';
+import { usePacedQuote } from '../../hooks/usePacedQuote';
+import { createStyles, space } from '../../theme';
 import { Panel, RuledRow, Text } from '../primitives';
 import { RangeTrack } from '../quotes/RangeTrack';
-import { statisticRows } from './statistics';
+import { isValued, statisticsOf } from './statistics';
 
 function Range({ label, ...track }) {
+  const styles = useStyles();
   return (
     <View style={styles.range}>
       <Text variant="row" tone="muted">
@@ -18,31 +21,56 @@ function Range({ label, ...track }) {
   );
 }
 
-/** A stored extreme, or the last price once that has gone beyond it in `direction`. */
-const beyond = (extreme, last, direction) =>
-  extreme != null && last != null && compareDecimals(last, extreme) === direction ? last : extreme;
+function Columns({ figures }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.columns}>
+      {figures.map(([label, text], place) => (
+        <View key={label} accessible style={[styles.column, ALIGNED[place]]}>
+          <Text variant="pill" tone="muted">
+            {label}
+          </Text>
+          <Text variant="heading" tabular>
+            {text ?? DASH}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** A stored extreme, or the day's once that has gone beyond it in `direction`. */
+const beyond = (extreme, today, direction) =>
+  extreme != null && today != null && compareDecimals(today, extreme) === direction
+    ? today
+    : extreme;
 
 export function KeyStatistics({ instrument }) {
-  const quote = useQuote(instrument.ric);
-  const statistics = useStatistics(instrument.ric).data;
-  const rows = statisticRows(instrument, quote, statistics);
+  const quote = usePacedQuote(instrument.ric);
+  const { data: statistics, isError, refetch } = useStatistics(instrument.ric);
+  const { columns, rows } = statisticsOf(instrument, quote, statistics);
   const track = { value: quote?.last, instrument };
-  const regular = quote?.marketState === 'open' ? quote.last : null;
+  const today = quote?.dated ? null : quote;
+  const failed = isError && !statistics;
+  // Closes alone, as of a fund or a fixing, make no day's range.
+  const ranged = !isValued(instrument) && !(quote?.dated && quote.low == null);
 
   return (
     <>
       <Panel>
-        {quote?.low != null && quote.low !== quote.high ? (
-          <Range label="Day range" low={quote.low} high={quote.high} {...track} />
-        ) : null}
+        {ranged ? <Range label="Day range" low={quote?.low} high={quote?.high} {...track} /> : null}
         <Range
           label="52-week range"
-          low={beyond(statistics?.yearLow, regular, -1)}
-          high={beyond(statistics?.yearHigh, regular, 1)}
+          low={beyond(statistics?.yearLow, today?.low, -1)}
+          high={beyond(statistics?.yearHigh, today?.high, 1)}
           {...track}
         />
+        {failed ? (
+          <RuledRow last label={MESSAGES.unavailable} value="Retry" onPress={() => refetch()} />
+        ) : null}
       </Panel>
       <Panel title="Key statistics">
+        {columns.length ? <Columns figures={columns} /> : null}
         {rows.map(([label, value], place) => (
           <RuledRow key={label} label={label} value={value} last={place === rows.length - 1} />
         ))}
@@ -51,4 +79,22 @@ export function KeyStatistics({ instrument }) {
   );
 }
 
-const styles = StyleSheet.create({ range: { paddingVertical: space.sm, gap: space.xs } });
+const ALIGNED = [
+  { alignItems: 'flex-start' },
+  { alignItems: 'center' },
+  { alignItems: 'flex-end' },
+];
+
+const useStyles = createStyles(({ colors }) => ({
+  range: { paddingVertical: space.sm, gap: space.xs },
+  columns: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.sm,
+    paddingTop: space.xs,
+    paddingBottom: space.md,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
+  column: { flexGrow: 1, gap: 2 },
+}));
