@@ -17,7 +17,10 @@ function explainToPerson(error, _request, reply) {
   const message = error.validation ? 'Start signing in from the app.' : error.message;
   const page = `<!doctype html><html lang="en"><meta name="viewport" content="width=device-width">
 <title>Sign-in</title><p style="font: 17px system-ui; margin: 48px 24px">${message}</p></html>`;
-  return reply.code(error.status ?? 400).type('text/html; charset=utf-8').send(page);
+  return reply
+    .code(error.status ?? 400)
+    .type('text/html; charset=utf-8')
+    .send(page);
 }
 
 const open = (summary, ...required) => ({
