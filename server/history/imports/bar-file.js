@@ -32,7 +32,7 @@ export function createBarReader(survey, { venue, assetClass, tz, now }) {
     if (!stamp.clock || stamp.offset === null) return stamp.day;
     const instant = localTime.instantOf(stamp);
     const { state, day } = venue.at(instant);
-    if (venue.known && !venue.neverCloses && state === 'open') return day;
+    if (!venue.neverCloses && state === 'open') return day;
     return stamp.offset === 0 ? dayZone.dayOf(instant) : stamp.day;
   }
 
