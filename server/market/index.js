@@ -5,6 +5,7 @@ import { createBars } from './bars.js';
 import { createBook } from './book.js';
 import { loadCalendars, warnOfEndingCalendars } from './calendars.js';
 import { createCatchUp } from './catch-up.js';
+import { createCheckpoint } from './checkpoint.js';
 import { quoteFromCloses } from './closes.js';
 import { createDelayLine } from './delay.js';
 import { createFeedWatch } from './feeds.js';
@@ -42,6 +43,7 @@ async function assemble(platform) {
     parts.delayLine.enqueue(batch);
   });
   parts.catchUp = createCatchUp(parts);
+  parts.checkpoint = createCheckpoint(parts);
   parts.persistence = createPersistence(parts);
   return parts;
 }
@@ -53,7 +55,7 @@ export async function createMarket(platform) {
   const { startDueSplits, ...actions } = createActions(parts);
   let stops = [];
 
-  await persistence.restore();
+  await parts.checkpoint.restore();
   await quoteFromCloses(parts);
   bus.subscribe('bars.imported', ({ rics }) => quoteFromCloses(parts, rics));
   bus.subscribe('instruments.changed', ({ rics }) => {
@@ -86,6 +88,7 @@ export async function createMarket(platform) {
       stops = [
         clock.every(SECOND, startDueSplits),
         clock.every(SECOND / 2, persistence.saveEndedSeconds),
+        clock.every(SECOND, persistence.saveEndedDays),
         clock.every(SECOND, delayLine.release),
         clock.every(SECOND, () => [live, delayed].forEach((book) => book.sweep())),
         clock.every(MINUTE, persistence.save),
@@ -98,7 +101,7 @@ export async function createMarket(platform) {
 
     stop() {
       for (const stop of stops) stop();
-      return persistence.saveAllSeconds();
+      return persistence.close();
     },
   };
   return market;

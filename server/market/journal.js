@@ -92,7 +92,7 @@ export function createJournal({ store, clock, sequence, splits, symbolChanges },
     },
 
     /** Deletes what both books had taken well before the checkpoint of batch `id` at time `at`. */
-    prune: (trx, id, at) =>
+    prune: (trx, { id, at }) =>
       trx
         .deleteFrom('quoteJournal')
         .where('id', '<=', Math.min(id, seqAt(at - KEPT_AFTER_USE)))
