@@ -33,16 +33,13 @@ export async function startEngine(platform, deps) {
   let storiesOwed = true;
   let passes = Promise.resolve();
   let queued = false;
+  let stoppedAt = Infinity;
 
   function save(entry) {
     unsaved.add(entry);
     settle();
   }
-  const rulebook = createRulebook({
-    now: clock.now,
-    books,
-    onChange: save,
-  });
+  const rulebook = createRulebook({ now: clock.now, books, onChange: save });
   const roster = createRoster(platform, { market, sync, rulebook });
 
   async function commit() {
@@ -79,6 +76,9 @@ export async function startEngine(platform, deps) {
     storiesOwed = false;
     for (;;) {
       const stories = await news.after(storySeq, BATCH);
+      // A rule saved just before one of these stories must be in force for it.
+      if (stories.length > 0) await bus.settle();
+      if (outdated.size > 0) await reload();
       for (const story of stories) {
         if (!story.archive) rulebook.onStory(story, factsOf(market, story));
         storySeq = story.seq;
@@ -90,7 +90,7 @@ export async function startEngine(platform, deps) {
 
   async function pass() {
     queued = false;
-    const judgedAt = clock.now() - IN_FLIGHT;
+    const judgedAt = Math.min(clock.now(), stoppedAt) - IN_FLIGHT;
     if (ownersOwed) await outdateAll();
     if (outdated.size > 0) await reload();
     if (storiesOwed) await readStories();
@@ -147,6 +147,7 @@ export async function startEngine(platform, deps) {
     backlog: () => unsaved.size,
     stop() {
       for (const stop of stops) stop();
+      stoppedAt = clock.now();
       return settle();
     },
   };

@@ -99,3 +99,12 @@ test('a rule on a company hears of any of its shares, and the fire names the com
   const told = (await fires()).map(({ payload }) => [payload.title, payload.because]);
   assert.deepEqual(told, [['Dividend is raised', 'News on Corvid plc']]);
 });
+
+test('a story right behind the save of its rule is not missed while the engine is busy', async (t) => {
+  const { user, save, publish, titles } = await startAlertDesk(t);
+  const earlier = Array.from({ length: 10 }, (_, index) => publish(`Bonds story ${index}`));
+  const busy = Promise.all([...earlier, save({})]);
+  await user.put('/alerts/rules/oil', { version: 0, kind: 'news', keywords: ['oil'] });
+  await Promise.all([publish('Oil climbs'), busy]);
+  assert.deepEqual(await titles(), ['Oil climbs']);
+});
