@@ -2,24 +2,20 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useWatchlists } from '../../hooks/useWatchlists';
-import { createStyles, radius, space, useTheme } from '../../theme';
-import { FieldError, IconButton, RuledRow, Sheet, Text, Touchable } from '../primitives';
+import { space, useTheme } from '../../theme';
+import { FieldFrame, IconButton, RuledRow, Sheet, Text, Touchable } from '../primitives';
 import { InstrumentPicker } from '../search/InstrumentPicker';
 
 /** Looks like a field, and opens the picker that `children(close)` gives. */
 function Choice({ label, value, detail, placeholder = 'Choose', error, onClear, children }) {
-  const styles = useStyles();
   const { colors } = useTheme();
   const [picking, setPicking] = useState(false);
   const clearable = Boolean(value && onClear);
   return (
-    <View style={styles.field}>
-      <Text variant="row" tone="muted">
-        {label}
-      </Text>
-      <View style={[styles.box, error && styles.wrong]}>
+    <>
+      <FieldFrame label={label} error={error}>
         <Touchable
           aria-label={`${label}: ${value ?? placeholder}`}
           onPress={() => setPicking(true)}
@@ -34,10 +30,9 @@ function Choice({ label, value, detail, placeholder = 'Choose', error, onClear, 
         {clearable ? (
           <IconButton label={`Clear ${label}`} icon={X} size={18} onPress={onClear} />
         ) : null}
-      </View>
-      <FieldError message={error} />
+      </FieldFrame>
       {picking ? children(() => setPicking(false)) : null}
-    </View>
+    </>
   );
 }
 
@@ -96,17 +91,7 @@ export function WatchlistChoice({ id, onPick, ...field }) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  field: { gap: 6 },
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: radius.field,
-    backgroundColor: colors.card,
-  },
-  wrong: { borderColor: colors.danger },
+const styles = StyleSheet.create({
   choice: {
     flex: 1,
     minHeight: 46,
@@ -116,4 +101,4 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: space.md,
   },
   value: { flex: 1 },
-}));
+});

@@ -9,28 +9,36 @@ export const FieldError = ({ message }) =>
     </Text>
   ) : null;
 
-/** A labelled input with its error beneath. `accessory` sits inside, at the right. */
-export function Field({ label, error, accessory, style, ...input }) {
+/** A field's label, outlined box and error, around whatever takes its value. */
+export function FieldFrame({ label, error, style, children }) {
   const styles = useStyles();
-  const { colors } = useTheme();
   return (
     <View style={[styles.field, style]}>
       <Text variant="row" tone="muted">
         {label}
       </Text>
-      <View style={[styles.box, error && styles.wrong]}>
-        <TextInput
-          aria-label={label}
-          placeholderTextColor={colors.muted}
-          aria-invalid={Boolean(error)}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          style={atUserSize([styles.input, input.multiline && styles.lines], MAX_TEXT_SCALE)}
-          {...input}
-        />
-        {accessory}
-      </View>
+      <View style={[styles.box, error && styles.wrong]}>{children}</View>
       <FieldError message={error} />
     </View>
+  );
+}
+
+/** A labelled input with its error beneath. `accessory` sits inside, at the right. */
+export function Field({ label, error, accessory, style, ...input }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <FieldFrame label={label} error={error} style={style}>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.muted}
+        aria-invalid={Boolean(error)}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        style={atUserSize([styles.input, input.multiline && styles.lines], MAX_TEXT_SCALE)}
+        {...input}
+      />
+      {accessory}
+    </FieldFrame>
   );
 }
 

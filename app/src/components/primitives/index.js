@@ -1,5 +1,5 @@
 export { Button, IconButton } from './Button';
-export { Field, FieldError } from './Field';
+export { Field, FieldError, FieldFrame } from './Field';
 export { Panel, RuledRow, Tag } from './Panel';
 export { Pills, SubPills } from './Pills';
 export { Sheet } from './Sheet';
