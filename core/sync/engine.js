@@ -108,7 +108,8 @@ export function createSyncEngine(options) {
   }
 
   async function sendAll() {
-    await queue.load();
+    // Another tab may have left edits behind.
+    if (stale) await queue.load();
     while (!closed && queue.unsent().length > 0) {
       const [edit] = queue.unsent();
       await (edit.request ? deliver(edit) : prepare(edit));
@@ -151,7 +152,9 @@ export function createSyncEngine(options) {
     if (adds && records.filter((held) => !held.deletedAt).length >= kind.limit) {
       throw invalid(kind.limitMessage, 'limit');
     }
-    return { ...edit, label: kind.label(record ?? edited) };
+    // With nothing ahead of it, the edit is stored ready to send, which saves a second write.
+    const { request } = queue.unsent().length === 0 ? plan(edit) : {};
+    return { ...edit, label: kind.label(record ?? edited), ...(request && { request }) };
   }
 
   return {
