@@ -6,6 +6,7 @@ import { describeRule } from './wording.js';
 
 export const MAX_RULES = 100;
 const CHANNELS = ['push', 'email'];
+const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2},\d{3}$/;
 const MAX_TERMS = 20;
 const CONDITIONS = ['above', 'below', 'pct_move'];
 
@@ -22,10 +23,15 @@ const terms = (label) =>
     .max(MAX_TERMS, `Use up to ${MAX_TERMS} ${label}.`)
     .default([]);
 
-function thresholdProblem({ condition, threshold }) {
+/** What is wrong with a threshold as typed, or null. */
+export function thresholdProblem({ condition, threshold }) {
   if (!threshold) return 'Enter a threshold.';
   const value = parseTypedDecimal(threshold);
   if (value === null) return 'Enter a number, such as 101.25.';
+  const typed = threshold.trim();
+  if (condition !== 'pct_move' && THOUSANDS_OR_DECIMALS.test(typed)) {
+    return `${typed} reads two ways. Type ${typed.replace(',', '')}, or ${typed}0 for decimals.`;
+  }
   if (compareDecimals(value, '0') <= 0) return 'The threshold must be above 0.';
   const outside = compareDecimals(value, '0.1') < 0 || compareDecimals(value, '50') > 0;
   return condition === 'pct_move' && outside ? 'A move must be between 0.1% and 50%.' : null;

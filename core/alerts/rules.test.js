@@ -30,3 +30,14 @@ test("suggested levels keep the price's digits, and are closer for FX", () => {
   assert.equal(first('above', { last: '1.08412' }, { assetClass: 'fx' }).threshold, '1.08683');
   assert.equal(first('above', { last: '-0.24' }), undefined);
 });
+
+test('a comma that could mark thousands is refused, and any other is a decimal comma (case 16)', () => {
+  const read = (threshold, condition = 'above') =>
+    ALERT_RULES.parse({ kind: 'price', ric: 'AAA', condition, threshold }).threshold;
+  assert.throws(() => read('1,050'), /Type 1050, or 1,0500/);
+  assert.throws(() => read('100,000'), /reads two ways/);
+  assert.deepEqual(
+    [read('0,750'), read('1,0500'), read('1.050'), read('1,250', 'pct_move')],
+    ['0.750', '1.0500', '1.050', '1.250'],
+  );
+});

@@ -1,4 +1,5 @@
 import { holdsFor } from '@fmd/core/alerts/conditions.js';
+import { thresholdProblem } from '@fmd/core/alerts/rules.js';
 import { describeDistance } from '@fmd/core/alerts/standing.js';
 import { suggestThresholds } from '@fmd/core/alerts/suggestions.js';
 import { parseTypedDecimal } from '@fmd/core/decimal.js';
@@ -30,7 +31,7 @@ function PriceNow({ ric, quote, instrument, moving }) {
 function Outlook({ rule, quote }) {
   const styles = useStyles();
   const typed = { ...rule, threshold: parseTypedDecimal(rule.threshold) };
-  if (!quote || !(Number(typed.threshold) > 0)) return null;
+  if (!quote || thresholdProblem(rule)) return null;
   if (holdsFor(typed, quote)) {
     return (
       <View role="status" style={styles.warning}>
