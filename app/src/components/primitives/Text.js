@@ -1,24 +1,28 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { atUserSize, createStyles, MAX_TEXT_SCALE, type } from '../../theme';
 
-/** `variant` is a key of the type scale and `tone` a key of the theme's colours. */
-export function Text({
+export function useTextLook({
   variant = 'body',
   tone = 'text',
   tabular,
-  maxFontSizeMultiplier = MAX_TEXT_SCALE,
+  style,
+  limit = MAX_TEXT_SCALE,
+}) {
+  const tones = useTones();
+  return atUserSize([styles[variant], tones[tone], tabular && styles.tabular, style], limit);
+}
+
+/** `variant` is a key of the type scale and `tone` a key of the theme's colours. */
+export function Text({
+  variant,
+  tone,
+  tabular,
+  maxFontSizeMultiplier: limit = MAX_TEXT_SCALE,
   style,
   ...props
 }) {
-  const tones = useTones();
-  const look = [styles[variant], tones[tone], tabular && styles.tabular, style];
-  return (
-    <NativeText
-      maxFontSizeMultiplier={maxFontSizeMultiplier}
-      style={atUserSize(look, maxFontSizeMultiplier)}
-      {...props}
-    />
-  );
+  const look = useTextLook({ variant, tone, tabular, style, limit });
+  return <NativeText maxFontSizeMultiplier={limit} style={look} {...props} />;
 }
 
 const styles = StyleSheet.create({ ...type, tabular: { fontVariant: ['tabular-nums'] } });

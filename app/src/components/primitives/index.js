@@ -1,3 +1,4 @@
+export { BareText, BareView } from './Bare';
 export { Button, IconButton } from './Button';
 export { Field, FieldError, FieldFrame } from './Field';
 export { Panel, RuledRow, Tag } from './Panel';

@@ -1,27 +1,28 @@
 import { formatPrice } from '@fmd/core/prices/format.js';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { createStyles, radius, space } from '../../theme';
-import { Text } from '../primitives';
+import { BareText, BareView } from '../primitives';
 
 const MARKER = 12;
 
-const Bound = memo(function Bound({ value, instrument }) {
+const Bound = memo(function Bound({ price }) {
   return (
-    <Text variant="caption" tone="muted" tabular>
-      {formatPrice(value, instrument)}
-    </Text>
+    <BareText variant="caption" tone="muted" tabular>
+      {price}
+    </BareText>
   );
 });
 
 const Track = memo(function Track({ percent, doubtful }) {
   const styles = useStyles();
   return (
-    <View style={styles.track}>
+    <BareView style={styles.track}>
       {percent != null && (
-        <View style={[styles.marker, doubtful && styles.doubtful, { left: `${percent}%` }]} />
+        <BareView
+          style={[styles.marker, doubtful && styles.doubtful, { marginLeft: `${percent}%` }]}
+        />
       )}
-    </View>
+    </BareView>
   );
 });
 
@@ -34,13 +35,13 @@ function percentAlong(low, high, value) {
 /** Where `value` stands between `low` and `high`. */
 export function RangeTrack({ low, high, value, instrument, doubtful, style }) {
   const styles = useStyles();
-  const range = `Range ${formatPrice(low, instrument)} to ${formatPrice(high, instrument)}`;
+  const [from, to] = [formatPrice(low, instrument), formatPrice(high, instrument)];
   return (
-    <View role="img" aria-label={range} style={[styles.range, style]}>
-      <Bound value={low} instrument={instrument} />
+    <BareView role="img" aria-label={`Range ${from} to ${to}`} style={[styles.range, style]}>
+      <Bound price={from} />
       <Track percent={percentAlong(low, high, value)} doubtful={doubtful} />
-      <Bound value={high} instrument={instrument} />
-    </View>
+      <Bound price={to} />
+    </BareView>
   );
 }
 

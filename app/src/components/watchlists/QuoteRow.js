@@ -8,8 +8,8 @@ import {
 import { quoteState } from '@fmd/core/prices/state.js';
 import { spreadInPips } from '@fmd/core/quotes/arithmetic.js';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { createStyles, radius, space, TOUCH, useTextScale } from '../../theme';
+import { BareView } from '../primitives';
 import { RangeTrack } from '../quotes/RangeTrack';
 import { moveTone } from '../quotes/tone';
 import { Cell, DealingPrice, Figure, Identity, Last, Spread, Stamp, timeOf } from './RowCells';
@@ -27,17 +27,17 @@ function Compact({ ric, instrument, quote, state, tone, flash }) {
   const change = formatChange(quote, instrument);
   const isYield = instrument?.quoteUnit === 'yield';
   return (
-    <View style={styles.compact}>
+    <BareView style={styles.compact}>
       <Identity ric={ric} name={instrument?.name} />
-      <View style={styles.figures}>
+      <BareView style={styles.figures}>
         <Last price={formatPrice(quote?.last, instrument)} state={state} flash={flash} />
         <Stamp state={state} time={timeOf(quote)} />
-      </View>
-      <View style={styles.move}>
+      </BareView>
+      <BareView style={styles.move}>
         <Cell variant="row" tone={tone} text={isYield ? change : formatPercent(quote?.pctChange)} />
         <Cell tone={tone} text={isYield || quote?.change == null ? ' ' : change} />
-      </View>
-    </View>
+      </BareView>
+    </BareView>
   );
 }
 
@@ -45,17 +45,17 @@ function Card({ row, middle, flash, children }) {
   const styles = useStyles();
   const { ric, instrument, quote, state, tone } = row;
   return (
-    <View style={styles.card}>
-      <View style={styles.line}>
+    <BareView style={styles.card}>
+      <BareView style={styles.line}>
         <Identity ric={ric} name={instrument?.name} />
         {middle}
-        <View style={styles.headline}>
+        <BareView style={styles.headline}>
           <Last price={formatPrice(quote?.last, instrument)} state={state} flash={flash} />
           <Cell variant="pill" tone={tone} text={formatMove(quote, instrument)} />
-        </View>
-      </View>
-      <View style={styles.line}>{children}</View>
-      <View style={styles.line}>
+        </BareView>
+      </BareView>
+      <BareView style={styles.line}>{children}</BareView>
+      <BareView style={styles.line}>
         {quote?.high != null && !quote.dated ? (
           <RangeTrack
             low={quote.low}
@@ -66,11 +66,11 @@ function Card({ row, middle, flash, children }) {
             style={styles.range}
           />
         ) : null}
-        <View style={styles.stamp}>
+        <BareView style={styles.stamp}>
           <Stamp state={state} time={timeOf(quote)} />
-        </View>
-      </View>
-    </View>
+        </BareView>
+      </BareView>
+    </BareView>
   );
 }
 
@@ -145,8 +145,17 @@ export const QuoteRow = memo(function QuoteRow({ ric, held, viewMode, instrument
   );
 });
 
-// A touch must land on the row's frame: a browser loses one whose own element is redrawn away.
-const FACE = { flex: 1, marginHorizontal: space.md, pointerEvents: 'none' };
+const FACE = {
+  position: 'absolute',
+  top: 0,
+  bottom: 0,
+  left: space.md,
+  right: space.md,
+  // Tells a browser that a new price moves nothing outside its row.
+  contain: 'size layout',
+  // A touch must land on the row's frame: a browser loses one whose own element is redrawn away.
+  pointerEvents: 'none',
+};
 const LINE = { flexDirection: 'row', alignItems: 'center', gap: space.sm };
 
 const useStyles = createStyles(({ colors }) => ({

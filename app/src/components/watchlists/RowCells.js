@@ -1,14 +1,15 @@
 import { DASH, splitPips } from '@fmd/core/prices/format.js';
 import { pipSizeOf } from '@fmd/core/quotes/arithmetic.js';
+import { DAY } from '@fmd/core/time.js';
 import { format } from 'date-fns/format';
-import { isToday } from 'date-fns/isToday';
 import { parseISO } from 'date-fns/parseISO';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { createStyles, radius, space } from '../../theme';
-import { Text } from '../primitives';
+import { BareText, BareView } from '../primitives';
 import { stateFill, stateTone } from '../quotes/tone';
+
+const pad = (part) => String(part).padStart(2, '0');
 
 /** The time of today's price, or the day of an older one. */
 export function timeOf(quote) {
@@ -16,7 +17,10 @@ export function timeOf(quote) {
   // A valuation's day is the same in every time zone.
   if (quote.dated) return format(parseISO(quote.asOf.slice(0, 10)), 'd MMM');
   const time = new Date(quote.asOf);
-  return isToday(time) ? time.toTimeString().slice(0, 8) : format(time, 'd MMM');
+  const today = time.getDate() === new Date().getDate() && Date.now() - time < 2 * DAY;
+  if (!today) return format(time, 'd MMM');
+  // This runs at every tick, where a date library's pattern costs more than all the prices.
+  return `${pad(time.getHours())}:${pad(time.getMinutes())}:${pad(time.getSeconds())}`;
 }
 
 function useTint(flash, styles) {
@@ -26,23 +30,23 @@ function useTint(flash, styles) {
 
 export const Cell = memo(function Cell({ text, variant = 'caption', tone }) {
   return (
-    <Text variant={variant} tone={tone} tabular>
+    <BareText variant={variant} tone={tone} tabular>
       {text}
-    </Text>
+    </BareText>
   );
 });
 
 export const Identity = memo(function Identity({ ric, name }) {
   const styles = useStyles();
   return (
-    <View style={styles.identity}>
-      <Text variant="row" tone="title" numberOfLines={1}>
+    <BareView style={styles.identity}>
+      <BareText variant="row" tone="title" numberOfLines={1}>
         {ric}
-      </Text>
-      <Text variant="caption" tone="muted" numberOfLines={1}>
+      </BareText>
+      <BareText variant="caption" tone="muted" numberOfLines={1}>
         {name ?? ' '}
-      </Text>
-    </View>
+      </BareText>
+    </BareView>
   );
 });
 
@@ -51,9 +55,9 @@ export const Last = memo(function Last({ price, state, flash }) {
   const tint = useTint(flash, styles);
   const tone = state.doubtful ? 'stale' : 'text';
   return (
-    <Text testID="last" variant="row" tone={tone} tabular style={[styles.last, tint]}>
+    <BareText testID="last" variant="row" tone={tone} tabular style={[styles.last, tint]}>
       {price}
-    </Text>
+    </BareText>
   );
 });
 
@@ -64,26 +68,26 @@ export const Stamp = memo(function Stamp({ state, time }) {
   const styles = useStyles();
   if (USUAL.has(state.key)) return <Cell tone="muted" text={`${state.label} ${time}`.trim()} />;
   return (
-    <View style={styles.stamp}>
-      <Text
+    <BareView style={styles.stamp}>
+      <BareText
         variant="badge"
         tone={stateTone(state)}
         style={[styles.badge, styles[stateFill(state)]]}
       >
         {state.label}
-      </Text>
+      </BareText>
       {time ? <Cell tone="muted" text={time} /> : null}
-    </View>
+    </BareView>
   );
 });
 
 export const Figure = memo(function Figure({ label, value, doubtful, last }) {
   const styles = useStyles();
   return (
-    <View style={[styles.figure, last && styles.lastFigure]}>
+    <BareView style={[styles.figure, last && styles.lastFigure]}>
       <Cell tone="muted" text={label} />
       <Cell variant="pill" tone={doubtful ? 'stale' : 'text'} text={value} />
-    </View>
+    </BareView>
   );
 });
 
@@ -96,25 +100,25 @@ export const DealingPrice = memo(function DealingPrice(props) {
   const { figure, pips, fraction } = splitPips(value, pair);
   const tone = doubtful ? 'stale' : 'title';
   return (
-    <View style={[styles.side, tint]}>
+    <BareView style={[styles.side, tint]}>
       <Cell tone="muted" text={label} />
-      <Text variant="note" tone={tone} tabular>
+      <BareText variant="note" tone={tone} tabular>
         {figure}
-        <Text variant="title" tone={tone} tabular>
+        <BareText variant="title" tone={tone} tabular>
           {pips}
-        </Text>
+        </BareText>
         {fraction}
-      </Text>
-    </View>
+      </BareText>
+    </BareView>
   );
 });
 
 export const Spread = memo(function Spread({ pips }) {
   const styles = useStyles();
   return (
-    <View style={styles.spread}>
+    <BareView style={styles.spread}>
       <Cell variant="pill" tone="muted" text={pips ? `${pips} pips` : DASH} />
-    </View>
+    </BareView>
   );
 });
 

@@ -1,0 +1,38 @@
+// For what is redrawn many times a second. In a browser each View and Text runs some twenty hooks
+// and is a paint layer of its own. These take the same styles, and do nothing but draw.
+import { StyleSheet } from 'react-native';
+import { useTextLook } from './Text';
+
+export function BareView({ style, ...props }) {
+  const [className, inline] = StyleSheet([styles.view, style]);
+  return <div className={className} style={inline} {...props} />;
+}
+
+/** Text that never wraps. `numberOfLines={1}` cuts it short where it does not fit. */
+export function BareText({ testID, numberOfLines, children, ...look }) {
+  const [className, inline] = StyleSheet([
+    styles.text,
+    numberOfLines && styles.cut,
+    useTextLook(look),
+  ]);
+  return (
+    <span className={className} style={inline} data-testid={testID}>
+      {children}
+    </span>
+  );
+}
+
+const styles = StyleSheet.create({
+  view: {
+    display: 'flex',
+    flexDirection: 'column',
+    flexShrink: 0,
+    minWidth: 0,
+    minHeight: 0,
+    boxSizing: 'border-box',
+    borderStyle: 'solid',
+    borderWidth: 0,
+  },
+  text: { fontFamily: 'System', whiteSpace: 'pre', textAlign: 'left' },
+  cut: { overflow: 'hidden', textOverflow: 'ellipsis' },
+});
