@@ -1,23 +1,32 @@
 import { createQuoteDecoder, MAX_WATCHED } from '@fmd/core/stream/wire.js';
 import { stream } from './stream';
 
+// A fast scroll changes the rows in view at every frame, and the server limits its messages.
+const WATCH_GAP_MS = 100;
+
 const claims = new Set();
 let watched = new Set();
 let queued = false;
+let announcedAt = -Infinity;
 const watchers = new Set();
 
 const sendWatch = () => stream.send({ type: 'watch', rics: [...watched] });
+
+function announce() {
+  queued = false;
+  announcedAt = performance.now();
+  watched = new Set([...new Set([...claims].flat())].slice(0, MAX_WATCHED));
+  watchers.forEach((watcher) => watcher(watched));
+  sendWatch();
+}
 
 // One screen's release and its next claim go out as a single message.
 function announceSoon() {
   if (queued) return;
   queued = true;
-  Promise.resolve().then(() => {
-    queued = false;
-    watched = new Set([...new Set([...claims].flat())].slice(0, MAX_WATCHED));
-    watchers.forEach((watcher) => watcher(watched));
-    sendWatch();
-  });
+  const wait = announcedAt + WATCH_GAP_MS - performance.now();
+  if (wait > 0) setTimeout(announce, wait);
+  else Promise.resolve().then(announce);
 }
 
 /** Streams `rics` until the returned function is called. */

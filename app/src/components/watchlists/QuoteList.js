@@ -5,8 +5,6 @@ import { ListSurface } from './ListSurface';
 import { MovableRow } from './MovableRow';
 import { QuoteRow, useRowHeight } from './QuoteRow';
 
-// Streamed rows change in steps of this many, so that scrolling sends few messages.
-const STEP = 2;
 const UNANCHORED = { disabled: true };
 
 function LiveRow(props) {
@@ -57,9 +55,8 @@ export const QuoteList = memo(function QuoteList(props) {
   function onViewport({ offset, height }) {
     // A browser gives a covered screen no size.
     if (!height) return;
-    const stepsTo = (y) => Math.max(0, y) / rowHeight / STEP;
-    setFirst(Math.floor(stepsTo(offset)) * STEP);
-    setEnd(Math.ceil(stepsTo(offset + height)) * STEP);
+    setFirst(Math.max(0, Math.floor(offset / rowHeight)));
+    setEnd(Math.ceil((offset + height) / rowHeight));
   }
 
   return (

@@ -54,7 +54,7 @@ function Card({ row, middle, flash, children }) {
           <Cell variant="pill" tone={tone} text={formatMove(quote, instrument)} />
         </BareView>
       </BareView>
-      <BareView style={styles.line}>{children}</BareView>
+      <BareView style={styles.details}>{children}</BareView>
       <BareView style={styles.line}>
         {quote?.high != null && !quote.dated ? (
           <RangeTrack
@@ -172,6 +172,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   line: LINE,
+  details: { ...LINE, flexWrap: 'wrap', rowGap: 0 },
   figures: { alignItems: 'flex-end' },
   move: { minWidth: 68, alignItems: 'flex-end' },
   headline: { minWidth: '38%', alignItems: 'flex-end' },

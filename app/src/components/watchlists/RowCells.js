@@ -136,6 +136,9 @@ const useStyles = createStyles(({ colors }) => ({
   side: {
     flex: 1,
     minHeight: 36,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: space.xs,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
