@@ -1,5 +1,5 @@
 import { button, expect, test } from './support/fixtures.js';
-import { centreOf, finger, openList, row, shownRics } from './support/watchlists.js';
+import { centreOf, finger, openList, row, setHidden, shownRics } from './support/watchlists.js';
 
 test.use({ still: true });
 
@@ -99,18 +99,17 @@ test('rows swiped away one after another return to their places in any order', a
   page,
   demo,
 }) => {
-  await page.clock.install();
   const api = await openList(page, demo, [...ABC, 'D']);
   const touch = await finger(page);
+  // An undo's few seconds, which a slow machine could use up, do not run in the background.
+  await setHidden(page, true);
   await swipe(page, touch, 'B', 170);
   await expectOrder(page, ['A', 'C', 'D']);
   await swipe(page, touch, 'C', 170);
   await expectOrder(page, ['A', 'D']);
-  // An undo is offered for a few seconds, which a slow machine could use up.
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 500));
   await undo(page, 'B');
   await undo(page, 'C');
-  await page.clock.resume();
+  await setHidden(page, false);
   await expectOrder(page, [...ABC, 'D']);
   await expect.poll(api.storedRics).toEqual([...ABC, 'D']);
 });

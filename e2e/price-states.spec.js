@@ -1,18 +1,9 @@
 import { button, expect, signIn, test } from './support/fixtures.js';
-import { backend, openList, row } from './support/watchlists.js';
+import { backend, openList, row, setHidden } from './support/watchlists.js';
 
 test.use({ still: true });
 
 const TICK = { ric: 'T.N', last: '10.00' };
-
-const setHidden = (page, hidden) =>
-  page.evaluate(
-    (state) => {
-      Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
-      document.dispatchEvent(new Event('visibilitychange'));
-    },
-    hidden ? 'hidden' : 'visible',
-  );
 
 test('Live goes when the socket falls silent, and polls carry on (case 28)', async ({
   page,

@@ -114,3 +114,13 @@ export async function finger(page) {
     up: () => send('touchEnd', []),
   };
 }
+
+/** Tells the app that it has gone to the background, or is back. */
+export const setHidden = (page, hidden) =>
+  page.evaluate(
+    (state) => {
+      Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    },
+    hidden ? 'hidden' : 'visible',
+  );
