@@ -8,9 +8,14 @@ import { markSplit } from './states.js';
 export function followActions({ clock }, { market, sync, record }) {
   async function rescale(trx, announce, split) {
     const instrument = market.instruments.get(split.ric);
+    const dayOf = (ms) => market.calendars.dayOf(instrument, ms);
+    // A past split, as in a backfill, is already in the prices that later levels were set against.
+    const inNewShares = ({ updatedAt }) =>
+      split.day < dayOf(clock.now()) && split.day <= dayOf(Date.parse(updatedAt));
     const rescaled = [];
     await sync.rewrite(trx, announce, ALERT_RULES.name, (rule, owner) => {
       if (rule.ric !== split.ric || rule.condition === 'pct_move' || rule.deletedAt) return null;
+      if (inNewShares(rule)) return null;
       const threshold = afterSplit(rule.threshold, split);
       rescaled.push({ owner, rule, threshold });
       return { threshold };

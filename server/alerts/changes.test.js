@@ -157,3 +157,17 @@ test('a rule follows a new symbol, and a move is not reported again under it (ca
   tick({ ric: 'CCC', last: '111' });
   assert.deepEqual((await titles()).slice(2), ['CCC above 110.00']);
 });
+
+test('a split from the past rescales only the levels saved before its day', async (t) => {
+  const { user, save, act, wait } = await startDesk(t);
+  await save({ condition: 'below', threshold: '400' });
+  await wait(2 * DAY);
+  await save({ condition: 'below', threshold: '90' });
+  await act({ ...FOUR_FOR_ONE, day: '2020-08-31' });
+  await act({ ...FOUR_FOR_ONE, day: '2027-01-07' });
+  const { rules } = (await user.get('/alerts/rules')).body;
+  assert.deepEqual(
+    rules.map(({ threshold }) => threshold),
+    ['100', '90'],
+  );
+});
