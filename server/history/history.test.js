@@ -98,3 +98,19 @@ test('an instrument with only imported history has a dated quote', async (t) => 
     ['212.69', '-1.31', true, '2025-03-18'],
   );
 });
+
+test("a close from years ago is not today's previous close", async (t) => {
+  const { loadCloses, tick, get } = await setUp(t);
+  await loadCloses({ '2013-03-01': '92.539' });
+  tick('86.8');
+  assert.equal((await get('range=1D')).body.baseline, null);
+});
+
+test("a second file of one command never replaces the first with another's prices", async (t) => {
+  const { loadCloses, closes } = await setUp(t);
+  const together = { earlierCloses: new Map() };
+  await loadCloses({ '2025-03-17': '214', '2025-03-18': '212' }, together);
+  const other = loadCloses({ '2025-03-17': '166', '2025-03-18': '162' }, together);
+  await assert.rejects(other, /one instrument at a time/);
+  assert.deepEqual(await closes(), ['214', '212']);
+});

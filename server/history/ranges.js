@@ -2,6 +2,7 @@ import { addDays, HOUR, toInstant } from '@fmd/core/time.js';
 import { thinBars } from './bars.js';
 
 const MOST_BARS = 300;
+const LONGEST_CLOSURE_DAYS = 5;
 const DAYS_BACK = { '1D': 0, '1W': 6, '1M': 31, '1Y': 365, '5Y': 1826 };
 export const RANGES = Object.keys(DAYS_BACK);
 
@@ -33,7 +34,9 @@ const sessionStarts = (reader, bars) =>
 async function previousClose(reader, day) {
   const { quote, today } = reader;
   const quoted = quote && !quote.dated && day >= today ? quote.previousClose : null;
-  return quoted ?? reader.closeBefore(day);
+  // A close from an old file is not the close before a day that a feed has priced.
+  const earliest = quote?.dated ? '0000' : addDays(day, -LONGEST_CLOSURE_DAYS);
+  return quoted ?? reader.closeBefore(day, earliest);
 }
 
 /** Null where intraday bars do not reach across the range, so that daily ones must. */

@@ -74,8 +74,8 @@ export async function openReader({ store, clock }, market, instrument, user, spl
       return (await newest(importedUntil(Number.MIN_SAFE_INTEGER, now)))?.time ?? horizon;
     },
 
-    async closeBefore(day) {
-      const bar = await newest(storedDays('0000', day).where('time', '<', day));
+    async closeBefore(day, earliest) {
+      const bar = await newest(storedDays(earliest, day).where('time', '<', day));
       return bar ? shareBase.daily(bar).close : null;
     },
 

@@ -13,9 +13,12 @@ const series =
     return module.importSeries(module[source], ...job);
   };
 
-async function bars(...job) {
+// One command's files are all of one instrument.
+const earlierCloses = new Map();
+
+async function bars(platform, file, options, report) {
   const { importBars } = await import('../../history/imports/bars.js');
-  return importBars(...job);
+  return importBars(platform, file, { ...options, earlierCloses }, report);
 }
 
 export function register(parent) {

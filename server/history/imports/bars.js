@@ -62,6 +62,20 @@ function markedSplits(days) {
   });
 }
 
+/** Files given together may overlap, but if they mostly disagree they are of different instruments. */
+function checkAgainstEarlierFiles(closes, days) {
+  const shared = days.filter(({ bar }) => closes.has(bar.time));
+  const differing = shared.filter(
+    ({ bar }) => Math.abs(bar.close / closes.get(bar.time) - 1) > 0.01,
+  );
+  if (differing.length > 1 && differing.length > shared.length / 2) {
+    throw invalid(
+      'An earlier file has other prices for these days. Import one instrument at a time.',
+    );
+  }
+  for (const { bar } of days) closes.set(bar.time, bar.close);
+}
+
 /** The calendar bounds the size of a daily file, so it is stored whole or not at all. */
 async function importDaily({ store }, job) {
   const { ric, counts, report } = job;
@@ -73,6 +87,8 @@ async function importDaily({ store }, job) {
   if (!job.options.interval && days[0].bar.high !== null && areWeekly(times)) {
     throw invalid('These are weekly or monthly bars. Export daily ones, or give --interval daily.');
   }
+
+  checkAgainstEarlierFiles(job.options.earlierCloses ?? new Map(), days);
 
   const span = { bars: 'dailyBars', firstDay: times[0], lastDay: times.at(-1) };
   await saveInstruments(store, [job.instrument]);
