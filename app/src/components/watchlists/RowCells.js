@@ -11,14 +11,17 @@ import { stateFill, stateTone } from '../quotes/tone';
 
 const pad = (part) => String(part).padStart(2, '0');
 
+// Without its year, a price from years ago could pass for last month's.
+const dayOf = (day) => format(day, Date.now() - day > 180 * DAY ? 'd MMM yyyy' : 'd MMM');
+
 /** The time of today's price, or the day of an older one. */
 export function timeOf(quote) {
   if (!quote?.asOf) return '';
   // A valuation's day is the same in every time zone.
-  if (quote.dated) return format(parseISO(quote.asOf.slice(0, 10)), 'd MMM');
+  if (quote.dated) return dayOf(parseISO(quote.asOf.slice(0, 10)));
   const time = new Date(quote.asOf);
   const today = time.getDate() === new Date().getDate() && Date.now() - time < 2 * DAY;
-  if (!today) return format(time, 'd MMM');
+  if (!today) return dayOf(time);
   // This runs at every tick, where a date library's pattern costs more than all the prices.
   return `${pad(time.getHours())}:${pad(time.getMinutes())}:${pad(time.getSeconds())}`;
 }
