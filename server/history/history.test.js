@@ -12,9 +12,9 @@ test('negative yields are charted, under a symbol with an ampersand (cases 9 and
 });
 
 test('the hour that the clocks repeat gives two points, in order (case 18)', async (t) => {
-  const { server, tick, get } = await setUp(t, { now: '2027-10-31T00:30:00Z' });
+  const { skip, tick, get } = await setUp(t, { now: '2027-10-31T00:30:00Z' });
   tick('10');
-  await server.clock.advance(HOUR);
+  await skip(HOUR);
   tick('11');
   assert.deepEqual(
     (await get('range=1D')).body.bars.map(({ time }) => time),
@@ -56,12 +56,12 @@ test('history follows a change of symbol', async (t) => {
 const NEW_YORK = { exchange: 'XNYS', now: '2027-03-04T15:00:00Z' };
 
 test('a week has no points across nights or the weekend, and says where they fall', async (t) => {
-  const { server, tick, get } = await setUp(t, NEW_YORK);
+  const { server, skip, tick, get } = await setUp(t, NEW_YORK);
   for (const wait of [DAY, 3 * DAY, 0]) {
     tick('10');
     await server.clock.advance(MINUTE);
     tick('11');
-    await server.clock.advance(wait);
+    await skip(wait);
   }
   const { bars, breaks } = (await get('range=1W')).body;
   assert.deepEqual(
@@ -72,18 +72,18 @@ test('a week has no points across nights or the weekend, and says where they fal
 });
 
 test("before the first trade of a day, 1D still measures yesterday's move", async (t) => {
-  const { server, tick, get, storeCloses } = await setUp(t, NEW_YORK);
+  const { skip, tick, get, storeCloses } = await setUp(t, NEW_YORK);
   await storeCloses({ '2027-03-03': '50' });
   tick('51');
-  await server.clock.advance(DAY - HOUR);
+  await skip(DAY - HOUR);
   const { bars, baseline } = (await get('range=1D')).body;
   assert.deepEqual([bars.at(-1).close, baseline], ['51', '50']);
 });
 
 test('a trade after hours is on the 1D chart, and never in a daily bar', async (t) => {
-  const { server, tick, closes } = await setUp(t, NEW_YORK);
+  const { skip, tick, closes } = await setUp(t, NEW_YORK);
   tick('50');
-  await server.clock.advance(7 * HOUR);
+  await skip(7 * HOUR);
   tick('55');
   assert.deepEqual(await closes('range=1D'), ['50', '55']);
   assert.deepEqual(await closes('range=1M'), ['50']);

@@ -6,9 +6,9 @@ import { startWithInstrument as setUp } from './testing/instrument.js';
 const CHART = 'range=5Y';
 
 test('a split leaves the chart continuous (case 10)', async (t) => {
-  const { server, tick, closes } = await setUp(t);
+  const { server, skip, tick, closes } = await setUp(t);
   tick('800');
-  await server.clock.advance(DAY);
+  await skip(DAY);
   const split = {
     type: 'split',
     ric: 'ACME',

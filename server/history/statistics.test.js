@@ -58,11 +58,11 @@ test('a split since the last share count leaves market value unchanged', async (
 });
 
 test("a delayed user's market value comes from the delayed price", async (t) => {
-  const { server, tick, statistics } = await setUp(t);
+  const { server, skip, tick, statistics } = await setUp(t);
   const delayed = await server.signIn('delayed', { entitlements: [] });
   tick('10');
   assert.equal((await statistics(delayed)).marketValue, null);
-  await server.clock.advance(DAY / 24);
+  await skip(DAY / 24);
   tick('12');
   assert.deepEqual(
     [(await statistics(delayed)).marketValue, (await statistics()).marketValue],

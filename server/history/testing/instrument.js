@@ -43,6 +43,11 @@ export async function startWithInstrument(t, options = {}) {
     get,
     bars,
     load,
+    /** Moves the clock on without running every second between. */
+    async skip(ms) {
+      await server.market.save();
+      await server.clock.jumpTo(server.clock.now() + ms);
+    },
     closes: async (query, as) => (await bars(query, as)).map(({ close }) => close),
     statistics: async (as) => (await get('', as, '/history/stats')).body,
     tick: (last, more) => sendTicks(server, { ric, last, ...more }),
