@@ -45,7 +45,7 @@ export function StackScreen({ title, centre, right, scroll, children }) {
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
-  centre: { flex: 1, alignItems: 'center' },
+  centre: { flex: 1, alignItems: 'center', paddingHorizontal: space.xs },
   right: { minWidth: TOUCH, flexDirection: 'row', justifyContent: 'flex-end' },
   page: {
     flexGrow: 1,

@@ -116,7 +116,7 @@ export function StatementHead({ periods, scale, currency, layout, offset }) {
       <View style={[styles.row, styles.labels, layout.row]}>
         <Text variant="pill" tone="muted">{`${currency} ${scale.name}`}</Text>
       </View>
-      <View style={styles.window}>
+      <View testID="statement-head" style={styles.window}>
         <Animated.View style={[layout.columns, follow]}>
           {periods.map(({ label, end }) => (
             <View key={end} style={[styles.row, styles.figure, layout.row, layout.column]}>

@@ -1,6 +1,8 @@
 import { MESSAGES } from '@fmd/core/errors.js';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useOnline } from '../../hooks/useOnline';
 import { space, useTheme } from '../../theme';
 import { Button } from './Button';
 import { Text } from './Text';
@@ -26,11 +28,13 @@ export function EmptyState({ icon: Icon, title, note, action, children }) {
 }
 
 export function ErrorState({ error, onRetry }) {
-  const title = error?.reason ? error.message : MESSAGES.unavailable;
+  const online = useOnline();
+  if (error?.reason === 'not_found') return <EmptyState icon={SearchX} title={error.message} />;
   return (
     <EmptyState
       icon={CloudOff}
-      title={title}
+      title={error?.reason ? error.message : MESSAGES.unavailable}
+      note={online ? undefined : 'You are offline, and this is not saved on the device.'}
       action={{ label: 'Retry', onPress: () => onRetry() }}
     />
   );
@@ -48,16 +52,9 @@ export function Loading() {
 /** Shows `children(data)` once a query has data, and until then its progress or its failure. */
 export function QueryState({ query, children }) {
   if (query.data !== undefined) return children(query.data);
-  if (query.isPaused) {
-    return (
-      <EmptyState
-        icon={CloudOff}
-        title="Not available offline"
-        note="This loads as soon as you are connected."
-      />
-    );
+  if (query.isError || query.isPaused) {
+    return <ErrorState error={query.error} onRetry={query.refetch} />;
   }
-  if (query.isError) return <ErrorState error={query.error} onRetry={query.refetch} />;
   return <Loading />;
 }
 
