@@ -12,11 +12,11 @@ export const ASSET_CLASSES = [
   'rate',
   'index',
 ];
-export const QUOTE_UNITS = ['pence', 'percent_of_par', '32nds', 'yield'];
+const QUOTE_UNITS = ['pence', 'percent_of_par', '32nds', 'yield'];
 
 /** Printable ASCII without spaces or commas, which separate symbols in a query. Case matters. */
 export const isRic = (value) => typeof value === 'string' && /^[!-+\--~]{1,40}$/.test(value);
-export const RIC_RULE = '${path} must be 1 to 40 characters with no space or comma.';
+const RIC_RULE = '${path} must be 1 to 40 characters with no space or comma.';
 
 /** One spelling whichever list a US ticker came from: `BRK.B`, and `ABR.PD` for a preferred share. */
 export const usTicker = (ticker) =>

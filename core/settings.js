@@ -15,7 +15,7 @@ export const SETTING_NAMES = {
   notifyEmail: 'email notifications',
 };
 
-export const DEFAULT_SETTINGS = {
+const DEFAULT_SETTINGS = {
   theme: 'system',
   calendarTarget: 'device',
   notifyPush: true,

@@ -3,7 +3,7 @@ import { invalid, MESSAGES } from './errors.js';
 
 export const MAX_WATCHLISTS = 50;
 export const MAX_ITEMS = 200;
-export const MAX_NAME_LENGTH = 40;
+const MAX_NAME_LENGTH = 40;
 export const VIEW_MODES = ['compact', 'detailed', 'fx'];
 export const TOO_MANY_LISTS = `You can have up to ${MAX_WATCHLISTS} watchlists.`;
 export const TOO_MANY_ITEMS = `A watchlist holds up to ${MAX_ITEMS} instruments.`;

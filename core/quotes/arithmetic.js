@@ -53,12 +53,6 @@ export function spreadInPips(bid, ask, instrument) {
   return toPlaces(new Decimal(ask).minus(bid).dividedBy(pipSizeOf(instrument)), 1);
 }
 
-/** The move of a yield given in percent. With one argument, that argument is the move. */
-export function basisPoints(last, previousClose = '0') {
-  if (last == null || previousClose === null) return null;
-  return toPlaces(new Decimal(last).minus(previousClose).times(100), 1);
-}
-
 /** A price from before a split, in the shares of after it. */
 export function afterSplit(price, { sharesBefore, sharesAfter }) {
   if (price == null) return null;

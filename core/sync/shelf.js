@@ -1,4 +1,4 @@
-export const FORMAT = 1;
+const FORMAT = 1;
 
 function decode(text) {
   try {

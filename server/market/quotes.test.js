@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
-import { basisPoints } from '@fmd/core/quotes/arithmetic.js';
+import { formatChange } from '@fmd/core/prices/format.js';
 import { MINUTE, SECOND, toInstant } from '@fmd/core/time.js';
 import { addInstruments, sendTicks } from '../testing/market.js';
 import { startServer } from '../testing/server.js';
@@ -94,8 +94,7 @@ test('a negative yield is accepted and moves in basis points (case 9)', async (t
   const { server, tickAt } = await openDesk(t, { assetClass: 'rate' });
   await tickAt('2027-01-06T16:00:00Z', { yield: '-0.24' });
   await tickAt('2027-01-07T16:00:00Z', { yield: '-0.26' });
-  const { last, previousClose } = server.market.live.quote('A');
-  assert.equal(basisPoints(last, previousClose), '-2.0');
+  assert.equal(formatChange(server.market.live.quote('A'), { quoteUnit: 'yield' }), '−2.0 bp');
 });
 
 test('FX shows the mid, and rolls at 17:00 in New York', async (t) => {

@@ -31,7 +31,7 @@ export function instrumentFromRow(row) {
   return instrument;
 }
 
-export function instrumentToRow(instrument) {
+function instrumentToRow(instrument) {
   const { ric, name, assetClass, currency, exchange, companyId = null, ...details } = instrument;
   return { ric, name, assetClass, currency, exchange, companyId, details: JSON.stringify(details) };
 }
