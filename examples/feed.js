@@ -21,6 +21,7 @@ const response = await fetch(`${url}/ingest/instruments`, {
   body: JSON.stringify({ instruments: [instrument] }),
 });
 if (!response.ok) throw new Error((await response.json()).message);
+console.log(`Sending ${ric} to ${url}. Stop with Ctrl-C.`);
 
 // Prices are decimal strings. Your source's would go here.
 function nextTick() {

@@ -1,6 +1,15 @@
 import { dataOption, withPlatform } from './data.js';
 
 const SHOWN_SKIPS = 20;
+const FILE_FAULTS = {
+  ENOENT: 'There is no such file.',
+  EISDIR: 'This is a folder. Name the files in it.',
+  EACCES: 'You may not read this file.',
+};
+
+/** The error, worded for the operator and led by the file that caused it. */
+export const inFile = (file, error, more = '') =>
+  new Error(`${file}: ${FILE_FAULTS[error.code] ?? error.message}${more}`, { cause: error });
 
 /**
  * Adds `fmd import <kind> <files...>` and returns the command, for options of its own.
@@ -16,15 +25,14 @@ export function importCommand(parent, kind, description, importFile) {
     .action((files, options) =>
       withPlatform(options, async (platform) => {
         const total = { read: 0, stored: 0, skipped: 0 };
-        for (const file of files) {
+        for (const [done, file] of files.entries()) {
           const { read, stored, skipped, ...more } = await importFile(
             platform,
             file,
             options,
             createReport(file),
           ).catch((error) => {
-            const cause = error.code === 'ENOENT' ? 'There is no such file.' : error.message;
-            throw new Error(`${file}: ${cause}`, { cause: error });
+            throw inFile(file, error, done > 0 ? ' The files before it were imported.' : '');
           });
           total.read += read;
           total.stored += stored;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { link, mkdir, open, rm } from 'node:fs/promises';
+import { dirname } from 'node:path';
 import Database from 'better-sqlite3';
 import { sqliteFile } from '../platform/database/store.js';
 
@@ -44,6 +45,7 @@ async function withDatabase(file, work) {
 
 export async function backUp(dataDir, file) {
   if (existsSync(file)) throw new Error(`${file} exists already. Choose another name.`);
+  if (!existsSync(dirname(file))) throw new Error(`There is no folder ${dirname(file)}.`);
   await withDatabase(sqliteFile(dataDir), (database) => copyDatabase(database, file));
 }
 

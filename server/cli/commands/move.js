@@ -1,8 +1,10 @@
+import { lockDataFolder } from '../../platform/database/folder.js';
 import { dataOption } from '../data.js';
 
 async function move({ data }) {
   const { DATABASE_URL } = process.env;
   if (!DATABASE_URL) throw new Error('Set DATABASE_URL to the PostgreSQL database to fill.');
+  await lockDataFolder(data);
   const { moveToPostgres } = await import('../../ops/move.js');
   const { createLog } = await import('../../platform/log.js');
   const count = await moveToPostgres(data, DATABASE_URL, createLog('error'));

@@ -1,4 +1,5 @@
 import { readConfig } from '../../platform/config.js';
+import { lockDataFolder } from '../../platform/database/folder.js';
 import { dataOption } from '../data.js';
 import { listen, runUntilSignal, withListenOptions } from '../listen.js';
 
@@ -7,7 +8,9 @@ async function serve(options) {
   const { readMeta } = await import('../../platform/database/meta.js');
   const { openPlatform } = await import('../../platform/index.js');
 
-  const platform = await openPlatform(readConfig(process.env, { dataDir: options.data }));
+  const config = readConfig(process.env, { dataDir: options.data });
+  if (!config.databaseUrl) await lockDataFolder(config.dataDir);
+  const platform = await openPlatform(config);
   if (await readMeta(platform.store.db, 'demo')) {
     throw new Error(`${options.data} holds simulated data. Choose another folder with --data.`);
   }

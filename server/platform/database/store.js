@@ -1,6 +1,6 @@
-import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'kysely';
+import { makeDataFolder } from './folder.js';
 import { migrate } from './migrate.js';
 
 // Unlike a PostgreSQL sequence this leaves no gaps, so a reader can tell that it has missed one.
@@ -12,7 +12,7 @@ async function openEngine({ dataDir, databaseUrl, log }) {
   if (databaseUrl) return (await import('./postgres.js')).openPostgres(databaseUrl, log);
   const { openSqlite } = await import('./sqlite.js');
   if (!dataDir) return openSqlite(':memory:');
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  makeDataFolder(dataDir);
   return openSqlite(sqliteFile(dataDir));
 }
 
