@@ -4,6 +4,7 @@ import { MINUTE } from '@fmd/core/time.js';
 import fc from 'fast-check';
 import { PDFDocument, PDFString } from 'pdf-lib';
 import { changeUser } from '../../accounts/users.js';
+import { fmd } from '../../testing/cli.js';
 import { importReport } from '../importers/report.js';
 import { startWithCompany } from '../testing/company.js';
 
@@ -16,8 +17,8 @@ async function makePdf(change) {
   return Buffer.from(await pdf.save({ useObjectStreams: false }));
 }
 
-async function setUp(t) {
-  const company = await startWithCompany(t);
+async function setUp(t, options) {
+  const company = await startWithCompany(t, options);
   const { server, file, list } = company;
   const add = (content, details) => importReport(server, file(content), { ...DETAILS, ...details });
   await add(await makePdf());
@@ -36,6 +37,17 @@ test('a report opens in our own page, by a link that expires (case 40)', async (
   assert.equal((await download(await user.token())).status, 401);
   await server.clock.jumpTo(server.clock.now() + 5 * MINUTE);
   assert.equal((await download(ticket)).status, 401);
+});
+
+test('a withdrawn report leaves the list, and its links stop working', async (t) => {
+  const { server, user, list, report, download } = await setUp(t, { durable: true });
+  const run = (...args) => fmd(['report', ...args, '--data', server.config.dataDir]);
+  const ticket = (await user.get(report.url)).body.viewUrl.split('#')[1];
+  assert.equal((await run('list', 'tarn')).stdout, `${report.id}\t2025-04-03\tLinnet\tOutlook\n`);
+  assert.equal((await run('remove', report.id)).stdout, 'Removed Outlook.\n');
+  assert.deepEqual(await list('reports'), []);
+  assert.equal((await download(ticket)).status, 404);
+  assert.match((await run('remove', report.id)).stderr, /There is no report/);
 });
 
 test('check 11: without research, the server gives neither the file nor its address', async (t) => {

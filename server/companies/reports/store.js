@@ -1,4 +1,5 @@
-import { putRecords } from '../records.js';
+import { notFound, Refusal } from '@fmd/core/errors.js';
+import { getRecord, putRecords } from '../records.js';
 
 export async function saveReport(trx, details, bytes) {
   const { id } = details;
@@ -16,6 +17,19 @@ export async function readReportFile(db, id) {
     .selectFrom('reportFiles')
     .select('base64')
     .where('id', '=', id)
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(() => notFound('This is no longer available.'));
   return Buffer.from(base64, 'base64');
+}
+
+export async function removeReport(trx, id) {
+  const report = await getRecord(trx, 'reports', id).catch((error) => {
+    throw error instanceof Refusal ? notFound(`There is no report ${id}.`) : error;
+  });
+  await trx
+    .deleteFrom('companyRecords')
+    .where('section', '=', 'reports')
+    .where('id', '=', id)
+    .execute();
+  await trx.deleteFrom('reportFiles').where('id', '=', id).execute();
+  return report;
 }
