@@ -106,11 +106,31 @@ test("a close from years ago is not today's previous close", async (t) => {
   assert.equal((await get('range=1D')).body.baseline, null);
 });
 
-test("a second file of one command never replaces the first with another's prices", async (t) => {
+test("another instrument's file replaces no prices, but another source's does", async (t) => {
   const { loadCloses, closes } = await setUp(t);
-  const together = { earlierCloses: new Map() };
-  await loadCloses({ '2025-03-17': '214', '2025-03-18': '212' }, together);
-  const other = loadCloses({ '2025-03-17': '166', '2025-03-18': '162' }, together);
-  await assert.rejects(other, /one instrument at a time/);
+  const other = { '2025-03-17': '166', '2025-03-18': '162' };
+  await loadCloses({ '2025-03-17': '214', '2025-03-18': '212' });
+  await assert.rejects(loadCloses(other), /212, not 162, on 2025-03-18.*--overwrite/);
   assert.deepEqual(await closes(), ['214', '212']);
+  await loadCloses({ '2025-03-17': '107', '2025-03-18': '106' });
+  await loadCloses(other, { overwrite: true });
+  assert.deepEqual(await closes(), ['166', '162']);
+});
+
+test('a quote from a file drops float noise, and keeps real digits', async (t) => {
+  const { loadCloses, closes, user } = await setUp(t);
+  const quote = async () => (await user.get('/quotes?rics=ACME')).body.quotes[0];
+  await loadCloses({ '2025-03-17': '48.119999', '2025-03-18': '48.230000' });
+  const { last, previousClose, change } = await quote();
+  assert.deepEqual([last, previousClose, change], ['48.23', '48.12', '0.11']);
+  assert.deepEqual(await closes(), ['48.119999', '48.230000']);
+  for (const [written, shown] of [
+    ['172.6199951171875', '172.62'],
+    ['123.456787', '123.456787'],
+    ['0.00001234', '0.00001234'],
+    ['1.08410', '1.08410'],
+  ]) {
+    await loadCloses({ '2025-03-19': written });
+    assert.equal((await quote()).last, shown);
+  }
 });

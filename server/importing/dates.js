@@ -18,7 +18,8 @@ const MONTHS = [
 const CLOCK =
   /(?:T|,?\s+|^)(\d\d?):(\d\d)(?::(\d\d)(?:[.,](\d{1,9}))?)?\s?([ap]\.?m\.?)? ?(Z|UTC|GMT)?(?:([+-])(\d\d):?(\d\d)?)?$/i;
 const COMPACT_CLOCK = /^((?:19|20)\d{6})[ T]?(\d\d)(\d\d)(\d\d)?(Z?)$/;
-const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /i;
+const FULL_STAMP = /^\d{9}|\d[-./]\d.*:/;
+const WEEKDAY = /^(?:mo|tu|we|th|fr|sa|su)[a-z]*\.?,? /i;
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
 const YEAR_LAST = /^(\d\d?)([-./])(\d\d?)\2(\d{4}|\d\d)(?!\d)/;
 const two = (number) => String(number).padStart(2, '0');
@@ -37,7 +38,7 @@ function monthNamed(word) {
 }
 
 function readDayInWords(text) {
-  const words = text.replace(WEEKDAY, '').replace(/(?<=\d)(st|nd|rd|th|er)\b| de\b/gi, '');
+  const words = text.replace(/(?<=\d)(st|nd|rd|th|er)\b| de\b/gi, '');
   let parts = /^(\d\d?)[-./ ]*(\p{L}+)[-./, ]*(\d{4}|\d\d)$/u.exec(words);
   if (parts) return toDay(parts[3], monthNamed(parts[2]), +parts[1]);
   parts = /^(\p{L}+)[-./ ]+(\d\d?)[-/, ]+(\d{4}|\d\d)$/u.exec(words);
@@ -46,7 +47,8 @@ function readDayInWords(text) {
   return parts && toDay(parts[1], monthNamed(parts[2]), +parts[3]);
 }
 
-function parseCalendarDay(text, order) {
+function parseCalendarDay(written, order) {
+  const text = written.replace(WEEKDAY, '');
   let parts = /^(\d{4})[-./](\d\d?)[-./](\d\d?)$/.exec(text) ?? /^(\d{4})(\d\d)(\d\d)$/.exec(text);
   if (parts) return toDay(parts[1], +parts[2], +parts[3]);
   if ((parts = YEAR_LAST.exec(text))?.[0] !== text) return readDayInWords(text);
@@ -84,7 +86,7 @@ function spellOut(text) {
 
 /** The order that a date proves: 'dmy', 'mdy', 'either' (as `03/04/2025`), or null if it needs none. */
 export function dateOrderOf(text) {
-  const [, first, mark, second] = YEAR_LAST.exec(text) ?? [];
+  const [, first, mark, second] = YEAR_LAST.exec(text?.replace(WEEKDAY, '')) ?? [];
   if (!mark || +first === +second) return null;
   if (second > 12) return first > 12 ? null : 'mdy';
   return first > 12 || mark === '.' ? 'dmy' : 'either';
@@ -111,3 +113,12 @@ export function readStamp(cell, order) {
 
 /** The `YYYY-MM-DD` of a date as written; null if unreadable, or ambiguous with no `order`. */
 export const readDay = (text, order) => readStamp(text, order)?.day ?? null;
+
+/** A row's date and time as one text. A bare `930` is 09:30, or 00:09:30 `withSeconds`. */
+export function stampText({ date, time }, withSeconds) {
+  if (!time || time === date || date?.includes(':')) return date;
+  if (FULL_STAMP.test(time)) return time;
+  if (!/^\d{1,6}$/.test(time)) return `${date} ${time}`;
+  const digits = time.padStart(withSeconds || time.length > 4 ? 6 : 4, '0');
+  return `${date} ${digits.match(/../g).join(':')}`;
+}

@@ -45,7 +45,7 @@ export async function* readLines(file) {
     // A final CR waits for the next piece, which may begin with its LF.
     const lines = (rest + piece).split(/\r?\n|\r(?!$)/);
     rest = lines.pop();
-    if (rest.length > LONGEST_LINE) throw invalid('A row is longer than 64 KB.');
+    if (rest.length > LONGEST_LINE) throw invalid('A row is longer than 64 KB. Is this a table?');
     yield lines;
   }
   yield [rest];

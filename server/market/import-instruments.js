@@ -4,7 +4,8 @@ import { Refusal, invalid, validate } from '@fmd/core/errors.js';
 import { instrumentSchema, usTicker } from '@fmd/core/instruments.js';
 import { createConventions } from '../importing/conventions.js';
 import { readDay } from '../importing/dates.js';
-import { readTable } from '../importing/table.js';
+import { isMissing } from '../importing/numbers.js';
+import { checkCells, checkLetters, readTable } from '../importing/table.js';
 import { saveCompanies, saveInstruments } from './reference.js';
 
 const SEC_VENUES = new Map(
@@ -14,6 +15,7 @@ const NASDAQ_VENUES = new Map(
   Object.entries({ N: 'XNYS', A: 'XASE', P: 'ARCX', Z: 'BATS', V: 'IEXG' }),
 );
 const US_EQUITY = { assetClass: 'equity', currency: 'USD', exchange: 'US' };
+const CODES_AND_NAMES = ['ric', 'name', 'companyId'];
 
 const COLUMNS = {
   ...Object.fromEntries(Object.keys(instrumentSchema.fields).map((field) => [field, [field]])),
@@ -50,14 +52,19 @@ function fromNasdaq({ ric, name, exchange, testIssue, etf }) {
   return { instrument: usListing(ric, name, { exchange: venue, etf: etf === 'Y' }) };
 }
 
-function fromOwnTable(values, dateOrder) {
-  const row = Object.fromEntries(Object.entries(values).filter(([, value]) => value));
-  row.assetClass &&= row.assetClass.replace(/[ -]/, '_');
-  row.maturity &&= readDay(row.maturity, dateOrder) ?? row.maturity;
+// NA and NAN are real symbols.
+const isGiven = ([field, text]) => (CODES_AND_NAMES.includes(field) ? text : !isMissing(text));
+
+function fromOwnTable(row, dateOrder) {
+  checkCells(row);
+  const fields = Object.fromEntries(Object.entries(row.values).filter(isGiven));
+  fields.name &&= fields.name.replace(/\s+/g, ' ');
+  fields.assetClass &&= fields.assetClass.replace(/[ -]/, '_');
+  fields.maturity &&= readDay(fields.maturity, dateOrder) ?? fields.maturity;
   for (const field of ['pipSize', 'coupon']) {
-    row[field] &&= parseTypedDecimal(row[field].replace('%', '')) ?? row[field];
+    fields[field] &&= parseTypedDecimal(fields[field].replace('%', '')) ?? fields[field];
   }
-  return { instrument: validate(instrumentSchema, row) };
+  return { instrument: validate(instrumentSchema, fields) };
 }
 
 async function readJson(file) {
@@ -91,13 +98,15 @@ async function* tableRows(file, options) {
   const rows = [];
   for await (const row of readTable(file, { columns: COLUMNS, required: ['ric', 'name'] })) {
     if (row.values.ric?.startsWith('File Creation Time')) continue;
+    checkLetters(row);
     if (row.values.maturity) conventions.seeDate(row.values.maturity, row.line);
     rows.push(row);
   }
   const { dateOrder } = conventions.settle(options);
-  for (const { line, values } of rows) {
-    const read = 'testIssue' in values ? fromNasdaq : fromOwnTable;
-    yield [`line ${line}`, () => read(values, dateOrder)];
+  for (const row of rows) {
+    const { line, values } = row;
+    const read = () => ('testIssue' in values ? fromNasdaq(values) : fromOwnTable(row, dateOrder));
+    yield [`line ${line}`, read];
   }
 }
 

@@ -198,3 +198,24 @@ test('a decimal comma is never read as thousands', async (t) => {
   await replayTicks(file, { ...options, decimal: 'comma' });
   assert.equal(server.market.live.quote('B').last, '86.655');
 });
+
+test('an instrument list is never stored with spoiled or cut names', async (t) => {
+  const server = await startServer(t);
+  const list = 'ric,assetClass,currency,exchange,coupon,name\nNA,equity,CHF,XSWX,n/a,Nestlé\n';
+  await assert.rejects(load(server, fileOf('a.csv', Buffer.from(list, 'latin1'))), /line 2.*UTF-8/);
+  const { stored } = await load(server, fileOf('a.csv', `${list}B,equity,CHF,XSWX,,"Two\nlines"`));
+  assert.deepEqual([stored, server.market.instruments.get('NA').name], [1, 'Nestlé']);
+});
+
+test('a replay sends only the prices of one instrument, in their order', async (t) => {
+  const server = await startServer(t, { clock: null });
+  await addInstruments(server, { ric: 'A' });
+  const options = { ric: 'A', speed: Infinity, url: await server.listen(), skip() {} };
+  const { key } = await server.feed();
+  const replay = (text) => replayTicks(fileOf('ticks.csv', text), { ...options, key });
+  await assert.rejects(replay('Date,Close,Volume\n2027-01-05,5,100'), /no prices/);
+  await assert.rejects(replay('time,ric,last\n2027-01-05,A,5\n2027-01-05,B,9'), /mixes A and B/);
+  await assert.rejects(replay('time,last\n2027-01-05 10:01,5\n2027-01-05 10:00,9'), /newest first/);
+  await replay('Date,Time,Last\n2027.01.05,10:00,5.25\n2027.01.05,10:01,5,75');
+  assert.equal(server.market.live.quote('A').last, '5.25');
+});

@@ -1,9 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { invalid } from '@fmd/core/errors.js';
 import { SECOND, toInstant } from '@fmd/core/time.js';
 import { createConventions } from '../importing/conventions.js';
-import { readStamp } from '../importing/dates.js';
+import { readStamp, stampText } from '../importing/dates.js';
 import { isMissing, readNumber } from '../importing/numbers.js';
-import { readTable } from '../importing/table.js';
+import { isRagged, readTable } from '../importing/table.js';
 import { UNKNOWN_RIC } from './ticks.js';
 
 const BATCH = 500;
@@ -15,26 +16,53 @@ const FIGURES = {
   volume: ['volume'],
   yield: ['yield'],
 };
+const PRICES = ['last', 'bid', 'ask', 'yield'];
 const TABLE = {
-  columns: { time: ['timestamp', 'asOf', 'datetime', 'time', 'date'], ...FIGURES },
-  required: ['time'],
+  columns: {
+    date: ['timestamp', 'asOf', 'datetime', 'date', 'time'],
+    time: ['time'],
+    symbol: ['ric', 'symbol', 'ticker'],
+    ...FIGURES,
+  },
+  required: ['date'],
 };
 
-/** `86.655` is a price with a point, but `86,655` needs other cells or `decimal` to explain it. */
-async function findDecimalMark(file, decimal) {
+/** Only the gaps between a file's times matter, so one with no zone may be taken as UTC. */
+function timeOf({ values }) {
+  const text = stampText(values);
+  const stamp = readStamp(text) ?? readStamp(text, 'mdy');
+  return stamp && Date.parse(stamp.day) + (stamp.clock ?? 0) - (stamp.offset ?? 0);
+}
+
+/** Reads the whole file before any price goes out, and gives its decimal mark. */
+async function survey(file, decimal) {
   const conventions = createConventions();
-  let commas = false;
-  for await (const { values } of readTable(file, TABLE)) {
+  const symbols = new Set();
+  let [commas, priced, rising] = [false, false, 0];
+  let previous;
+  for await (const row of readTable(file, TABLE)) {
+    const { values } = row;
+    const time = timeOf(row);
+    priced ||= PRICES.some((field) => !isMissing(values[field]));
+    if (time === null) continue;
+    rising += Math.sign(time - (previous ?? time));
+    previous = time;
+    if (values.symbol && symbols.add(values.symbol.toUpperCase()).size > 1) {
+      throw invalid(`The file mixes ${[...symbols].join(' and ')}. Replay one instrument a file.`);
+    }
     for (const field of Object.keys(FIGURES)) {
       conventions.seeNumber(values[field]);
       commas ||= values[field]?.includes(',');
     }
   }
+  if (!priced) throw invalid('There are no prices under last, bid, ask or yield.');
+  if (rising < 0) throw invalid('The ticks run newest first. Sort them oldest first.');
+  // `86.655` is a price with a point, but `86,655` needs other cells or `decimal` to explain it.
   return conventions.settle({ decimal: decimal ?? (commas ? undefined : 'point') }).decimalMark;
 }
 
 async function postTicks({ url, key }, ticks) {
-  const response = await fetch(`${url.replace(/\/$/, '')}/ingest/ticks`, {
+  const response = await fetch(`${url.replace(/(\/app)?\/?$/, '')}/ingest/ticks`, {
     method: 'POST',
     headers: { authorization: `Bearer ${key}`, 'content-type': 'application/json' },
     body: JSON.stringify({ ticks }),
@@ -42,6 +70,7 @@ async function postTicks({ url, key }, ticks) {
   }).catch((error) => {
     throw new Error(`No server answers at ${url}.`, { cause: error });
   });
+  if (response.status === 401) throw new Error(`${url} does not know the key in FMD_FEED_KEY.`);
   if (!response.ok) throw new Error(`${url} answered ${response.status}: ${await response.text()}`);
   return response.json();
 }
@@ -49,7 +78,7 @@ async function postTicks({ url, key }, ticks) {
 /** Sends a file's ticks at `speed` times their own pace, with heartbeats through quiet spells. */
 export async function replayTicks(file, options) {
   const { ric, speed, skip } = options;
-  const decimalMark = await findDecimalMark(file, options.decimal);
+  const decimalMark = await survey(file, options.decimal);
   const total = { accepted: 0, skipped: 0 };
   const batch = [];
   let origin;
@@ -70,14 +99,17 @@ export async function replayTicks(file, options) {
     total.skipped += answer.rejected.length;
   }
 
-  for await (const { line, values } of readTable(file, TABLE)) {
-    const stamp = readStamp(values.time) ?? readStamp(values.time, 'mdy');
-    if (!stamp) {
-      skip(line, 'The time cannot be read.');
+  for await (const row of readTable(file, TABLE)) {
+    const { line, values } = row;
+    const written = timeOf(row);
+    if (written === null || isRagged(row)) {
+      skip(
+        line,
+        written === null ? 'The time cannot be read.' : 'The cells do not match the header.',
+      );
       total.skipped += 1;
       continue;
     }
-    const written = Date.parse(stamp.day) + (stamp.clock ?? 0) - (stamp.offset ?? 0);
     origin ??= { written, sent: Date.now() };
     const due = origin.sent + (written - origin.written) / speed;
     while (due > Date.now()) {

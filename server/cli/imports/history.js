@@ -13,12 +13,9 @@ const series =
     return module.importSeries(module[source], ...job);
   };
 
-// One command's files are all of one instrument.
-const earlierCloses = new Map();
-
 async function bars(platform, file, options, report) {
   const { importBars } = await import('../../history/imports/bars.js');
-  return importBars(platform, file, { ...options, earlierCloses }, report);
+  return importBars(platform, file, options, report);
 }
 
 export function register(parent) {
@@ -32,6 +29,7 @@ export function register(parent) {
     .addOption(
       new Option('--interval <kind>', 'where the file misleads').choices(['daily', 'intraday']),
     )
+    .option('--overwrite', 'store the file although it seems to be of another instrument')
     .option('--name <name>', "the instrument's name")
     .option('--asset-class <class>', 'its asset class')
     .option('--currency <code>', 'its currency')

@@ -13,7 +13,6 @@ export function need(value, reason) {
 }
 
 function readText(text = '') {
-  if (text.includes('\uFFFD')) throw invalid('A letter cannot be read. Save the file as UTF-8.');
   if (text.length > LONGEST_TEXT) throw invalid(`A cell is over ${LONGEST_TEXT} characters.`);
   return (
     text

@@ -1,7 +1,7 @@
 import { invalid, Refusal } from '@fmd/core/errors.js';
 import { createConventions } from '../../importing/conventions.js';
 import { createLocalTime } from '../../importing/local-time.js';
-import { readTable } from '../../importing/table.js';
+import { checkCells, checkLetters, readTable } from '../../importing/table.js';
 import { clearSection, listRecords, putRecords, recordId } from '../records.js';
 import { findCompanyId } from './company.js';
 import { LAYOUTS, need } from './layouts.js';
@@ -13,6 +13,7 @@ async function readRows(file, { columns, required }) {
   const rows = [];
   const layout = { columns: { company: COMPANY, ...columns }, required: ['company', ...required] };
   for await (const row of readTable(file, layout)) {
+    checkLetters(row);
     if (rows.push(row) > MOST_ROWS) throw invalid('It has more than 50,000 rows. Split it.');
   }
   return rows;
@@ -49,11 +50,10 @@ async function readRecords(db, rows, layout, style, report) {
   const companyIds = new Map();
   const tellApart = createTwinIds();
   const records = [];
-  for (const { line, values, cells, headings } of rows) {
+  for (const row of rows) {
+    const { line, values } = row;
     try {
-      if (cells.slice(headings.length).some(Boolean)) {
-        throw invalid('It has more cells than the header. Quote a cell that holds the separator.');
-      }
+      checkCells(row);
       const name = need(values.company?.replaceAll('\0', ''), 'It names no company.');
       if (!companyIds.has(name)) companyIds.set(name, await findCompanyId(db, name));
       const companyId = need(companyIds.get(name), `There is no company ${name}.`);

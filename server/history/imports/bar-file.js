@@ -1,11 +1,10 @@
 import { Decimal } from '@fmd/core/decimal.js';
 import { DAY, toUtcDay } from '@fmd/core/time.js';
-import { readStamp } from '../../importing/dates.js';
+import { readStamp, stampText } from '../../importing/dates.js';
 import { createLocalTime } from '../../importing/local-time.js';
 import { isMissing, readNumber } from '../../importing/numbers.js';
 import { isRagged } from '../../importing/table.js';
 import { FIGURES, PRICES } from '../bars.js';
-import { stampText } from './columns.js';
 
 const MAY_BE_ZERO = ['rate', 'commodity', 'fixed_income'];
 const isZero = (price) => price !== null && Number(price) === 0;
@@ -22,7 +21,7 @@ function readSplit(text, decimalMark) {
 
 /** Gives `readBar(row)`: `{ bar }`, for a daily one also `split` and `adjustedClose`, or `{ problem }`. */
 export function createBarReader(survey, { venue, assetClass, tz, now }) {
-  const { dateOrder, decimalMark, intraday, localTime, withSeconds } = survey;
+  const { dateOrder, decimalMark, intraday, localTime, withSeconds, countsTicks } = survey;
   const zeroIsMissing = !MAY_BE_ZERO.includes(assetClass);
   const latest = intraday ? now : toUtcDay(now + DAY);
   const dayZone = tz ? localTime : createLocalTime(venue.timeZone);
@@ -48,11 +47,13 @@ export function createBarReader(survey, { venue, assetClass, tz, now }) {
 
     const bar = { time, open: null, high: null, low: null, close: null, volume: null };
     for (const field of FIGURES) {
-      bar[field] = readNumber(values[field], decimalMark);
-      if (bar[field] === null && !isMissing(values[field])) {
-        return { problem: `The ${field} is not a number.` };
+      const text = countsTicks && field === 'volume' ? values.tickVolume : values[field];
+      bar[field] = readNumber(text, decimalMark);
+      if (bar[field] === null && !isMissing(text)) {
+        return { problem: `The ${field} "${text.slice(0, 40)}" is not a number.` };
       }
     }
+    if (bar.volume?.startsWith('-')) return { problem: 'The volume is negative.' };
     // Sites write 0 for a price that they lack, which would become the 52-week low.
     for (const field of PRICES) if (zeroIsMissing && isZero(bar[field])) bar[field] = null;
     if (bar.close === null) return { problem: 'The close is 0. For a rate, give --asset-class.' };

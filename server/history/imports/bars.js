@@ -62,18 +62,30 @@ function markedSplits(days) {
   });
 }
 
-/** Files given together may overlap, but if they mostly disagree they are of different instruments. */
-function checkAgainstEarlierFiles(closes, days) {
-  const shared = days.filter(({ bar }) => closes.has(bar.time));
+/**
+ * Two sources may adjust one instrument differently, but then their closes keep a steady ratio.
+ * Closes that are far apart and also move apart are of another instrument.
+ */
+async function checkAgainstStored(db, ric, days) {
+  const rows = await db
+    .selectFrom('dailyBars')
+    .select(['time', 'close'])
+    .where('ric', '=', ric)
+    .execute();
+  const stored = new Map(rows.map(({ time, close }) => [time, close]));
+  const shared = days.map(({ bar }) => bar).filter(({ time }) => stored.has(time));
+  const ratios = shared.map(({ time, close }) => close / stored.get(time));
   const differing = shared.filter(
-    ({ bar }) => Math.abs(bar.close / closes.get(bar.time) - 1) > 0.01,
+    (_, at) =>
+      Math.abs(ratios[at] - 1) > 0.02 && Math.abs(ratios[at] / (ratios[at - 1] ?? 1) - 1) > 0.001,
   );
   if (differing.length > 1 && differing.length > shared.length / 2) {
+    const { time, close } = differing.at(-1);
     throw invalid(
-      'An earlier file has other prices for these days. Import one instrument at a time.',
+      `${ric} has other prices for these days: ${stored.get(time)}, not ${close}, on ${time}. ` +
+        'Check --ric, or give --overwrite.',
     );
   }
-  for (const { bar } of days) closes.set(bar.time, bar.close);
 }
 
 /** The calendar bounds the size of a daily file, so it is stored whole or not at all. */
@@ -88,7 +100,7 @@ async function importDaily({ store }, job) {
     throw invalid('These are weekly or monthly bars. Export daily ones, or give --interval daily.');
   }
 
-  checkAgainstEarlierFiles(job.options.earlierCloses ?? new Map(), days);
+  if (!job.options.overwrite) await checkAgainstStored(store.db, ric, days);
 
   const span = { bars: 'dailyBars', firstDay: times[0], lastDay: times.at(-1) };
   await saveInstruments(store, [job.instrument]);
@@ -149,10 +161,16 @@ export async function importBars(platform, file, options, report) {
   const { ric } = instrument;
   const stored = await store.db
     .selectFrom('instruments')
-    .select(['assetClass', 'exchange'])
+    .select(['name', 'assetClass', 'currency', 'exchange', 'companyId'])
     .where('ric', '=', ric)
     .executeTakeFirst();
-  const { assetClass, exchange } = { ...instrument.guessed, ...stored, ...instrument };
+  const { assetClass, currency, exchange } = { ...instrument.guessed, ...stored, ...instrument };
+  // CL is crude oil to a futures trader, and Colgate-Palmolive in the SEC's list.
+  if (stored?.companyId && assetClass !== stored.assetClass && !options.overwrite) {
+    throw invalid(
+      `${ric} is ${stored.name} (${stored.assetClass}). Choose another --ric, or give --overwrite.`,
+    );
+  }
   const venue = loadCalendars(config.dataDir).venue(exchange);
   const now = clock.now();
 
@@ -162,5 +180,10 @@ export async function importBars(platform, file, options, report) {
   const counts = { read: 0, stored: 0 };
   const job = { file, options, report, ric, instrument, venue, source, readBar, counts };
   await (survey.intraday ? importIntraday : importDaily)(platform, job);
+  if (!stored)
+    report.progress(`added the instrument ${ric}: ${assetClass}, ${currency}, ${exchange}`);
+  if (options.exchange && !venue.at(0).certain) {
+    report.progress(`${exchange} has no calendar, so it counts as always open. Is it a MIC?`);
+  }
   return { ...counts, skipped: counts.read - counts.stored };
 }

@@ -14,6 +14,7 @@ async function setUp(t) {
 
 const rows = (count, row) => Array.from({ length: count }, (_, place) => row(place)).join('\n');
 const WEEKLY = `Date,High,Close\n${rows(10, (week) => `${addDays('2024-03-04', week * 7)},6,5`)}`;
+const MISNAMED = `Date,Close,Low,High\n${rows(3, (day) => `2024-03-0${day + 4},5,6,4`)}`;
 const UNTIMED = `Date,When,Close\n${rows(10, (minute) => `2024-03-04,10:0${minute}Z,5`)}`;
 
 for (const [text, flag, flags] of [
@@ -21,6 +22,9 @@ for (const [text, flag, flags] of [
   ['Date;Close\n2024-03-04;1,234', /line 2.*--decimal/, { decimal: 'comma' }],
   ['Date,Close\n2024-03-04 10:00,5\n2024-03-04 10:01,6', /--tz/, { tz: 'Asia/Tokyo' }],
   ['Date,Close,Close\n2024-03-04,5,6', /several Close.*--columns/, { columns: 'date,close' }],
+  ['Date,A.Close,B.Close\n2024-03-04,5,6', /several A.Close/, { columns: 'date,close' }],
+  ['Date,Mid\n2024-03-04,5', /"Date,Mid", lacks close.*--columns/, { columns: 'date,close' }],
+  [MISNAMED, /outside their high and low/, { columns: 'date,close,high,low' }],
   [UNTIMED, /repeat the date.*--columns/, { columns: 'date,time,close' }],
   [WEEKLY, /weekly.*--interval/, { interval: 'daily' }],
 ]) {
@@ -33,12 +37,39 @@ for (const [text, flag, flags] of [
   });
 }
 
+test('no column is dropped without a word', async (t) => {
+  const { load, bars, notes } = await setUp(t);
+  await assert.rejects(load('2024-03-04,4,5', { columns: 'date,opn,close' }), /has "opn"/);
+  await load('Date,Close,Volume (000s)\n2024-03-04,5,1500', { exchange: 'XETRA' });
+  assert.equal((await bars())[0].volume, null);
+  assert.match(notes.join(), /passed over "Volume \(000s\)".*XETRA has no calendar/);
+});
+
+test("a future's file does not take over the share with its symbol", async (t) => {
+  const { load } = await startWithInstrument(t, { ric: 'CL', companyId: 'colgate' });
+  await assert.rejects(load('Date,Close\n2024-03-04,5', { assetClass: 'commodity' }), /--ric/);
+});
+
+test('minutes cut off while storing leave earlier ones whole, and a repeat completes them', async (t) => {
+  const { server, load, stored } = await setUp(t);
+  const start = Date.parse('2024-03-04') / 1000;
+  await load(`Time,Close\n${rows(2, (minute) => `${start + minute * 60},4`)}`);
+  const file = `Time,Close\n${rows(14_400, (minute) => `${start + (minute + 1440) * 60},5`)}`;
+  const write = t.mock.method(server.store, 'write');
+  write.mock.mockImplementationOnce(() => Promise.reject(new Error('disk full')), 2);
+  await assert.rejects(load(file), /disk full/);
+  assert.deepEqual(await stored(), ['2024-03-04 4']);
+  await load(file);
+  assert.equal((await stored()).length, 11);
+  assert.equal((await stored('interval=1m&from=2024-03-04&to=2024-03-14')).length, 14_402);
+});
+
 test('bad rows are skipped alone with their line, and a repeat changes nothing', async (t) => {
   const { load, stored, skips } = await setUp(t);
   const bad = ['2024-02-30,1', '2024-03-01,x', '2024-03-04,1,5', '"2024-03-05,2', '2030-01-01,3'];
   const text = ['Date,Close', ...bad, '2024-03-06,6', '2024-03-06,7', '2024-03-07,0'].join('\n');
   assert.deepEqual(await load(text), { read: 8, stored: 1, skipped: 7 });
-  assert.equal(skips[1], 'line 3: The close is not a number.');
+  assert.equal(skips[1], 'line 3: The close "x" is not a number.');
   assert.ok(skips.includes('line 7: Line 8 has the same date.'));
   await load(text);
   assert.deepEqual(await stored(), ['2024-03-06 7']);

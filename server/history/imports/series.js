@@ -9,6 +9,7 @@ import { BATCH, createBarWriter } from './writer.js';
 
 const TENOR = /^(\d{1,2}(?:\.\d)?)[-_ ]?(w|m|y)(?:k|eeks?|o|onths?|r|ears?)?$/i;
 const DATE_HEADINGS = ['date', 'datum', 'fecha', 'data'];
+const CURRENCIES = new Intl.DisplayNames('en', { type: 'currency', fallback: 'none' });
 const PROGRESS_EVERY = 2000;
 const UNITS = { W: 'Week', M: 'Month', Y: 'Year' };
 
@@ -18,8 +19,13 @@ export const ECB_RATES = {
   accepts: (value) => Number(value) > 0,
   instrumentOf(heading) {
     const currency = heading.toUpperCase();
-    if (!/^(?!DAY|EUR)[A-Z]{3}$/.test(currency)) return null;
-    const guessed = { name: `Euro / ${currency}`, assetClass: 'fx', currency, exchange: 'FX' };
+    if (!/^(?!EUR)[A-Z]{3}$/.test(currency) || !CURRENCIES.of(currency)) return null;
+    const guessed = {
+      name: `Euro / ${CURRENCIES.of(currency)}`,
+      assetClass: 'fx',
+      currency,
+      exchange: 'FX',
+    };
     return { ric: `EUR/${currency}`, guessed };
   },
 };

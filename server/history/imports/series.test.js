@@ -47,6 +47,11 @@ test('tenors are read from the header, and an empty cell is no yield', async (t)
   assert.deepEqual(await closes(), ['4.41']);
 });
 
+test("a bar file's Low is no currency", async (t) => {
+  const { loadSeries } = await setUp(t);
+  await assert.rejects(loadSeries(ECB_RATES, 'Date,Low,Close\n2026-04-13,1,2'), /currency codes/);
+});
+
 test('a workbook or a broken zip is refused with its cause', async (t) => {
   const { loadSeries } = await setUp(t);
   const zip = zipSync({ 'a.csv': Buffer.from('Date,USD\n2026-04-13,1.1684') });

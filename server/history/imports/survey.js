@@ -1,21 +1,48 @@
 import { invalid } from '@fmd/core/errors.js';
 import { DAY } from '@fmd/core/time.js';
 import { createConventions } from '../../importing/conventions.js';
-import { readStamp } from '../../importing/dates.js';
+import { readStamp, stampText } from '../../importing/dates.js';
 import { createLocalTime } from '../../importing/local-time.js';
+import { readNumber } from '../../importing/numbers.js';
 import { headingKey, isRagged } from '../../importing/table.js';
-import { FIGURES } from '../bars.js';
-import { readBarRows, stampText } from './columns.js';
+import { FIGURES, PRICES } from '../bars.js';
+import { readBarRows } from './columns.js';
 
 // Over these first rows every cell counts as evidence, such as a change of "0,26%".
 const CLOSELY_READ = 200;
 const ENOUGH_STEPS = 7;
 const PROGRESS_EVERY = 500_000;
 
-function refuseSideBySide({ headings }) {
-  const closes = headings.filter((heading) => /^(close|pxlast)\d*$/.test(headingKey(heading)));
-  if (closes.length > 1) {
-    throw invalid('The file has several Close columns. Choose one with --columns.');
+function checkColumns({ headings, places }, report) {
+  const [, place, rivals] = places.find(([field]) => field === 'close');
+  const names = headings.filter((heading) => /^(close|pxlast)\d*$/.test(headingKey(heading)));
+  if (rivals.length > 0 || names.length > 1) {
+    throw invalid(`The file has several ${headings[place]} columns. Choose one with --columns.`);
+  }
+  const lacking = FIGURES.filter((figure) => !places.some(([field]) => field === figure));
+  const unread = headings.filter(
+    (heading, at) => headingKey(heading) && !places.some(([, used]) => used === at),
+  );
+  if (lacking.length > 0 && unread.length > 0) {
+    report.progress(
+      `found no ${lacking.join(', ')}, and passed over "${unread.join('", "')}". See --columns.`,
+    );
+  }
+}
+
+/** Real files have a few such bars. Most are so only when the columns are not what they seem. */
+function checkRanges(rows, decimalMark) {
+  const outside = rows.filter(({ values }) => {
+    const [open, high, low, close] = PRICES.map(
+      (field) => Number(readNumber(values[field], decimalMark)) || NaN,
+    );
+    return [open, close].some((price) => price > high || price < low);
+  });
+  if (outside.length > 2 && outside.length > rows.length / 2) {
+    throw invalid(
+      `Most opens or closes lie outside their high and low, as on line ${outside[0].line}. ` +
+        'Name the columns in order with --columns.',
+    );
   }
 }
 
@@ -46,7 +73,8 @@ export async function surveyBars(file, options, report) {
   const conventions = createConventions();
   const steps = createSteps();
   const symbols = new Set();
-  const found = { dated: 0, zoneless: false, withSeconds: false };
+  const found = { dated: 0, zoneless: false, withSeconds: false, volume: false };
+  const leading = [];
   let first;
 
   function see(row) {
@@ -56,7 +84,9 @@ export async function surveyBars(file, options, report) {
     const stamp = readStamp(text, 'dmy') ?? readStamp(text, 'mdy');
     if (!stamp || isRagged(row)) return;
     conventions.seeDate(text, line);
+    found.volume ||= /[1-9]/.test(values.volume);
     if (found.dated < CLOSELY_READ) {
+      leading.push(row);
       for (const cell of cells)
         if (cell !== values.date) conventions.seeNumber(cell, separator, line);
     } else {
@@ -76,7 +106,7 @@ export async function surveyBars(file, options, report) {
   }
 
   if (!first) throw invalid('There are no rows under the header.');
-  refuseSideBySide(first);
+  checkColumns(first, report);
   if (found.dated === 0) {
     const fault = isRagged(first) ? 'cells that do not match the header' : 'no readable date';
     throw invalid(`No row can be read. Line ${first.line} has ${fault}.`);
@@ -93,8 +123,13 @@ export async function surveyBars(file, options, report) {
   if (intraday && found.zoneless && !zone) {
     throw invalid('The times have no zone. Name it, such as --tz America/New_York or --tz UTC.');
   }
+  const { dateOrder, decimalMark } = conventions.settle(options);
+  checkRanges(leading, decimalMark);
   return {
-    ...conventions.settle(options),
+    dateOrder,
+    decimalMark,
+    // MetaTrader has a traded volume for shares and futures, and only a count of ticks for FX.
+    countsTicks: !found.volume && 'tickVolume' in first.values,
     intraday,
     withSeconds: found.withSeconds,
     localTime: createLocalTime(zone ?? 'UTC', { newestFirst: steps.rising < 0 }),

@@ -14,7 +14,11 @@ export async function startWithInstrument(t, options = {}) {
   const user = await server.signIn();
   const file = join(temporaryFolder(), 'bars.csv');
   const skips = [];
-  const report = { progress() {}, skip: (place, reason) => skips.push(`${place}: ${reason}`) };
+  const notes = [];
+  const report = {
+    progress: (text) => notes.push(text),
+    skip: (place, reason) => skips.push(`${place}: ${reason}`),
+  };
 
   const get = (query, as = user, path = '/history') =>
     as.get(`${path}?ric=${encodeURIComponent(ric)}&${query}`);
@@ -40,6 +44,7 @@ export async function startWithInstrument(t, options = {}) {
     server,
     user,
     skips,
+    notes,
     get,
     bars,
     load,
