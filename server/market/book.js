@@ -12,6 +12,8 @@ const blankEntry = (ric) => ({
   sample: null,
   bar: null,
   dayBar: null,
+  // The previous close that imported bars give, for a day on which the feed gave none.
+  fileClose: null,
   // The quote as last read, and what time alone had made of it then.
   quote: null,
   newDay: null,
@@ -49,8 +51,9 @@ export const toPrice = ({ ric, state }, tickLow, tickHigh) => ({
   tradingDay: state.day,
 });
 
-/** The quotes of the market as it stood `delay` ms ago. */
-export function createBook({ clock, log, instruments, calendars, splits, feeds, sequence }, delay) {
+/** The quotes of the market as it stood `delay` ms ago, unless the book `isHeldUp()`. */
+export function createBook(parts, delay, isHeldUp = () => false) {
+  const { clock, log, instruments, calendars, splits, feeds, sequence } = parts;
   const entries = new Map();
   const spell = createSpeller();
   const changeListeners = new Set();
@@ -85,8 +88,9 @@ export function createBook({ clock, log, instruments, calendars, splits, feeds, 
     const trading = !dated && marketState === 'open';
     const stale = trading && shown - state.asOf > STALE_AFTER;
     // A feed may rest after the close, while the delayed book is still in the session.
-    const feedDown =
+    const silent =
       trading && feeds.isDown(state.feed) && venue.at(now - sourceDelay).state === 'open';
+    const feedDown = silent || (!dated && isHeldUp());
     const same =
       newDay === entry.newDay &&
       marketState === entry.marketState &&

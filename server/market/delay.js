@@ -1,8 +1,13 @@
+import { SECOND } from '@fmd/core/time.js';
+import { takeFileClose } from './closes.js';
 import { isAhead } from './quote-state.js';
 
+const HELD_UP_AFTER = 30 * SECOND;
+
 /** Feeds the `delayed` book from the journal's batches, each once its newest tick is old enough. */
-export function createDelayLine({ clock, journal, delayed }) {
+export function createDelayLine({ clock, journal, live, delayed }) {
   const waiting = [];
+  let releasedAt = clock.now();
   const isDue = (batch) => batch?.newest <= clock.now() - delayed.delay;
 
   function take(batch, samples) {
@@ -11,6 +16,7 @@ export function createDelayLine({ clock, journal, delayed }) {
     waiting.splice(place, 1);
     for (const sample of samples) {
       const entry = delayed.open(sample.ric);
+      takeFileClose(sample.state, live.entries.get(sample.ric)?.fileClose);
       if (!isAhead(entry.state, sample.state)) delayed.takeSample(entry, sample);
     }
   }
@@ -26,6 +32,12 @@ export function createDelayLine({ clock, journal, delayed }) {
         take(waiting[0], journal.samplesOf(waiting[0]));
     },
 
-    release: () => journal.read(waiting.filter(isDue), take),
+    async release() {
+      await journal.read(waiting.filter(isDue), take);
+      releasedAt = clock.now();
+    },
+
+    /** Whether prices are overdue, as while the database is out of reach. */
+    isHeldUp: () => isDue(waiting[0]) && clock.now() - releasedAt >= HELD_UP_AFTER,
   };
 }

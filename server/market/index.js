@@ -34,7 +34,7 @@ async function assemble(platform) {
   parts.splits = await loadSplits(parts);
   parts.symbolChanges = await loadSymbolChanges(parts);
   parts.live = createBook(parts, 0);
-  parts.delayed = createBook(parts, DELAY);
+  parts.delayed = createBook(parts, DELAY, () => parts.delayLine.isHeldUp());
   parts.bars = createBars();
   parts.journal = createJournal(parts, DELAY);
   parts.delayLine = createDelayLine(parts);

@@ -82,3 +82,30 @@ test('prices can be told again, and a delayed one no sooner than it is due', asy
   assert.deepEqual((await replayed(market.live, clock.now())).at(-1), ['13', '13']);
   assert.deepEqual(await replayed(market.delayed, start), [['10', '12']]);
 });
+
+test('delayed prices that the database holds up say so, and catch up when it is back', async (t) => {
+  const { server, tick, tickAt, live, delayed } = await openDesk(t);
+  const { store, clock, market } = server;
+  const rename = (from, to) =>
+    store.write((trx) => trx.schema.alterTable(from).renameTo(to).execute());
+  const start = clock.now();
+  tick({ last: '10' });
+  await tickAt(start + MINUTE, { last: '11' });
+  await tickAt(start + 15 * MINUTE, { last: '12' });
+  delayed({ last: '10', feedDown: false });
+
+  await rename('quoteJournal', 'away');
+  // Each timer that needs the journal fails once.
+  const failing = () => clock.jumpTo(start + 17 * MINUTE).then(() => false, Boolean);
+  while (await failing());
+  tick({ last: '13' });
+  live({ last: '13', feedDown: false });
+  const held = market.delayed.quote('A');
+  await rename('away', 'quoteJournal');
+  assert.deepEqual([held.last, held.feedDown], ['10', true]);
+
+  await clock.advance(SECOND);
+  delayed({ last: '11', feedDown: false });
+  await clock.jumpTo(start + 32 * MINUTE);
+  delayed({ last: '13' });
+});

@@ -1,10 +1,9 @@
-import { DAY, toUtcDay } from '@fmd/core/time.js';
+import { toUtcDay } from '@fmd/core/time.js';
 import { readBatch } from './batch.js';
-import { blankState, isSuspect, isValued, rollTo, takeTick } from './quote-state.js';
-import { onSplitDay } from './share-base.js';
+import { CLOSE_LASTS, blankState, isSuspect, isValued, rollTo, takeTick } from './quote-state.js';
+import { checkImported, onSplitDay } from './share-base.js';
 import { createTickReader } from './ticks.js';
 
-const CLOSE_LASTS = 7 * DAY;
 const REFERENCE_EVENTS = { after: ['instruments.changed', 'market.action'] };
 
 /** Gives `ingestTicks(feedName, ticks)`: the one way into the books, the bars and the journal. */
@@ -29,8 +28,10 @@ export function createPipeline(parts) {
     if (day < held.day) return;
 
     sampler.open(entry, asOf);
-    // An imported close from long ago is no previous close, and no measure of a jump.
-    if (held.imported && asOf - held.asOf > CLOSE_LASTS) entry.state = blankState();
+    if (held.imported) {
+      if (asOf - held.asOf > CLOSE_LASTS) entry.state = blankState();
+      else checkImported(held, tick, day, splits.of(ric));
+    }
     const { state } = entry;
     if (day !== state.day) rollTo(state, day, splits.of(ric));
     const split = day === state.splitDay && splits.of(ric).find((one) => one.day === day);

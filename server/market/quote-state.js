@@ -1,15 +1,20 @@
 import { compareDecimals } from '@fmd/core/decimal.js';
 import { afterSplit, mid } from '@fmd/core/quotes/arithmetic.js';
+import { DAY } from '@fmd/core/time.js';
 
 const SUSPECT_JUMP = 50;
+
+/** An imported close from longer ago is no previous close, and no measure of a jump. */
+export const CLOSE_LASTS = 7 * DAY;
 
 export const PRICES = ['last', 'bid', 'ask', 'open', 'high', 'low', 'close', 'previousClose'];
 
 /**
  * All that a book knows of one instrument. `asOf` is the time of `last`, `tickAt` that of the newest
  * tick of any kind, and `entered` the sequence number of the latest to arrive. `close` is the day's
- * latest regular-hours price, `closeBefore` that of the day before; `previousClose` differs from it
- * when the feed sends its own. `splitDay` is the day of the latest split that the prices allow for.
+ * latest regular-hours price, `closeBefore` that of the day before, where its shares are certain.
+ * `previousClose` may instead be the feed's own or a file's. `splitDay` is the day of the latest
+ * split that the prices allow for.
  */
 export const blankState = () => ({
   day: '',
@@ -45,11 +50,13 @@ export const isAhead = (a, b) =>
 /** Begins the trading day `day`, in the shares of that day. */
 export function rollTo(state, day, splits) {
   for (const split of splits) {
-    if (split.day <= state.day || split.day > day) continue;
+    if (split.day <= state.day || split.day <= state.splitDay || split.day > day) continue;
     for (const field of PRICES) state[field] = afterSplit(state[field], split);
     state.splitDay = split.day;
   }
-  state.previousClose = state.closeBefore = state.close ?? state.previousClose;
+  state.previousClose = state.close ?? state.previousClose;
+  // A file may already allow for a split that has not been told yet.
+  state.closeBefore = state.imported && state.splitDay < day ? null : state.previousClose;
   state.open = state.high = state.low = state.close = state.volume = null;
   state.day = day;
 }
