@@ -58,6 +58,8 @@ export function createNews(platform, { market, sync }) {
     search: reader.search,
     after: reader.after,
     latestSeq: reader.latestSeq,
+    changedAfter: reader.changedAfter,
+    latestRevision: reader.latestRevision,
     routes: (app) => addRoutes(app, { reader, ingest, sync }),
     start: () => duties.hold('news.polling', () => startPolling(platform, save)),
   };

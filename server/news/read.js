@@ -51,6 +51,12 @@ export function createReader(store) {
     return (await query.executeTakeFirst()).value ?? 0;
   }
 
+  /** Oldest first, with no body withheld. */
+  async function standingAfter(column, value, limit) {
+    const rows = stories().selectAll().where(column, '>', value).where('withdrawn', '=', 0);
+    return (await rows.orderBy(column).limit(limit).execute()).map(toStory);
+  }
+
   /** Gives each row its `copies`: the standing stories of its group, in order of arrival. */
   async function withCopies(rows) {
     if (rows.length === 0) return [];
@@ -165,11 +171,11 @@ export function createReader(store) {
     },
 
     latestSeq: () => highest('seq'),
+    latestRevision: () => highest('revision'),
 
-    /** Arrivals after `seq`, oldest first, with no body withheld. An edit is no new arrival. */
-    async after(seq, limit) {
-      const rows = stories().selectAll().where('seq', '>', seq).where('withdrawn', '=', 0);
-      return (await rows.orderBy('seq').limit(limit).execute()).map(toStory);
-    },
+    /** Arrivals after `seq`. An edit is no new arrival. */
+    after: (seq, limit) => standingAfter('seq', seq, limit),
+    /** The stories that have arrived or changed since `revision`. */
+    changedAfter: (revision, limit) => standingAfter('revision', revision, limit),
   };
 }

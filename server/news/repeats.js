@@ -5,6 +5,8 @@ import { fold, searchWords } from './text.js';
 const SUBSTANTIAL_BODY = 200;
 const DISTINCTIVE_HEADLINE_WORDS = 6;
 const BOILERPLATE_HEADLINES = 3;
+const NOTICE =
+  /subscribers? only|(?:sign|log) in to|subscribe (?:now|to)|cookies|javascript|rights reserved|forward-looking statements|investment advice/i;
 const FILLER = new Set(
   `the and for with from that this are was has have its but not will after over into new more you
    your our all says said news update`.split(/\s+/),
@@ -30,14 +32,45 @@ const isSeveral = (headlines) => headlines.size >= BOILERPLATE_HEADLINES;
 const keyWords = (text) =>
   searchWords(text).filter((word) => !FILLER.has(word) && !/^[a-z\d]{1,2}$/.test(word));
 
-/** A standing notice has nothing to do with its headlines, nor they with each other. */
-function tellsSameStory(stored, { headline, body, url }) {
+const differ = (a, b) => Boolean(a && b) && a !== b;
+const sharedWords = (before, after) => before.filter((word) => after.includes(word));
+
+function shareNoInstrument(stored, story) {
+  const [before, after] = [stored, story].map(({ rics }) => JSON.parse(rics));
+  return before.length > 0 && after.length > 0 && sharedWords(before, after).length === 0;
+}
+
+/** Whether two headlines over one body tell one story, or the body is only a standing text. */
+function tellsSameStory(stored, story) {
+  const { headline, body, url } = story;
   if (stored.headline === headline || (url && stored.url === url)) return true;
-  const [before, after] = [keyWords(stored.headline), keyWords(headline)];
+  const headlines = [keyWords(stored.headline), keyWords(headline)];
+  const shared = sharedWords(...headlines);
   const inBody = new Set(keyWords(body));
-  const describesBody = (words) =>
+  const describeBody = (words) =>
     words.filter((word) => inBody.has(word)).length * 3 >= Math.max(1, words.length);
-  return before.some((word) => after.includes(word)) || [before, after].some(describesBody);
+  if (NOTICE.test(body)) return headlines.every(describeBody);
+  // A company's standing paragraph has its name, so only the words that differ say anything.
+  const own = headlines.map((words) => words.filter((word) => !shared.includes(word)));
+  if (shareNoInstrument(stored, story)) return own.every(describeBody);
+  if (own.some(describeBody)) return true;
+  const shorter = Math.min(...headlines.map((words) => words.length));
+  return shared.length > (differ(stored.url, url) ? shorter / 2 : 0);
+}
+
+/**
+ * Whether a source has used an id again for another story. A correction may change the link, the
+ * date or every word of the headline, but hardly two of them.
+ */
+export function isAnotherStory(stored, story) {
+  if (stored.withdrawn || story.withdrawn || stored.headline === story.headline) return false;
+  const signs = [
+    differ(stored.url, story.url),
+    differ(stored.published, story.published) &&
+      Math.abs(stored.published - story.published) > DAY / 2,
+    sharedWords(keyWords(stored.headline), keyWords(story.headline)).length === 0,
+  ];
+  return signs.filter(Boolean).length >= 2;
 }
 
 const findNear = (trx, column, { published, ...story }, span) =>

@@ -3,7 +3,7 @@ import { DAY } from '@fmd/core/time.js';
 import { inChunks, upsert } from '../market/batch.js';
 import { inEdition } from './edition.js';
 import { tagsFor } from './filters.js';
-import { boilerplateOf, findRelatives, fingerprints } from './repeats.js';
+import { boilerplateOf, findRelatives, fingerprints, isAnotherStory } from './repeats.js';
 import { hash } from './story.js';
 import { classify } from './tagging/topics.js';
 
@@ -32,7 +32,7 @@ function correction(stored, content, revision, now) {
   };
 }
 
-function arrival(key, content, twin, edition, now) {
+function arrival(id, content, twin, edition, now) {
   const archive = now - content.published > DAY;
   const seq = edition.nextRevision();
   return {
@@ -40,8 +40,8 @@ function arrival(key, content, twin, edition, now) {
     ...(content.withdrawn && { ...ERASED, modified: content.modified ?? now }),
     seq,
     revision: seq,
-    id: key,
-    groupId: twin?.groupId ?? key,
+    id,
+    groupId: twin?.groupId ?? id,
     position: archive ? content.published : edition.positionAt(now),
     received: now,
     archive: Number(archive),
@@ -78,22 +78,27 @@ function contentOf(story, tag, now) {
 // Without the date, which some feeds set afresh each time that they are read.
 const digestOf = (story) => hash({ ...story, published: null });
 
+const findKey = (trx, key) =>
+  trx.selectFrom('storyKeys').selectAll().where('key', '=', key).executeTakeFirst();
+
 async function saveOne(trx, story, { tag, boilerplate, edition, now }) {
   const { key } = story;
   const digest = digestOf(story);
-  const keys = trx.selectFrom('storyKeys').selectAll().where('key', '=', key);
-  const known = await keys.executeTakeFirst();
-  if (known?.digest === digest) return false;
+  const known = await findKey(trx, key);
+  if (known && (known.digest === digest || (await findKey(trx, hash(key, digest))))) return false;
 
   let content = contentOf(story, tag, now);
   let same;
   let twin;
   if (known) {
     [same] = await trx.selectFrom('stories').selectAll().where('seq', '=', known.seq).execute();
-  } else if (!story.withdrawn) {
-    ({ same, twin } = await findRelatives(trx, content, boilerplate));
+    if (isOutdated(content, same)) return false;
   }
-  if (same && isOutdated(content, same)) return false;
+  const reused = known && isAnotherStory(same, story);
+  if (reused || !(known || story.withdrawn)) {
+    ({ same, twin } = await findRelatives(trx, content, boilerplate));
+    if (same && isOutdated(content, same)) return false;
+  }
   // A correction that leaves the flag out must not unlock the body.
   if (same?.premium && story.premium === null) {
     content = contentOf({ ...story, premium: true }, tag, now);
@@ -101,9 +106,11 @@ async function saveOne(trx, story, { tag, boilerplate, edition, now }) {
 
   const row = same
     ? correction(same, content, edition.nextRevision(), now)
-    : arrival(key, content, twin, edition, now);
+    : arrival(reused ? hash(key, known.seq, digest) : key, content, twin, edition, now);
   await edition.write(row, same);
-  await upsert(trx, 'storyKeys', ['key'], [{ key, seq: row.seq, digest }]);
+  // The id now means this story. The one that had it may stay in its feed, and is then no news.
+  const former = reused ? [{ ...known, key: hash(key, known.digest) }] : [];
+  await upsert(trx, 'storyKeys', ['key'], [{ key, seq: row.seq, digest }, ...former]);
   if (same || twin) await reviseCopies(trx, row, edition);
   return true;
 }

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { toInstant } from '@fmd/core/time.js';
 import fc from 'fast-check';
+import { readFeed } from './formats/index.js';
 import { readTime } from './story.js';
 import { BODY, headlines, openNewsroom } from './testing/newsroom.js';
 import { toParagraphs } from './text.js';
@@ -148,4 +149,72 @@ test('any value in any field gets an answer, and leaves the feed readable', asyn
     assert.equal((await session.get('/news?limit=1')).status, 200);
   });
   await fc.assert(property, { seed: 6, numRuns: 150 });
+});
+
+const ABOUT = 'Quill is a maker of pens and inks, with plants in nine countries. '.repeat(4);
+for (const [what, body, first, second] of [
+  ['a paywall notice', NOTICE, { headline: 'Oil climbs' }, { headline: 'Oil slips' }],
+  [
+    "a company's standing paragraph",
+    ABOUT,
+    { headline: 'Quill names chief', url: 'https://example.com/1' },
+    { headline: 'Quill raises dividend', url: 'https://example.com/2' },
+  ],
+  [
+    'a body but no instrument',
+    ABOUT,
+    { headline: 'Alder results beat estimates', rics: ['A'] },
+    { headline: 'Birch results beat estimates', rics: ['B'], source: 'Daily' },
+  ],
+]) {
+  test(`two stories that share ${what} and a word stay apart`, async (t) => {
+    const { send, list } = await openNewsroom(t);
+    for (const story of [first, second]) await send({ ...story, body });
+    assert.deepEqual(await list(), [second.headline, first.headline]);
+  });
+}
+
+test('an edit that changes id and link is still one story, whatever its footer', async (t) => {
+  const { send, list } = await openNewsroom(t);
+  const body = `${BODY} All rights reserved.`;
+  await send({ headline: 'Lender gains', body, url: 'https://example.com/1' });
+  await send({ headline: 'Bad loans fall', body, url: 'https://example.com/2' });
+  assert.deepEqual(await list(), ['Bad loans fall']);
+});
+
+test('an id used again for another story leaves the first, and then means the second', async (t) => {
+  const { send, page, list } = await openNewsroom(t);
+  const first = { id: '1', headline: 'Oil climbs', url: 'https://example.com/oil' };
+  const second = { id: '1', headline: 'Yen weakens', url: 'https://example.com/yen' };
+  await send(first);
+  await send(second);
+  const { stories, cursor } = await page();
+  assert.deepEqual(headlines(stories), ['Yen weakens', 'Oil climbs']);
+  assert.notEqual(stories[0].id, stories[1].id);
+  await send(first, second);
+  assert.deepEqual(await list(`since=${cursor}`), []);
+  await send({ ...second, headline: 'Yen slides', url: 'https://example.com/yen-slides' });
+  assert.deepEqual(await list(), ['Yen slides', 'Oil climbs']);
+  await send({ id: '1', withdrawn: true });
+  assert.deepEqual(await list(), ['Oil climbs']);
+});
+
+test("a daily column under one id keeps each day's story", async (t) => {
+  const { send, list } = await openNewsroom(t);
+  const column = (day, headline) => ({
+    id: 'wrap',
+    headline,
+    url: `https://example.com/${day}`,
+    published: `2027-01-0${day}T14:00Z`,
+  });
+  await send(column(5, 'Market wrap: stocks rise'), column(6, 'Market wrap: stocks fall'));
+  assert.equal((await list()).length, 2);
+});
+
+test('a feed that lists two stories under one guid gives both', () => {
+  const item = (name) =>
+    `<item><guid>1</guid><title>${name}</title><link>https://example.com/${name}</link></item>`;
+  const xml = `<rss version="2.0"><channel>${['Oil', 'Yen', 'Oil'].map(item).join('')}</channel></rss>`;
+  const { stories } = readFeed(Buffer.from(xml), { source: 'Daily' }, { now: 0 });
+  assert.deepEqual(headlines(stories), ['Yen', 'Oil']);
 });

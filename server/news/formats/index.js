@@ -1,6 +1,7 @@
 import { invalid, Refusal } from '@fmd/core/errors.js';
 import { decodeBuffer } from 'encoding-sniffer';
 import { MAX_BATCH, readBatch } from '../../market/batch.js';
+import { isAnotherStory } from '../repeats.js';
 import { readStory, readTime } from '../story.js';
 import { toLine } from '../text.js';
 import { readSyndication } from './syndication.js';
@@ -8,6 +9,7 @@ import { isNinjs, readNewsMl, readNinjs } from './wires.js';
 import { checkXml } from './xml.js';
 
 const MAX_CODES = 200;
+const MAX_PER_ID = 100;
 const BLANKS = Buffer.from(' \t\r\n');
 
 function parseJson(text) {
@@ -60,15 +62,18 @@ export function readFeed(bytes, source, options) {
   const items = parse(bytes, options);
   if (items.length > MAX_BATCH) throw invalid('The feed has more than 10,000 items.');
 
-  const versions = new Set();
+  const versions = new Map();
   function readItem(item) {
     if (item.skip) throw invalid(item.skip);
     if (isHeld(item, now)) throw invalid('It is under embargo.');
     const codes = { rics: usable(item.rics), topics: usable(item.topics) };
     const story = readStory({ ...item, ...codes, ...source });
     const version = `${story.key} ${story.modified} ${item.version} ${story.withdrawn}`;
-    if (versions.has(version)) throw invalid('It repeats an earlier item.');
-    versions.add(version);
+    const earlier = versions.get(version) ?? [];
+    const repeats =
+      earlier.length >= MAX_PER_ID || earlier.some((one) => !isAnotherStory(one, story));
+    if (repeats) throw invalid('It repeats an earlier item.');
+    versions.set(version, [...earlier, story]);
     return { ...story, version: Number(item.version) || 0 };
   }
 
