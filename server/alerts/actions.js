@@ -1,21 +1,46 @@
+import { isPastLevel } from '@fmd/core/alerts/conditions.js';
 import { ALERT_RULES } from '@fmd/core/alerts/rules.js';
 import { describeRule, formatLevel } from '@fmd/core/alerts/wording.js';
 import { afterSplit } from '@fmd/core/quotes/arithmetic.js';
 import { getUser } from '../accounts/users.js';
-import { markSplit } from './states.js';
+import { isPlainlyLike, isUnmistakable } from '../market/share-base.js';
+import { keyOf, markSplit, readState } from './states.js';
+
+const DAYS_MOVE = 0.15;
 
 /** Makes rules follow a symbol change, and rescales their levels after a split. */
 export function followActions({ clock }, { market, sync, record }) {
+  /** A level is in the shares of the day on which it was set. On a split's own day, either may be. */
+  function isInOldShares(rule, setAt, split) {
+    const instrument = market.instruments.get(split.ric);
+    const day = market.calendars.dayOf(instrument, setAt);
+    if (day !== split.day) return day < split.day;
+    const beforeOpen = market.calendars.session(instrument.exchange, setAt) === 'pre';
+    const state = market.live.entries.get(split.ric)?.state;
+    if (state?.day > split.day || !isUnmistakable(split)) return beforeOpen;
+    const before = state?.day === day ? (state.closeBefore ?? state.previousClose) : state?.last;
+    if (before == null) return true;
+    const after = afterSplit(before, split);
+    const isNear = (price) => Math.abs(rule.threshold / price - 1) < DAYS_MOVE;
+    const between = isPastLevel(rule, before) !== isPastLevel(rule, after);
+    // Far from both prices, a level belongs to the one that has yet to reach it.
+    if (between && !isNear(before) && !isNear(after)) return isPastLevel(rule, after);
+    return isPlainlyLike(rule.threshold, before, after);
+  }
+
   async function rescale(trx, announce, split) {
     const instrument = market.instruments.get(split.ric);
-    const dayOf = (ms) => market.calendars.dayOf(instrument, ms);
-    // A past split, as in a backfill, is already in the prices that later levels were set against.
-    const inNewShares = ({ updatedAt }) =>
-      split.day < dayOf(clock.now()) && split.day <= dayOf(Date.parse(updatedAt));
+    const levels = (await sync.all(ALERT_RULES.name, trx)).filter(
+      (rule) => rule.ric === split.ric && rule.condition !== 'pct_move',
+    );
+    const old = new Set();
+    for (const rule of levels) {
+      const { levelSetAt = Date.parse(rule.createdAt) } = await readState(trx, rule.owner, rule.id);
+      if (isInOldShares(rule, levelSetAt, split)) old.add(keyOf(rule.owner, rule.id));
+    }
     const rescaled = [];
     await sync.rewrite(trx, announce, ALERT_RULES.name, (rule, owner) => {
-      if (rule.ric !== split.ric || rule.condition === 'pct_move' || rule.deletedAt) return null;
-      if (inNewShares(rule)) return null;
+      if (!old.has(keyOf(owner, rule.id))) return null;
       const threshold = afterSplit(rule.threshold, split);
       rescaled.push({ owner, rule, threshold });
       return { threshold };

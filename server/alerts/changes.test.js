@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { DAY, MINUTE, SECOND } from '@fmd/core/time.js';
 import { changeUser } from '../accounts/users.js';
 import { startAlertDesk } from '../testing/alerts.js';
+import { addInstruments } from '../testing/market.js';
 
 const FOUR_FOR_ONE = { type: 'split', sharesBefore: '1', sharesAfter: '4' };
 const LIST_MOVE = { ric: null, watchlistId: 'w', condition: 'pct_move', threshold: '5' };
@@ -170,4 +171,47 @@ test('a split from the past rescales only the levels saved before its day', asyn
     rules.map(({ threshold }) => threshold),
     ['100', '90'],
   );
+});
+
+const levelsOf = async (user) =>
+  (await user.get('/alerts/rules')).body.rules.map(({ threshold }) => threshold).sort();
+
+test('two past splits both rescale a level, which switching the rule does not renew', async (t) => {
+  const { user, save, act, wait } = await startDesk(t);
+  const rule = await save({ condition: 'below', threshold: '800' });
+  await wait(3 * DAY);
+  await save({ ...(await save({ ...rule, enabled: false })), enabled: true });
+  await act({ ...FOUR_FOR_ONE, day: '2027-01-08' });
+  await act({ ...FOUR_FOR_ONE, sharesAfter: '2', day: '2027-01-07' });
+  assert.deepEqual(await levelsOf(user), ['100']);
+});
+
+test("levels saved on a split's day, before it is told, are rescaled only if in the old shares", async (t) => {
+  const { user, save, act, tick, wait, titles } = await startDesk(t);
+  const trade = (last) => tick({ last, previousClose: undefined });
+  trade('800');
+  await wait(DAY);
+  await save({ threshold: '840' });
+  trade('202');
+  await wait(MINUTE);
+  await save({ threshold: '220' });
+  await save({ threshold: '500' });
+  await save({ condition: 'below', threshold: '190' });
+  await act({ ...FOUR_FOR_ONE, day: '2027-01-07' });
+  assert.deepEqual(await levelsOf(user), ['190', '210', '220', '500']);
+  trade('203');
+  assert.deepEqual(await titles(), ['AAA split 4 for 1']);
+});
+
+test('a small split told late rescales the levels saved before the open', async (t) => {
+  const { server, user, save, act, tick } = await startDesk(t);
+  await addInstruments(server, { ric: 'AAA', exchange: 'XNYS' });
+  tick('105');
+  await server.clock.jumpTo('2027-01-07T13:00:00Z');
+  await save({ threshold: '126' });
+  await server.clock.jumpTo('2027-01-07T15:00:00Z');
+  tick('100');
+  await save({ threshold: '110' });
+  await act({ type: 'split', sharesBefore: '20', sharesAfter: '21', day: '2027-01-07' });
+  assert.deepEqual(await levelsOf(user), ['110', '120']);
 });

@@ -13,7 +13,7 @@ function reconcile({ entry: { rule }, state, fires }, row) {
   const stood = ({ firedAt }) =>
     current || (row.version === rule.version + 1 && firedAt < row.changedAt);
   const kept = fires.filter((fire) => stood(fire) && !isCooling(stored.lastFiredAt, fire.firedAt));
-  if (kept.length > 0) stored.gathered = null;
+  if (kept.length > 0) Object.assign(stored, { gathered: null, stories: state.stories });
   const newest = current && state.since >= stored.since ? state : stored;
   const lastFiredAt = kept.at(-1)?.firedAt ?? stored.lastFiredAt;
   return { fires: kept, state: JSON.stringify({ ...newest, lastFiredAt }) };

@@ -1,5 +1,5 @@
 import { setImmediate as yieldToLoop } from 'node:timers/promises';
-import { SECOND } from '@fmd/core/time.js';
+import { DAY, SECOND } from '@fmd/core/time.js';
 import { inChunks } from '../market/batch.js';
 import { readMeta, writeMeta } from '../platform/database/meta.js';
 import { commitEntries } from './commit.js';
@@ -14,11 +14,15 @@ const PLACE_SAVED_EVERY = 10 * SECOND;
 // Covers a tick on its way between servers, and their clocks' differences.
 const IN_FLIGHT = 5 * SECOND;
 
+/** A story is judged as it arrives, and at each change in its first day: a flash gains its text late. */
+const isNews = ({ archive, seq, revision, received }, now) =>
+  !archive && (revision === seq || now - Date.parse(received) < DAY);
+
 /**
  * Judges every price at once, in memory. All that needs the database is noted as owed and done by
  * one pass at a time; a pass that fails leaves it owed, and is tried again each second.
  *
- * The stored place, `{ storySeq, judgedAt }`, says how far everything is committed. The next
+ * The stored place, `{ revision, judgedAt }`, says how far everything is committed. The next
  * engine, after a restart or on another server, goes on from there.
  */
 export async function startEngine(platform, deps) {
@@ -28,7 +32,7 @@ export async function startEngine(platform, deps) {
   const outdated = new Map();
   const unsaved = new Set();
   let place = await readMeta(store.db, PLACE);
-  let storySeq = place?.storySeq ?? (await news.latestSeq());
+  let revision = place?.revision ?? (await news.latestRevision());
   let ownersOwed = true;
   let storiesOwed = true;
   let passes = Promise.resolve();
@@ -75,13 +79,13 @@ export async function startEngine(platform, deps) {
   async function readStories() {
     storiesOwed = false;
     for (;;) {
-      const stories = await news.after(storySeq, BATCH);
+      const stories = await news.changedAfter(revision, BATCH);
       // A rule saved just before one of these stories must be in force for it.
       if (stories.length > 0) await bus.settle();
       if (outdated.size > 0) await reload();
       for (const story of stories) {
-        if (!story.archive) rulebook.onStory(story, factsOf(market, story));
-        storySeq = story.seq;
+        if (isNews(story, clock.now())) rulebook.onStory(story, factsOf(market, story));
+        revision = story.revision;
       }
       if (stories.length < BATCH) return;
       await yieldToLoop();
@@ -96,9 +100,9 @@ export async function startEngine(platform, deps) {
     if (storiesOwed) await readStories();
     await commit();
     const aged = !roster.isEmpty() && judgedAt - place?.judgedAt >= PLACE_SAVED_EVERY;
-    if (!aged && storySeq === place?.storySeq) return;
-    await store.write((trx) => writeMeta(trx, PLACE, { storySeq, judgedAt }));
-    place = { storySeq, judgedAt };
+    if (!aged && revision === place?.revision) return;
+    await store.write((trx) => writeMeta(trx, PLACE, { revision, judgedAt }));
+    place = { revision, judgedAt };
   }
 
   function settle() {

@@ -6,8 +6,15 @@ import { stepPrice } from './price-steps.js';
 import { createStoryIndex } from './story-index.js';
 
 const DIGEST_LINES = 10;
-// Copies of a story from other sources are told apart from news by the last few reported.
-const STORIES_KEPT = 50;
+const STORIES_KEPT = 100;
+
+/**
+ * Whether a rule may have reported a story or a copy of it, given the last `[groupId, revision]`
+ * that it did. A story from before all those may be one that it has forgotten.
+ */
+const mayHaveReported = (reported, { groupId, seq }) =>
+  reported.some(([id]) => id === groupId) ||
+  (reported.length === STORIES_KEPT && seq < reported[0][1]);
 
 /**
  * The part of a past price that a rule has not seen, given when its state was last settled. Of a
@@ -99,12 +106,11 @@ export function createRulebook({ now, books, onChange }) {
       for (const entry of stories.candidates(whole)) {
         const { state } = entry;
         const reported = state.stories ?? [];
-        // Stories are read again after a crash, and late after an outage.
-        const seen = story.seq <= state.storySeq || Date.parse(story.received) < entry.createdAt;
-        if (seen || reported.includes(story.groupId)) continue;
+        // Stories are read again after a change or a crash, and late after an outage.
+        if (Date.parse(story.received) < entry.createdAt) continue;
+        if (mayHaveReported(reported, story)) continue;
         if (!matchesStory(entry.rule, readableBy(entry.user), entry.rics)) continue;
-        state.stories = [...reported, story.groupId].slice(-STORIES_KEPT);
-        state.storySeq = story.seq;
+        state.stories = [...reported, [story.groupId, story.revision]].slice(-STORIES_KEPT);
         const { id: storyId, headline, source } = story;
         const companyName = nameOf(entry.rule.companyId);
         report(entry, { storyId, headline, source, companyName }, now());

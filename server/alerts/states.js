@@ -3,11 +3,12 @@ import { ricsOf } from '@fmd/core/watchlists.js';
 import { getUser } from '../accounts/users.js';
 import { liveRows, toRecord } from '../sync/records.js';
 
-const keyOf = (owner, id) => `${owner} ${id}`;
+export const keyOf = (owner, id) => `${owner} ${id}`;
 
 /**
  * A save arms a rule afresh. Its cooldown, and what it has gathered, carry over. `since` is when
  * the state was last settled: earlier prices have been judged, or came before the rule.
+ * `levelSetAt` is when the user last changed its instrument or threshold.
  */
 export function toState({ state, armedVersion, changedAt }) {
   const kept = JSON.parse(state);
@@ -23,7 +24,7 @@ export function toState({ state, armedVersion, changedAt }) {
     lastFiredAt: kept.lastFiredAt,
     gathered: kept.gathered,
     stories: kept.stories,
-    storySeq: kept.storySeq,
+    levelSetAt: kept.levelSetAt,
     splitDay: kept.splitDay,
   };
 }
@@ -34,8 +35,14 @@ export async function readStates(db, owner) {
   return new Map(rows.map((row) => [row.ruleId, toState(row)]));
 }
 
+export async function readState(db, owner, id) {
+  const rows = db.selectFrom('alertStates').selectAll().where('key', '=', keyOf(owner, id));
+  const row = await rows.executeTakeFirst();
+  return row && toState(row);
+}
+
 /** Runs within a rule's write, so that the engine can tell a fire of an outdated rule. */
-export async function trackRule(trx, { owner, record, byServer }) {
+export async function trackRule(trx, { owner, record, previous, byServer }) {
   const key = keyOf(owner, record.id);
   if (record.deletedAt) {
     await trx.deleteFrom('alertStates').where('key', '=', key).execute();
@@ -44,20 +51,23 @@ export async function trackRule(trx, { owner, record, byServer }) {
   const { version } = record;
   const change = { version, changedAt: Date.parse(record.updatedAt) };
   if (!byServer) change.armedVersion = version;
-  if (!record.enabled) {
-    const { lastFiredAt, splitDay } = (await readStates(trx, owner)).get(record.id) ?? {};
-    change.state = JSON.stringify({ lastFiredAt, splitDay });
-  }
+  const state = (await readState(trx, owner, record.id)) ?? {};
+  const sameLevel = previous?.ric === record.ric && previous.threshold === record.threshold;
+  if (!byServer && !sameLevel) state.levelSetAt = change.changedAt;
+  if (!record.enabled) state.gathered = null;
+  change.state = JSON.stringify(state);
   await trx
     .insertInto('alertStates')
-    .values({ key, owner, ruleId: record.id, armedVersion: version, state: '{}', ...change })
+    .values({ key, owner, ruleId: record.id, armedVersion: version, ...change })
     .onConflict((conflict) => conflict.column('key').doUpdateSet(change))
     .execute();
 }
 
 /** A rescaled level must not be compared with prices from before its split's day. */
 export async function markSplit(trx, owner, id, splitDay) {
-  const state = JSON.stringify({ ...(await readStates(trx, owner)).get(id), splitDay });
+  const kept = await readState(trx, owner, id);
+  if (kept.splitDay >= splitDay) return;
+  const state = JSON.stringify({ ...kept, splitDay });
   await trx.updateTable('alertStates').set({ state }).where('key', '=', keyOf(owner, id)).execute();
 }
 

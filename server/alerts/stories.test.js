@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MINUTE } from '@fmd/core/time.js';
+import { DAY, MINUTE } from '@fmd/core/time.js';
 import { startAlertDesk } from '../testing/alerts.js';
 import { addInstruments } from '../testing/market.js';
 
@@ -107,4 +107,45 @@ test('a story right behind the save of its rule is not missed while the engine i
   await user.put('/alerts/rules/oil', { version: 0, kind: 'news', keywords: ['oil'] });
   await Promise.all([publish('Oil climbs'), busy]);
   assert.deepEqual(await titles(), ['Oil climbs']);
+});
+
+test('a flash alerts each rule once, when an update first makes it match', async (t) => {
+  const desk = await startNewsDesk(t, { keywords: ['merger'] }, { durable: true });
+  const { server, save, publish, wait, fires } = desk;
+  await addInstruments(server, { ric: 'CCC.L', name: 'Corvid plc', companyId: 'corvid' });
+  await save({ kind: 'news', companyId: 'corvid' });
+  await save({ kind: 'news', keywords: ['talks'] });
+  const flash = { id: 'flash' };
+  for (const update of [{}, { body: 'A merger is near.' }, { rics: ['CCC.L'] }, { url: 'x' }]) {
+    await publish('Talks go on', Object.assign(flash, update));
+    await wait(MINUTE);
+  }
+  await server.restart();
+  await publish('Talks end', flash);
+  await wait(15 * MINUTE);
+  assert.deepEqual(
+    (await fires()).map(({ payload }) => payload.because),
+    ['News on “talks”', 'News on “merger”', 'News on Corvid plc'],
+  );
+});
+
+test('an update repeats no alert, after many other stories or a switch off and on', async (t) => {
+  const { server, save, publish, wait, titles } = await startAlertDesk(t);
+  const rule = await save({ kind: 'news', keywords: ['oil'] });
+  const story = (id) => ({ id: `${id}`, source: 'Wire', headline: `Oil story ${id}` });
+  await server.news.ingest(Array.from({ length: 151 }, (_, id) => story(id)));
+  await server.alerts.settle();
+  await wait(15 * MINUTE);
+  await save({ ...(await save({ ...rule, enabled: false })), enabled: true });
+  for (const id of ['0', '150']) await publish(`Oil story ${id}`, { id, body: 'More.' });
+  await wait(15 * MINUTE);
+  assert.deepEqual(await titles(), ['Oil story 0', '150 stories']);
+});
+
+test('a change to a story of days ago alerts no one', async (t) => {
+  const { publish, wait, titles } = await startNewsDesk(t, { keywords: ['oil'] });
+  await publish('Prices climb', { id: '1' });
+  await wait(2 * DAY);
+  await publish('Oil prices climb', { id: '1' });
+  assert.deepEqual(await titles(), []);
 });
