@@ -1,5 +1,7 @@
 import { Refusal } from '@fmd/core/errors.js';
-import { HOUR, MINUTE, SECOND } from '@fmd/core/time.js';
+import { DAY, HOUR, MINUTE, SECOND } from '@fmd/core/time.js';
+
+const ADDRESS_KNOWN_FOR = 90 * DAY;
 
 function tooMany(wait) {
   const span = wait > HOUR ? `${Math.ceil(wait / HOUR)} h` : `${Math.ceil(wait / MINUTE)} min`;
@@ -7,6 +9,13 @@ function tooMany(wait) {
     retryAfter: Math.ceil(wait / SECOND),
   });
 }
+
+const keepCount = (trx, owner, name, next) =>
+  trx
+    .insertInto('attempts')
+    .values({ owner, name, ...next })
+    .onConflict((conflict) => conflict.columns(['owner', 'name']).doUpdateSet(next))
+    .execute();
 
 /** Counts one attempt against each of `limits`, or refuses and counts none. */
 export async function countAttempt(trx, owner, limits, now) {
@@ -23,11 +32,7 @@ export async function countAttempt(trx, owner, limits, now) {
   for (const [name, { window }] of Object.entries(limits)) {
     const row = rows.find((each) => each.name === name);
     const next = { count: (row?.count ?? 0) + 1, expiresAt: row?.expiresAt ?? now + window };
-    await trx
-      .insertInto('attempts')
-      .values({ owner, name, ...next })
-      .onConflict((conflict) => conflict.columns(['owner', 'name']).doUpdateSet(next))
-      .execute();
+    await keepCount(trx, owner, name, next);
   }
 }
 
@@ -39,19 +44,38 @@ export const clearAttempts = (trx, owner) =>
  * `limits` is `{ name: { limit, window } }`.
  */
 export function createAttempts({ store, clock }) {
+  const signedInFrom = (address) => `signed in from ${address}`;
+
   return {
+    /** Addresses that the user has signed in from share an allowance that no stranger can use up. */
+    async allowanceFor(owner, address, limits) {
+      const known = await store.db
+        .selectFrom('attempts')
+        .select('name')
+        .where('owner', '=', owner)
+        .where('name', '=', signedInFrom(address))
+        .where('expiresAt', '>', clock.now())
+        .executeTakeFirst();
+      if (!known) return limits;
+      return Object.fromEntries(
+        Object.entries(limits).map(([name, limit]) => [`known ${name}`, limit]),
+      );
+    },
+
     /** Counts before the attempt is tried, so that parallel guesses cannot slip past the limit. */
     count: (owner, limits) => store.write((trx) => countAttempt(trx, owner, limits, clock.now())),
 
-    /** Takes back an attempt that turned out to be right. */
-    forgive: (owner, limits) =>
-      store.write((trx) =>
-        trx
+    /** Takes back an attempt that turned out to be right, and remembers its address. */
+    forgive: (owner, address, limits) =>
+      store.write(async (trx) => {
+        await trx
           .updateTable('attempts')
           .set((eb) => ({ count: eb('count', '-', 1) }))
           .where('owner', '=', owner)
           .where('name', 'in', Object.keys(limits))
-          .execute(),
-      ),
+          .execute();
+        const expiresAt = clock.now() + ADDRESS_KNOWN_FOR;
+        await keepCount(trx, owner, signedInFrom(address), { count: 0, expiresAt });
+      }),
   };
 }

@@ -87,3 +87,23 @@ test('a server with no mail names the method and says why no code comes', async 
   assert.equal(body.method, 'otp');
   assert.match(body.notSent, /cannot send codes/);
 });
+
+test("a stranger's guesses do not stop sign-in from an address that the user has used", async (t) => {
+  const { server, ask, enter, wait } = await setUp(t);
+  const enterFrom = async (remoteAddress, code) => {
+    const request = { method: 'POST', url: '/auth/token', payload: { userId: 'otp', code } };
+    return (await server.app.inject({ ...request, remoteAddress })).statusCode;
+  };
+  assert.equal((await enter(await ask())).status, 200);
+  for (let tries = 0; tries < 30; tries += 1) await enterFrom(`127.0.1.${tries}`, '0000');
+  const code = await ask();
+  assert.equal(await enterFrom('127.0.2.1', code), 429);
+  assert.equal((await enter(code)).status, 200);
+
+  for (let tries = 0; tries < 30; tries += 1) {
+    if (tries % 10 === 0) await wait(16 * MINUTE);
+    assert.equal((await enter('0000')).status, 401);
+  }
+  await wait(16 * MINUTE);
+  assert.equal((await enter(await ask())).status, 429);
+});

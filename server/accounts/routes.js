@@ -59,10 +59,12 @@ export function accountRoutes(app, { store, bus, config, sessions, attempts, met
     async (request, reply) => {
       const row = await findUser(request);
       const method = methods[row.signInMethod];
-      const limits = { [request.ip]: PER_ADDRESS, anywhere: PER_USER, ...method.limits };
+      const shared = { anywhere: PER_USER, ...method.limits };
+      const allowance = await attempts.allowanceFor(row.id, request.ip, shared);
+      const limits = { [request.ip]: PER_ADDRESS, ...allowance };
       await attempts.count(row.id, limits);
       await method.check(row, request.body);
-      await attempts.forgive(row.id, limits);
+      await attempts.forgive(row.id, request.ip, limits);
       return sendTokens(request, reply, await sessions.open(row.id));
     },
   );
