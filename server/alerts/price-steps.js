@@ -15,12 +15,15 @@ function stepLevel(rule, state, price, cooling) {
   const rising = rule.condition === 'above';
   const extreme = rising ? price.tickHigh : price.tickLow;
   const before = Boolean(state.crossed);
+  const holds = isPastLevel(rule, price.last);
+  // A whole second's prices may have crossed back and ended past the level again.
+  const armed = !before || (holds && !isPastLevel(rule, rising ? price.tickLow : price.tickHigh));
   const hits = [];
-  if (!before && isPastLevel(rule, extreme) && !(cooling && state.fresh)) {
+  if (armed && isPastLevel(rule, extreme) && !(cooling && state.fresh)) {
     if (!cooling) hits.push({ value: extreme });
     state.crossed = true;
   }
-  if (!isPastLevel(rule, price.last)) state.crossed = false;
+  if (!holds) state.crossed = false;
 
   const level = Number(rule.threshold);
   const wakesAbove = rising !== Boolean(state.crossed);

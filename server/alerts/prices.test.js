@@ -141,3 +141,23 @@ test('the 101st rule is refused', async (t) => {
   const { status, body } = await user.put('/alerts/rules/more', { ...rule, version: 0 });
   assert.deepEqual([status, body.reason], [400, 'limit']);
 });
+
+test('on delayed prices, a dip and a new crossing within one second fire again', async (t) => {
+  const { save, tick, wait, fires } = await startAlertDesk(t, { user: { entitlements: [] } });
+  await save({});
+  tick('106');
+  await wait(16 * MINUTE);
+  tick('104', '107');
+  await wait(16 * MINUTE);
+  assert.equal((await fires()).length, 2);
+});
+
+test('on delayed prices, a fall back within one second only re-arms', async (t) => {
+  const { save, tick, wait, fires } = await startAlertDesk(t, { user: { entitlements: [] } });
+  await save({});
+  tick('106');
+  await wait(16 * MINUTE);
+  tick('107', '104');
+  await wait(16 * MINUTE);
+  assert.equal((await fires()).length, 1);
+});
