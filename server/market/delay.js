@@ -17,7 +17,8 @@ export function createDelayLine({ clock, journal, live, delayed }) {
     for (const sample of samples) {
       const entry = delayed.open(sample.ric);
       takeFileClose(sample.state, live.entries.get(sample.ric)?.fileClose);
-      if (!isAhead(entry.state, sample.state)) delayed.takeSample(entry, sample);
+      const outdated = isAhead(entry.state, sample.state) || sample.state.day < entry.state.day;
+      if (!outdated) delayed.takeSample(entry, sample);
     }
   }
 

@@ -109,3 +109,14 @@ test('delayed prices that the database holds up say so, and catch up when it is 
   await clock.jumpTo(start + 32 * MINUTE);
   delayed({ last: '13' });
 });
+
+test('closes imported during a long stop are not undone by the journal of before it', async (t) => {
+  const { server, tick, live, delayed } = await openDesk(t, {}, { durable: true });
+  tick({ last: '10' });
+  const bar = { ric: 'A', time: '2027-01-08', close: '12' };
+  await server.store.write((trx) => trx.insertInto('dailyBars').values(bar).execute());
+  await server.stop();
+  await server.clock.jumpTo('2027-01-09T15:00:00Z');
+  await server.start();
+  for (const shows of [live, delayed]) shows({ last: '12', dated: true });
+});
