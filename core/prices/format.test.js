@@ -43,7 +43,8 @@ test('a treasury reads in 32nds (case 12)', () => {
 
 test('large figures shorten without reading 1,000.0K', () => {
   const figures = ['950', '1234567', '999950', '-2500000000', null];
-  assert.deepEqual(figures.map(formatCompact), ['950', '1.2M', '1.0M', '−2.5B', '—']);
+  const shortened = figures.map((figure) => formatCompact(figure));
+  assert.deepEqual(shortened, ['950', '1.2M', '1.0M', '−2.5B', '—']);
 });
 
 test('the pips of a rate follow the pip size of its pair', () => {

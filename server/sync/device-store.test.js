@@ -28,7 +28,8 @@ test('the queue survives a corrupt cache (case 27)', async (t) => {
 
 test("two tabs keep each other's edits, and either sends them", async (t) => {
   const { phone, open, reconnect } = await twoDevices(t);
-  const otherTab = await open();
+  // Edits from the same millisecond in two tabs have no order.
+  const otherTab = await open(phone.storage, { now: () => Date.now() + 1000 });
   await phone.addItems('banks', ['E']);
   await otherTab.addItems('banks', ['F']);
   await phone.close();
