@@ -3,7 +3,7 @@ import { backend, createList, openList, pickResult, row, shownRics } from './sup
 
 test.use({ still: true });
 
-test('checks 3 and 6: a new list has prices, refuses a repeat and reaches another device', async ({
+test('check 3, check 6: a new list has prices, refuses a repeat and reaches another device', async ({
   page,
   demo,
   secondDevice,
