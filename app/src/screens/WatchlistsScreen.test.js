@@ -87,10 +87,11 @@ test('a row is lifted with a haptic tap and dropped, and another is swiped away'
 
 test('a screen reader moves and removes rows', async () => {
   await show(WatchlistsScreen);
-  const ask = async (ric, actionName) =>
-    fireEvent(await screen.findByTestId(`row:${ric}`), 'accessibilityAction', {
-      nativeEvent: { actionName },
-    });
+  async function ask(ric, actionName) {
+    const row = await screen.findByTestId(`row:${ric}`);
+    // The edit shows only once it is saved, after the handler has returned.
+    await act(async () => fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } }));
+  }
   await ask('C', 'up');
   await expectOrder(['EUR=', 'C', 'B']);
   await ask('EUR=', 'down');
