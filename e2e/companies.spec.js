@@ -4,6 +4,7 @@ import { DEMO_PASSWORD } from '../server/demo/accounts.js';
 import { fmd, launch } from '../server/testing/cli.js';
 import { needsSamples, sample, temporaryFolder } from '../server/testing/files.js';
 import { button, expect, signIn, tab, test } from './support/fixtures.js';
+import { centreOf, finger } from './support/watchlists.js';
 
 test.use({ still: true });
 
@@ -58,6 +59,35 @@ test('each section lists its records, and an event goes to either calendar', asy
   await openCompany(page, 'Aldermere Bank', 'Events');
   await button(page, 'Add to calendar').first().tap();
   await expect(page.getByText('Invitation on its way to analyst@example.com')).toBeVisible();
+});
+
+test('a narrow statement shows whole columns, before and after a swipe', async ({ page, demo }) => {
+  await page.setViewportSize({ width: 320, height: 844 });
+  await signIn(page, demo);
+  await openCompany(page, 'Aldermere Bank', 'Financials');
+  await expect(page.getByText('2 of 4 periods')).toBeVisible();
+  const figures = page.getByRole('button', { name: /^Revenue, / });
+  const window = await page.getByTestId('statement-head').boundingBox();
+  const sharesInView = () =>
+    figures.evaluateAll(
+      (cells, { x, width }) =>
+        cells.map((cell) => {
+          const { left, right } = cell.getBoundingClientRect();
+          const seen = Math.max(0, Math.min(right, x + width) - Math.max(left, x));
+          return Math.round((100 * seen) / (right - left));
+        }),
+      window,
+    );
+  expect(await sharesInView()).toEqual([100, 100, 0, 0]);
+
+  const touch = await finger(page);
+  const start = await centreOf(figures.nth(1));
+  await touch.down(start);
+  await touch.moveTo({ x: start.x - 80 });
+  // A pause, so that the lift is no fling.
+  await page.waitForTimeout(300);
+  await touch.up();
+  await expect.poll(sharesInView).toEqual([0, 100, 100, 0]);
 });
 
 test("Apple's imported year and derived fourth quarter are shown", async ({ page }) => {

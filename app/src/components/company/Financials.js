@@ -1,10 +1,10 @@
 import { LINES, STATEMENTS } from '@fmd/core/financials.js';
 import Table from 'lucide-react-native/icons/table';
 import { useState } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCompany } from '../../hooks/useCompany';
 import { Page } from '../../layout/StackScreen';
-import { space, useTextScale } from '../../theme';
+import { READING_WIDTH, space, useTextScale } from '../../theme';
 import { Button, EmptyState, QueryState, SubPills, Text } from '../primitives';
 import { MARKS, scaleOf } from './figures';
 import { FigureSheet } from './FigureSheet';
@@ -55,7 +55,9 @@ export function Financials({ company }) {
   const [chartKey, setChartKey] = useState(null);
   const [opened, setOpened] = useState(null);
   const [offset] = useState(() => new Animated.Value(0));
-  const textScale = Math.max(useTextScale(), 1);
+  const [measured, setMeasured] = useState(null);
+  const pageWidth = Math.min(useWindowDimensions().width, READING_WIDTH) - 2 * space.lg;
+  const textScale = useTextScale();
   const query = useCompany(company.id, 'financials', { period });
   const table = query.data && selectTable(query.data, statement, count);
 
@@ -92,12 +94,12 @@ export function Financials({ company }) {
   const { lines, periods, currency } = table;
   const charted =
     lines.find(({ key }) => key === chartKey) ?? lines.find(({ total }) => total) ?? lines[0];
-  const placed = { ...table, offset, layout: layOut(table, textScale) };
+  const placed = { ...table, offset, layout: layOut(table, measured ?? pageWidth, textScale) };
   return (
     <Page stickyHeaderIndices={[2]}>
       {choices}
       <LineBars {...table} line={charted} />
-      <StatementHead {...placed} />
+      <StatementHead {...placed} onWidth={setMeasured} />
       <StatementTable
         key={period}
         {...placed}

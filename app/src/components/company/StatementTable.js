@@ -8,7 +8,10 @@ import { formatExact, formatFigure, marksOf } from './figures';
 import { formatDay } from './wording';
 
 const MARGIN_HEIGHT = 28;
-const NARROWEST = 78;
+const NARROWEST = 76;
+const MOST_STRETCH = 1.35;
+const LABELS_SHARE = 0.39;
+const WIDEST_LABELS = 220;
 const LETTER_WIDTH = 9;
 
 function Figure({ line, period, scale, style, onOpen }) {
@@ -90,33 +93,64 @@ function Column({ period, lines, scale, layout, charted, onOpen }) {
   });
 }
 
-/** The head, labels and figures scroll apart from each other, so every cell has a set size. */
-export function layOut({ lines, periods, scale }, textScale) {
+/**
+ * The head, labels and figures scroll apart from each other, so every cell has a set size. A whole
+ * number of columns fills the `width`, since a figure cut by the edge reads as another figure.
+ */
+export function layOut({ lines, periods, scale }, width, textScale) {
   const lengths = periods.flatMap((period) =>
     lines.map((line) => {
       const figure = period.lines[line.key];
       return figure ? formatFigure(figure.value, line, scale).length + marksOf(figure).length : 0;
     }),
   );
-  const width = Math.max(NARROWEST, Math.max(...lengths) * LETTER_WIDTH) * textScale + 2 * space.sm;
+  const text = Math.max(NARROWEST, Math.max(...lengths) * LETTER_WIDTH) * textScale;
+  const least = Math.ceil(text) + space.xs + space.sm;
+  const room = Math.ceil(width - Math.min(width * LABELS_SHARE, WIDEST_LABELS));
+  const count = Math.max(1, Math.min(periods.length, Math.floor(room / least)));
+  const column = Math.max(least, Math.floor(Math.min(room / count, least * MOST_STRETCH)));
   return {
+    count,
     row: { height: TOUCH * textScale },
     marginRow: { height: MARGIN_HEIGHT * textScale },
-    column: { flexGrow: 1, width },
-    columns: { flexDirection: 'row', flexGrow: 1, flexShrink: 0, width: width * periods.length },
+    column: { width: column },
+    window: { width: column * count },
+    columns: { flexDirection: 'row', width: column * periods.length },
   };
 }
 
+/** Which part of the periods is in view. */
+function Thumb({ share, layout, offset }) {
+  const styles = useStyles();
+  const transform = [{ translateX: Animated.multiply(offset, share) }];
+  return (
+    <View style={styles.track}>
+      <Animated.View style={[styles.thumb, { width: layout.window.width * share, transform }]} />
+    </View>
+  );
+}
+
 /** The periods' names. They follow the table's sideways scroll, `offset`, and may stick to the page's top. */
-export function StatementHead({ periods, scale, currency, layout, offset }) {
+export function StatementHead({ periods, scale, currency, layout, offset, onWidth }) {
   const styles = useStyles();
   const follow = { transform: [{ translateX: Animated.multiply(offset, -1) }] };
+  const share = layout.count / periods.length;
+  // A covered screen measures nothing on the web.
+  const measure = ({ nativeEvent }) =>
+    nativeEvent.layout.width && onWidth(nativeEvent.layout.width);
   return (
-    <View style={styles.head}>
-      <View style={[styles.row, styles.labels, layout.row]}>
-        <Text variant="pill" tone="muted">{`${currency} ${scale.name}`}</Text>
+    <View onLayout={measure} style={styles.head}>
+      <View style={styles.labels}>
+        <View style={[styles.row, layout.row]}>
+          <Text variant="pill" tone="muted" numberOfLines={1}>{`${currency} ${scale.name}`}</Text>
+          {share < 1 ? (
+            <Text variant="caption" tone="muted" numberOfLines={1}>
+              {`${layout.count} of ${periods.length} periods ›`}
+            </Text>
+          ) : null}
+        </View>
       </View>
-      <View testID="statement-head" style={styles.window}>
+      <View testID="statement-head" style={[styles.window, layout.window]}>
         <Animated.View style={[layout.columns, follow]}>
           {periods.map(({ label, end }) => (
             <View key={end} style={[styles.row, styles.figure, layout.row, layout.column]}>
@@ -129,6 +163,7 @@ export function StatementHead({ periods, scale, currency, layout, offset }) {
             </View>
           ))}
         </Animated.View>
+        {share < 1 ? <Thumb share={share} layout={layout} offset={offset} /> : null}
       </View>
     </View>
   );
@@ -154,7 +189,11 @@ export function StatementTable({ periods, offset, onChart, ...table }) {
         horizontal
         onScroll={onScroll}
         scrollEventThrottle={1}
-        style={styles.figures}
+        // A phone comes to rest on the interval, and the web on a child.
+        snapToInterval={table.layout.column.width}
+        pagingEnabled
+        decelerationRate="fast"
+        style={[styles.figures, table.layout.window]}
         contentContainerStyle={table.layout.columns}
       >
         {periods.map((period) => (
@@ -174,17 +213,19 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopLeftRadius: radius.field,
     borderTopRightRadius: radius.field,
   },
-  window: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
+  window: { overflow: 'hidden' },
+  track: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.line },
+  thumb: { height: 3, borderRadius: radius.pill, backgroundColor: colors.outline },
   // Closes the page's gap under the head.
   table: { flexDirection: 'row', marginTop: -space.lg },
-  labels: { width: '39%', maxWidth: 220, borderRightWidth: 1, borderColor: colors.line },
-  figures: { flex: 1 },
+  labels: { flex: 1, borderRightWidth: 1, borderColor: colors.line },
+  figures: { flexGrow: 0, flexShrink: 0 },
   row: {
     justifyContent: 'center',
     paddingHorizontal: space.sm,
     borderBottomWidth: 1,
     borderColor: colors.line,
   },
-  figure: { alignItems: 'flex-end' },
+  figure: { alignItems: 'flex-end', paddingLeft: space.xs },
   charted: { backgroundColor: colors.chrome },
 }));
