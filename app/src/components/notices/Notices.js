@@ -1,5 +1,6 @@
 import { useEffect, useId } from 'react';
 import { create } from 'zustand';
+import { useKeyboardShown } from '../../hooks/useKeyboardShown';
 import { Dialog } from './Dialog';
 import { Toasts } from './Toasts';
 
@@ -11,6 +12,7 @@ const useLayers = create(() => ({ open: [] }));
  */
 export function Notices({ inSheet }) {
   const id = useId();
+  const typing = useKeyboardShown();
   const topmost = useLayers(({ open }) => (inSheet ? open.at(-1) === id : open.length === 0));
   useEffect(() => {
     if (!inSheet) return undefined;
@@ -21,7 +23,7 @@ export function Notices({ inSheet }) {
   if (!topmost) return null;
   return (
     <>
-      <Toasts atTop={inSheet} />
+      <Toasts atTop={inSheet || typing} />
       <Dialog />
     </>
   );

@@ -1,11 +1,12 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { DeviceEventEmitter, Modal } from 'react-native';
 import { CrashGuard } from '../../guards/CrashGuard';
 import { confirm } from '../../store/dialogs';
 import { clearToasts, showToast } from '../../store/toasts';
 import { renderScreen } from '../../testing/render';
 import { Sheet, Text } from '../primitives';
 import { Notices } from './Notices';
+import { Toasts } from './Toasts';
 
 beforeEach(clearToasts);
 afterEach(() => jest.useRealTimers());
@@ -28,6 +29,15 @@ test('a toast and a question show inside an open sheet, which would cover them',
   expect(sheet.getByText('Already in this list.')).toBeTruthy();
   fireEvent.press(sheet.getByRole('button', { name: 'Delete' }));
   expect(await answer).toBe(true);
+});
+
+test('toasts move to the top while the keyboard would cover them', async () => {
+  await renderScreen(Notices);
+  const atTop = () => Boolean(screen.UNSAFE_getByType(Toasts).props.atTop);
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
+  expect(atTop()).toBe(true);
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  expect(atTop()).toBe(false);
 });
 
 test('a toast behind later ones gets its turn, and a sticky one waits for a tap', async () => {

@@ -46,7 +46,7 @@ function Toast({ id, message, sticky, action = sticky ? ACKNOWLEDGE : undefined 
   );
 }
 
-/** The newest few. They sit above the tabs, or at the top while a sheet holds the bottom. */
+/** The newest few. They sit above the tabs, or at the top while a sheet or the keyboard holds the bottom. */
 export function Toasts({ atTop }) {
   const styles = useStyles();
   const toasts = useToast((state) => state.toasts);
