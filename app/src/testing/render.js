@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { QueryClientProvider } from '@tanstack/react-query';
-import { configure, render } from '@testing-library/react-native';
+import { notifyManager, QueryClientProvider } from '@tanstack/react-query';
+import { act, configure, render } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { http } from '../api/http';
@@ -10,6 +10,11 @@ import { setTokens } from '../api/tokens';
 import { useSession } from '../store/session';
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// Queries report on a timer and lists load on a frame, and either may fall between a test's waits.
+notifyManager.setNotifyFunction((notify) => act(notify));
+const requestFrame = globalThis.requestAnimationFrame;
+globalThis.requestAnimationFrame = (draw) => requestFrame((time) => act(() => void draw(time)));
 
 export const USER = {
   id: 'u1',
