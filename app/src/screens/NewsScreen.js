@@ -1,18 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import Newspaper from 'lucide-react-native/icons/newspaper';
-import { StyleSheet } from 'react-native';
 import { NewsFilters } from '../components/news/NewsFilters';
 import { StoryList } from '../components/news/StoryList';
-import { Button, EmptyState, QueryState } from '../components/primitives';
+import { EmptyState, NotUpdating, QueryState } from '../components/primitives';
 import { useFilteredNews } from '../hooks/useNews';
-import { useOnline } from '../hooks/useOnline';
 import { useMarkNewsSeen } from '../hooks/useReadMarks';
 import { TabScreen } from '../layout/TabScreen';
-import { space } from '../theme';
 
 export function NewsScreen() {
   const { query, older, filter, setFilter, lists } = useFilteredNews();
-  const behind = useOnline() && query.isRefetchError;
   useMarkNewsSeen(useIsFocused() ? query.data?.cursor : undefined);
 
   const empty = Object.values(filter).some(Boolean)
@@ -26,14 +22,7 @@ export function NewsScreen() {
   return (
     <TabScreen>
       <NewsFilters filter={filter} lists={lists} onChange={setFilter} />
-      {behind ? (
-        <Button
-          kind="secondary"
-          label="News is not updating. Retry"
-          onPress={() => query.refetch()}
-          style={styles.retry}
-        />
-      ) : null}
+      <NotUpdating query={query} subject="News" />
       <QueryState query={query}>
         {(feed) =>
           feed.stories.length > 0 ? (
@@ -51,7 +40,3 @@ export function NewsScreen() {
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  retry: { marginHorizontal: space.md, marginBottom: space.sm },
-});

@@ -8,7 +8,6 @@ import { Button, EmptyState, Text } from '../components/primitives';
 import { useForeground } from '../hooks/useForeground';
 import { checkAccount, useSession } from '../store/session';
 import { confirmSignOut } from '../store/signOut';
-import { space } from '../theme';
 
 const RECHECK_EVERY = 30 * SECOND;
 
@@ -36,18 +35,8 @@ export function NoAccessScreen() {
           title="A subscription is needed"
           note={`${noteFor(user)} Nothing is sold in this app.`}
         >
-          <Button
-            label="Check again"
-            busy={check.isPending}
-            onPress={() => check.mutate()}
-            style={[styles.button, styles.first]}
-          />
-          <Button
-            kind="secondary"
-            label="Sign out"
-            onPress={confirmSignOut}
-            style={styles.button}
-          />
+          <Button label="Check again" busy={check.isPending} onPress={() => check.mutate()} />
+          <Button kind="secondary" label="Sign out" onPress={confirmSignOut} />
           <Text aria-live="polite" variant="note" tone="muted" style={styles.outcome}>
             {check.isSuccess ? 'Still no active subscription.' : check.error?.message}
           </Text>
@@ -60,7 +49,6 @@ export function NoAccessScreen() {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   page: { flexGrow: 1 },
-  button: { width: '100%', maxWidth: 280 },
-  first: { marginTop: space.md },
-  outcome: { minHeight: 20, textAlign: 'center' },
+  // A set width, so that the buttons keep theirs when it speaks.
+  outcome: { width: 240, minHeight: 20, textAlign: 'center' },
 });

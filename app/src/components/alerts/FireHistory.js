@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { markRead, useAlertStatus, useFires } from '../../hooks/useAlerts';
 import { showToast } from '../../store/toasts';
 import { space, TOUCH } from '../../theme';
-import { Button, EmptyState, QueryState, Text, Touchable } from '../primitives';
+import { Button, EmptyState, NotUpdating, QueryState, Text, Touchable } from '../primitives';
 import { CardList } from './CardList';
 import { FireCard } from './FireCard';
 
@@ -66,20 +66,23 @@ export function FireHistory() {
   const { navigate } = useNavigation();
   const query = useFires();
   return (
-    <QueryState query={query}>
-      {(fires) =>
-        fires.length > 0 ? (
-          <Fires fires={fires} query={query} />
-        ) : (
-          <EmptyState
-            icon={BellRing}
-            title="Nothing has fired yet"
-            note="Alerts that fire are kept here for 90 days, with their price or headline."
-            action={{ label: 'Create an alert', onPress: () => navigate('AlertEditor') }}
-          />
-        )
-      }
-    </QueryState>
+    <>
+      <NotUpdating query={query} subject="History" />
+      <QueryState query={query}>
+        {(fires) =>
+          fires.length > 0 ? (
+            <Fires fires={fires} query={query} />
+          ) : (
+            <EmptyState
+              icon={BellRing}
+              title="Nothing has fired yet"
+              note="Alerts that fire are kept here for 90 days, with their price or headline."
+              action={{ label: 'Create an alert', onPress: () => navigate('AlertEditor') }}
+            />
+          )
+        }
+      </QueryState>
+    </>
   );
 }
 

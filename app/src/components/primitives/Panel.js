@@ -3,7 +3,8 @@ import { createStyles, radius, space, TOUCH, useTheme } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function Panel({ title, icon: Icon, style, children }) {
+/** `aside` stands at the right of the title. */
+export function Panel({ title, icon: Icon, aside, style, children }) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
@@ -18,6 +19,7 @@ export function Panel({ title, icon: Icon, style, children }) {
           <Text role="heading" variant="heading" tone="title" style={styles.title}>
             {title}
           </Text>
+          {aside}
         </View>
       ) : null}
       {children}
@@ -71,7 +73,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   head: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
   disc: { padding: 7, borderRadius: radius.pill, backgroundColor: colors.action },
-  title: { flexShrink: 1 },
+  title: { flex: 1 },
   row: {
     minHeight: TOUCH,
     paddingVertical: space.sm,

@@ -1,6 +1,7 @@
 import { MESSAGES } from '@fmd/core/errors.js';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useOnline } from '../../hooks/useOnline';
 import { space, useTheme } from '../../theme';
@@ -21,13 +22,38 @@ export function EmptyState({ icon: Icon, title, note, action, children }) {
           {note}
         </Text>
       ) : null}
-      {action ? <Button {...action} /> : null}
-      {children}
+      {action || children ? (
+        <View style={styles.actions}>
+          {action ? <Button {...action} /> : null}
+          {children}
+        </View>
+      ) : null}
     </View>
   );
 }
 
+/** A button's props, busy until `onRetry` settles, so that a second failure is seen to be one. */
+function useRetry(onRetry) {
+  const [busy, setBusy] = useState(false);
+  async function onPress() {
+    setBusy(true);
+    await Promise.allSettled([onRetry()]);
+    setBusy(false);
+  }
+  return { busy, onPress };
+}
+
+/** Says that what is on screen has fallen behind. Offline, the header says so. */
+export function NotUpdating({ query, subject }) {
+  const online = useOnline();
+  const retry = useRetry(query.refetch);
+  if (!online || !query.isRefetchError) return null;
+  const label = `${subject} is not updating. Retry`;
+  return <Button kind="secondary" label={label} style={styles.behind} {...retry} />;
+}
+
 export function ErrorState({ error, onRetry }) {
+  const retry = useRetry(onRetry);
   const online = useOnline();
   if (error?.reason === 'not_found') return <EmptyState icon={SearchX} title={error.message} />;
   return (
@@ -35,7 +61,7 @@ export function ErrorState({ error, onRetry }) {
       icon={CloudOff}
       title={error?.reason ? error.message : MESSAGES.unavailable}
       note={online ? undefined : 'You are offline, and this is not saved on the device.'}
-      action={{ label: 'Retry', onPress: () => onRetry() }}
+      action={{ label: 'Retry', ...retry }}
     />
   );
 }
@@ -66,5 +92,7 @@ const styles = StyleSheet.create({
     padding: space.xxl,
     gap: space.md,
   },
+  actions: { minWidth: 140, maxWidth: '100%', marginTop: space.xs, gap: space.sm },
+  behind: { marginHorizontal: space.md, marginBottom: space.sm },
   words: { textAlign: 'center', maxWidth: 340 },
 });

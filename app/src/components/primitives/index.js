@@ -4,6 +4,6 @@ export { Field, FieldError, FieldFrame } from './Field';
 export { Panel, RuledRow, Tag } from './Panel';
 export { Pills, SubPills } from './Pills';
 export { Sheet } from './Sheet';
-export { EmptyState, ErrorState, Loading, QueryState } from './States';
+export { EmptyState, ErrorState, Loading, NotUpdating, QueryState } from './States';
 export { Text } from './Text';
 export { Touchable } from './Touchable';
