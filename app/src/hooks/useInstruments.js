@@ -10,13 +10,12 @@ const byRic = ({ instruments }) => Object.fromEntries(instruments.map((one) => [
 
 function useRicsQuery(subject, rics, options) {
   const joined = joinRics(rics);
-  const query = useQuery({
+  return useQuery({
     queryKey: [subject, joined],
     queryFn: ({ signal }) => api.get(`/${subject}`, { params: { rics: joined }, signal }),
     enabled: joined !== '',
     ...options,
   });
-  return query.data;
 }
 
 /** Prices cannot be put in their units without instruments, so a gap is asked about again soon. */
@@ -31,18 +30,21 @@ function savedInstruments(joined) {
   return byRic({ instruments: saved.filter(({ ric }) => wanted.has(ric)).reverse() });
 }
 
+export const useInstrumentsQuery = (rics, slot) =>
+  useRicsQuery('instruments', rics, {
+    select: byRic,
+    staleTime: 10 * MINUTE,
+    refetchInterval: askAgainIn,
+    ...(slot && savedAs(slot)),
+  });
+
 /**
  * An object of instruments by symbol. One that is unknown, or not loaded yet, is absent.
  * With a `slot` they are saved for offline use.
  */
 export function useInstruments(rics, slot) {
   const joined = joinRics(rics);
-  const loaded = useRicsQuery('instruments', rics, {
-    select: byRic,
-    staleTime: 10 * MINUTE,
-    refetchInterval: askAgainIn,
-    ...(slot && savedAs(slot)),
-  });
+  const loaded = useInstrumentsQuery(rics, slot).data;
   const savedVersion = useSavedVersion();
   // eslint-disable-next-line react-hooks/exhaustive-deps -- the saved replies lie outside React
   return useMemo(() => loaded ?? savedInstruments(joined), [loaded, joined, savedVersion]);
@@ -53,7 +55,7 @@ export const useInstrument = (ric, slot) => useInstruments(ric ? [ric] : [], slo
 /** An object of the day's prices by symbol, in one request. */
 export const useSparklines = (rics) =>
   useRicsQuery('sparklines', rics, { refetchInterval: MINUTE, placeholderData: keepPreviousData })
-    ?.sparklines ?? NONE;
+    .data?.sparklines ?? NONE;
 
 export const matchSymbols = async (symbols) =>
   (await api.post('/instruments/match', { symbols })).matches;

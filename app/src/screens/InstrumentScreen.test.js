@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { queryClient } from '../api/queryClient';
 import { forgetQuotes, receiveQuotes } from '../store/quotes';
 import { answer, renderScreen } from '../testing/render';
+import { themes } from '../theme/tokens';
 import { InstrumentScreen } from './InstrumentScreen';
 
 const AS_OF = '2027-01-06T15:00:00Z';
@@ -12,27 +14,61 @@ const chartOf = (closes) => ({
   bars: closes.map((close, day) => ({ time: `2027-01-0${day + 1}`, close })),
 });
 
-function open({ instrument, quote, chart = () => chartOf([]), statistics = {} }) {
+function open({ instrument, quote, chart = () => chartOf([]), statistics = {}, routes }) {
   forgetQuotes();
   const listed = { ric: 'ACME', name: 'Acme', currency: 'USD', exchange: 'XNYS', decimals: 2 };
   answer({
     'GET /instruments': { instruments: [{ ...listed, assetClass: 'equity', ...instrument }] },
     'GET /quotes': { quotes: [{ ...QUOTE, ...quote }], errors: [] },
-    'GET /history': ({ params }) => chart(params.range),
+    'GET /history': ({ params }) => chart(params.range, params.ric),
+    'GET /search': { instruments: [{ ...listed, ric: 'RIVAL', assetClass: 'equity' }] },
     'GET /history/stats': statistics,
     'GET /news': { stories: [], cursor: 0 },
+    ...routes,
   });
   return renderScreen(InstrumentScreen, { params: { ric: 'ACME' } });
 }
 
 test('each range shows its own change, up to the live price', async () => {
   await open({ chart: (range) => chartOf(range === '5Y' ? ['50', '100'] : ['99', '100']) });
-  await screen.findByText('+0.50 (+0.51%)');
+  await screen.findByLabelText('ACME 1D chart, +0.50 (+0.51%)');
+  // The day's move is the header's alone.
+  expect(screen.queryByText('+0.50 (+0.51%)')).toBeNull();
   expect(screen.getByText(/Previous close 99.00/)).toBeTruthy();
   fireEvent.press(screen.getByText('5Y'));
   await screen.findByText('+49.50 (+99.00%)');
   act(() => receiveQuotes([{ ...QUOTE, last: '40', seq: 2 }], 'streamed'));
   expect(await screen.findByText('−10.00 (−20.00%)')).toBeTruthy();
+});
+
+test('a day is compared from the previous closes, as the quotes are', async () => {
+  const baselines = { ACME: '100', RIVAL: '50' };
+  await open({ chart: (_, ric) => ({ ...chartOf(['98', '99.5']), baseline: baselines[ric] }) });
+  await screen.findByText('Previous close 100.00');
+  fireEvent.press(screen.getByLabelText('Compare'));
+  fireEvent.changeText(screen.getByLabelText('Search'), 'riv');
+  fireEvent.press(await screen.findByText('RIVAL'));
+  expect(await screen.findByText('ACME −0.50%')).toBeTruthy();
+  expect(screen.getByText('RIVAL +99.00%')).toBeTruthy();
+});
+
+test('a stale price greys the chart and the bid, which has a badge of its own', async () => {
+  await open({ quote: { bid: '99.45', stale: true }, chart: () => chartOf(['50', '100']) });
+  await screen.findByText('Previous close 50.00');
+  const grey = { color: themes.light.colors.stale };
+  expect(screen.getByText('99.45')).toHaveStyle(grey);
+  expect(screen.getAllByText('Stale')).toHaveLength(2);
+  fireEvent.press(screen.getByText('5Y'));
+  expect(await screen.findByText('+49.50 (+99.00%)')).toHaveStyle(grey);
+});
+
+test('a chart that can no longer be read says so', async () => {
+  const chart = jest.fn(() => chartOf(['99', '100']));
+  await open({ chart });
+  await screen.findByText('Previous close 99.00');
+  chart.mockRejectedValue({ status: 500 });
+  await act(() => queryClient.refetchQueries({ queryKey: ['/history'] }));
+  expect(await screen.findByText('The chart is not updating. Retry')).toBeTruthy();
 });
 
 const BOOK = { bid: '1.08412', ask: '1.08425' };
@@ -127,4 +163,14 @@ test('statistics that fail to load can be tried again', async () => {
   failing = false;
   fireEvent.press(retry);
   expect(await screen.findByText('21.40')).toBeTruthy();
+});
+
+test('a failed look-up offers Retry though prices arrive, and an unknown symbol offers Search', async () => {
+  const lookUp = jest.fn().mockRejectedValue({ status: 500 });
+  await open({ routes: { 'GET /instruments': lookUp } });
+  const retry = await screen.findByLabelText('Retry');
+  lookUp.mockResolvedValue({ instruments: [], errors: [{ ric: 'ACME', reason: 'unknown' }] });
+  fireEvent.press(retry);
+  await screen.findByText('ACME is not available');
+  expect(screen.getByLabelText('Search')).toBeTruthy();
 });

@@ -51,13 +51,13 @@ function Marker({ x, y, width, color, text }) {
  * dot on the last point. `onScrub` is given the touched place, and null on release.
  */
 export function LinePlot(props) {
-  const { lines, volumes, reference, time, formatValue, place, onScrub, label } = props;
+  const { lines, volumes, reference, time, formatValue, fractional, place, onScrub, label } = props;
   const styles = useStyles();
   const textScale = useTextScale();
   const [outerWidth, setOuterWidth] = useState(0);
   const span = useMemo(
-    () => valueAxis([reference, ...lines.flatMap(({ values }) => values)]),
-    [lines, reference],
+    () => valueAxis([reference, ...lines.flatMap(({ values }) => values)], { fractional }),
+    [lines, reference, fractional],
   );
   const yOf = (value) => ((span.max - value) / (span.max - span.min)) * PLOT_HEIGHT;
   const ticks = useMemo(

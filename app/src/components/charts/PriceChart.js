@@ -2,6 +2,7 @@ import { formatMove, formatPercent, formatPrice } from '@fmd/core/prices/format.
 import { change, pctChange } from '@fmd/core/quotes/arithmetic.js';
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDoubt } from '../../hooks/useDoubt';
 import { usePacedQuote } from '../../hooks/usePacedQuote';
 import { space, useTheme } from '../../theme';
 import { EmptyState } from '../primitives';
@@ -59,7 +60,9 @@ export function PriceChart({ instrument, range, history }) {
     change: change(point.close, baseline),
     pctChange: pctChange(point.close, baseline),
   });
-  const color = colors[signTone(change(close, baseline))];
+  const doubtful = useDoubt(instrument.ric);
+  const toneOf = (difference) => (doubtful ? 'stale' : signTone(difference));
+  const color = colors[toneOf(change(close, baseline))];
   const lines = useMemo(() => [{ values: column(points, 'close'), color }], [points, color]);
   const volumes = useMemo(
     () => (intraday ? null : column(bars, 'volume').map(Number)),
@@ -74,17 +77,22 @@ export function PriceChart({ instrument, range, history }) {
   }
 
   const move = moveTo(points[place] ?? points.at(-1));
-  const figures = [{ text: formatMove(move, instrument), tone: signTone(move.change) }];
-  if (points[place]) figures.unshift({ text: formatValue(points[place].close), tone: 'title' });
+  const moved = { text: formatMove(move, instrument), tone: toneOf(move.change) };
   const reference = range === '1D' ? baseline : null;
-  const since =
-    reference != null && place === null ? ` · Previous close ${formatValue(reference)}` : '';
+  const caption = captionOf(points, place, intraday);
+  let words = { caption, figures: [moved] };
+  if (points[place]) {
+    words.figures.unshift({ text: formatValue(points[place].close), tone: 'title' });
+  } else if (reference != null) {
+    // The day's move stands above the chart, and a slower copy would often disagree with it.
+    const figures = [{ text: caption, tone: 'muted' }];
+    words = { caption: `Previous close ${formatValue(reference)}`, figures };
+  }
 
   return (
     <View style={styles.chart}>
       <Readout
-        caption={captionOf(points, place, intraday) + since}
-        figures={figures}
+        {...words}
         aside={
           range === '1D' || place !== null
             ? []
@@ -93,6 +101,7 @@ export function PriceChart({ instrument, range, history }) {
       />
       <LinePlot
         {...{ lines, volumes, reference, time, formatValue, place, onScrub }}
+        fractional={instrument.quoteUnit === '32nds'}
         label={`${instrument.ric} ${range} chart, ${formatMove(moveTo(points.at(-1)), instrument)}`}
       />
     </View>
@@ -106,10 +115,13 @@ const formatShare = (value, places) =>
 export function ComparisonChart({ instrument: { ric }, range, history, rival }) {
   const { colors } = useTheme();
   const others = rival.history;
-  const compared = useMemo(
-    () => (others.intraday === history.intraday ? compareInPercent(history.bars, others.bars) : []),
-    [history, others],
-  );
+  // A day is measured as its quote is, so that the two never differ in sign.
+  const fromClose = range === '1D' && history.baseline != null && others.baseline != null;
+  const compared = useMemo(() => {
+    if (others.intraday !== history.intraday) return [];
+    const bases = fromClose ? [history.baseline, others.baseline] : null;
+    return compareInPercent(history.bars, others.bars, bases);
+  }, [history, others, fromClose]);
   const { shown: points, place, onScrub } = useScrub(compared);
   const time = useTimeAxis(points, range, history);
   const lines = useMemo(
@@ -130,9 +142,12 @@ export function ComparisonChart({ instrument: { ric }, range, history, rival }) 
     { text: `${ric} ${formatPercent(own)}`, tone: 'action' },
     { text: `${rival.ric} ${formatPercent(other)}`, tone: 'delayed' },
   ];
+  // These lines do not follow the quote, so a day's say when they end.
+  const captioned = place ?? (range === '1D' ? points.length - 1 : null);
+  const caption = captionOf(points, captioned, history.intraday);
   return (
     <View style={styles.chart}>
-      <Readout caption={captionOf(points, place, history.intraday)} figures={figures} />
+      <Readout caption={caption + (fromClose ? ' · From previous close' : '')} figures={figures} />
       <LinePlot
         {...{ lines, time, place, onScrub }}
         reference="0"

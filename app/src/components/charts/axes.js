@@ -13,6 +13,9 @@ const MARKS = {
   daily: { '1Y': ['MMM', 'd MMM'], '5Y': ['yyyy', 'MMM', 'd MMM'] },
 };
 
+// Down to an eighth of a 32nd.
+const MOST_HALVINGS = 8;
+
 export const formatTime = (time, pattern) => format(parseISO(time), pattern);
 
 function marksFor(times, starts, patterns) {
@@ -56,15 +59,27 @@ export function timeAxis(times, { range, intraday, sessionStarts = [] }) {
   };
 }
 
-/** The span of the vertical axis, with air also around a flat line, and round `ticks` within it. */
-export function valueAxis(values) {
+/** A round step that cuts `reach` into at most six, and the places that write it. */
+function stepFor(reach, fractional) {
+  if (fractional && reach < 6) {
+    const halvings = Math.min(MOST_HALVINGS, Math.floor(Math.log2(6 / reach)));
+    return { step: 2 ** -halvings, places: halvings };
+  }
+  const power = Math.floor(Math.log10(reach / 5));
+  const step = [1, 2, 5, 10].map((unit) => unit * 10 ** power).find((size) => size * 6 > reach);
+  return { step, places: Math.min(18, Math.max(0, -Math.floor(Math.log10(step) + 1e-9))) };
+}
+
+/**
+ * The span of the vertical axis, with air also around a flat line, and round `ticks` within it.
+ * For a price quoted in 32nds, which is `fractional`, halves and quarters are round.
+ */
+export function valueAxis(values, { fractional } = {}) {
   const known = values.filter((value) => value != null).map(Number);
   const [low, high] = [Math.min(...known), Math.max(...known)];
   const air = (high - low) * 0.1 || Math.abs(high) * 0.01 || 1;
   const [min, max] = [low - air, high + air];
-  const power = Math.floor(Math.log10((max - min) / 5));
-  const step = [1, 2, 5, 10].map((unit) => unit * 10 ** power).find((size) => size * 6 > max - min);
-  const places = Math.min(18, Math.max(0, -Math.floor(Math.log10(step) + 1e-9)));
+  const { step, places } = stepFor(max - min, fractional);
   const ticks = [];
   for (let count = Math.ceil(min / step); count * step < max && ticks.length < 7; count += 1) {
     ticks.push((count * step).toFixed(places));

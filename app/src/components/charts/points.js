@@ -12,8 +12,11 @@ export function liveClose({ intraday, asOf }, quote) {
   return follows ? quote.last : null;
 }
 
-/** Both series in percent over the time that they share: `{ time, close, own, other }`. */
-export function compareInPercent(points, others) {
+/**
+ * Both series in percent over the time that they share: `{ time, close, own, other }`. They are
+ * measured from `bases`, one for each, or else from their first shared point.
+ */
+export function compareInPercent(points, others, bases) {
   if (others.at(-1)?.time < points[0]?.time) return [];
   const paired = [];
   let place = -1;
@@ -24,10 +27,11 @@ export function compareInPercent(points, others) {
     // The other series is not drawn on past its own end.
     if (place === others.length - 1) break;
   }
+  const [ownBase, otherBase] = bases ?? paired[0]?.map(({ close }) => close) ?? [];
   return paired.map(([point, other]) => ({
     ...point,
-    own: pctChange(point.close, paired[0][0].close),
-    other: pctChange(other.close, paired[0][1].close),
+    own: pctChange(point.close, ownBase),
+    other: pctChange(other.close, otherBase),
   }));
 }
 

@@ -34,6 +34,11 @@ test('the scale has round values, for tiny and for negative prices too', () => {
   expect(valueAxis(['-0.26', '-0.24']).ticks).toContain('-0.250');
 });
 
+test('a scale in 32nds steps by whole fractions', () => {
+  const { ticks } = valueAxis(['100', '100.72'], { fractional: true });
+  expect(ticks).toEqual(['100.00', '100.25', '100.50', '100.75']);
+});
+
 test("a range's high and low include those between its closes", () => {
   const points = [{ high: '12', low: '9.5', close: '10' }, { close: '11' }];
   expect(extremesOf(points)).toEqual({ high: '12', low: '9.5' });

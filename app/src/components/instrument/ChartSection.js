@@ -6,7 +6,7 @@ import { useHistory } from '../../hooks/useHistory';
 import { space, TOUCH, useTextScale, useTheme } from '../../theme';
 import { PLOT_HEIGHT } from '../charts/LinePlot';
 import { ComparisonChart, PriceChart } from '../charts/PriceChart';
-import { QueryState, SubPills, Text, Touchable } from '../primitives';
+import { NotUpdating, QueryState, SubPills, Text, Touchable } from '../primitives';
 import { InstrumentPicker } from '../search/InstrumentPicker';
 
 const ROOM_FOR_WORDS = 360;
@@ -65,6 +65,10 @@ export function ChartSection({ instrument, dated }) {
       <View style={{ minHeight }}>
         <QueryState query={history}>{rivalRic ? compared : alone}</QueryState>
       </View>
+      <NotUpdating
+        query={rivalHistory.isRefetchError ? rivalHistory : history}
+        subject="The chart"
+      />
       <View style={styles.controls}>
         <SubPills
           label="Chart range"
@@ -82,6 +86,7 @@ export function ChartSection({ instrument, dated }) {
       <InstrumentPicker
         visible={picking}
         title="Compare with"
+        except={instrument.ric}
         onClose={() => setPicking(false)}
         onPick={({ ric }) => {
           setRivalRic(ric);

@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useMemo } from 'react';
-import { useInstrument } from '../../hooks/useInstruments';
+import { useInstrument, useInstrumentsQuery } from '../../hooks/useInstruments';
 import { useDatedClose, useWatchQuotes } from '../../hooks/useQuotes';
 import { Page } from '../../layout/StackScreen';
 import { RelatedNews } from '../news/RelatedNews';
-import { EmptyState, Loading, QueryState } from '../primitives';
+import { EmptyState, QueryState } from '../primitives';
 import { Actions } from './Actions';
 import { ChartSection } from './ChartSection';
 import { KeyStatistics } from './KeyStatistics';
@@ -28,14 +30,25 @@ const Details = memo(function Details({ listed, datedClose }) {
   );
 });
 
+function Unknown({ ric }) {
+  const { navigate } = useNavigation();
+  const search = () => navigate('Tabs', { screen: 'Search' }, { pop: true });
+  return (
+    <EmptyState
+      icon={SearchX}
+      title={`${ric} is not available`}
+      note="Its symbol may have changed. Search for its name."
+      action={{ label: 'Search', onPress: search }}
+    />
+  );
+}
+
 export function InstrumentPanel({ ric }) {
   const listed = useInstrument(ric, ric);
-  const poll = useWatchQuotes([ric], ric);
+  const lookUp = useInstrumentsQuery([ric], ric);
+  useWatchQuotes([ric], ric);
   const datedClose = useDatedClose(ric);
 
   if (listed) return <Details key={ric} listed={listed} datedClose={datedClose} />;
-  const unknown = <EmptyState title={`${ric} is not available`} note="Search for its name." />;
-  return (
-    <QueryState query={poll}>{(quotes) => (quotes.length ? <Loading /> : unknown)}</QueryState>
-  );
+  return <QueryState query={lookUp}>{() => <Unknown ric={ric} />}</QueryState>;
 }

@@ -2,10 +2,12 @@ import { compareDecimals } from '@fmd/core/decimal.js';
 import { MESSAGES } from '@fmd/core/errors.js';
 import { DASH } from '@fmd/core/prices/format.js';
 import { View } from 'react-native';
+import { useDoubt } from '../../hooks/useDoubt';
 import { useStatistics } from '../../hooks/useHistory';
 import { usePacedQuote } from '../../hooks/usePacedQuote';
 import { createStyles, space } from '../../theme';
 import { Panel, RuledRow, Text } from '../primitives';
+import { QuoteBadge } from '../quotes/QuoteBadge';
 import { RangeTrack } from '../quotes/RangeTrack';
 import { isValued, statisticsOf } from './statistics';
 
@@ -21,7 +23,7 @@ function Range({ label, ...track }) {
   );
 }
 
-function Columns({ figures }) {
+function Columns({ figures, tone }) {
   const styles = useStyles();
   return (
     <View style={styles.columns}>
@@ -30,7 +32,7 @@ function Columns({ figures }) {
           <Text variant="pill" tone="muted">
             {label}
           </Text>
-          <Text variant="heading" tabular>
+          <Text variant="heading" tone={tone} tabular>
             {text ?? DASH}
           </Text>
         </View>
@@ -49,7 +51,8 @@ export function KeyStatistics({ instrument }) {
   const quote = usePacedQuote(instrument.ric);
   const { data: statistics, isError, refetch } = useStatistics(instrument.ric);
   const { columns, rows } = statisticsOf(instrument, quote, statistics);
-  const track = { value: quote?.last, instrument };
+  const doubtful = useDoubt(instrument.ric);
+  const track = { value: quote?.last, instrument, doubtful };
   const today = quote?.dated ? null : quote;
   const failed = isError && !statistics;
   // Closes alone, as of a fund or a fixing, make no day's range.
@@ -69,8 +72,9 @@ export function KeyStatistics({ instrument }) {
           <RuledRow last label={MESSAGES.unavailable} value="Retry" onPress={() => refetch()} />
         ) : null}
       </Panel>
-      <Panel title="Key statistics">
-        {columns.length ? <Columns figures={columns} /> : null}
+      {/* The price and its badge have scrolled away by now. */}
+      <Panel title="Key statistics" aside={<QuoteBadge ric={instrument.ric} />}>
+        {columns.length ? <Columns figures={columns} tone={doubtful ? 'stale' : 'text'} /> : null}
         {rows.map(([label, value], place) => (
           <RuledRow key={label} label={label} value={value} last={place === rows.length - 1} />
         ))}

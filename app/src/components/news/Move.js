@@ -4,7 +4,7 @@ import { Text } from '../primitives';
 import { LiveChange } from '../quotes/LiveChange';
 import { stateTone } from '../quotes/tone';
 
-const WORTH_A_WORD = new Set(['delayed', 'stale', 'suspect', 'feedDown']);
+const WORTH_A_WORD = new Set(['delayed', 'stale', 'suspect', 'feedDown', 'dated']);
 
 /** The day's move where there is no room for a badge: only a price that may mislead gets a word. */
 export function Move({ ric, style }) {

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Search from 'lucide-react-native/icons/search';
 import { StyleSheet, View } from 'react-native';
+import { useDoubt } from '../../hooks/useDoubt';
 import { useOpenStory } from '../../hooks/useOpenStory';
 import { useQuote, useWatchQuotes } from '../../hooks/useQuotes';
 import { useTheme } from '../../theme';
@@ -18,10 +19,11 @@ export const NoMatches = () => (
 
 function Price({ instrument }) {
   const quote = useQuote(instrument.ric);
+  const doubtful = useDoubt(instrument.ric);
   if (!quote) return null;
   return (
     <View style={styles.price}>
-      <Text variant="row" tabular>
+      <Text variant="row" tone={doubtful ? 'stale' : 'text'} tabular>
         {formatPrice(quote.last, instrument)}
       </Text>
       <Move ric={instrument.ric} style={styles.move} />
