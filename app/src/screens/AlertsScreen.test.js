@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import notifee from 'react-native-notify-kit';
+import { refreshAlerts } from '../hooks/useAlerts';
 import { usePushPermission } from '../store/pushPermission';
+import { forgetQuotes, receiveQuotes } from '../store/quotes';
 import { closeSync, openSync } from '../store/sync';
 import { answer, renderScreen } from '../testing/render';
 import { AlertEditorScreen } from './AlertEditorScreen';
@@ -25,7 +27,10 @@ const FIRE = {
   delivery: { push: 'waiting', email: 'retrying' },
 };
 
-async function open(Screen, params) {
+let owners = 0;
+
+async function open(Screen, params, routes) {
+  forgetQuotes();
   const calls = answer({
     'GET /sync': { records: { rules: [RULE] } },
     'GET /alerts/status': {
@@ -36,9 +41,10 @@ async function open(Screen, params) {
     'GET /alerts/fires': { fires: [FIRE], hasMore: false },
     'GET /quotes': { quotes: [], errors: [] },
     'GET /instruments': { instruments: [], errors: [] },
+    ...routes,
   });
   await renderScreen(Screen, { params });
-  await act(() => openSync('u1'));
+  await act(() => openSync(`owner${(owners += 1)}`));
   return calls;
 }
 
@@ -72,4 +78,39 @@ test('saving a push rule asks for permission, and the editor says what a closed 
   fireEvent.press(screen.getByLabelText('Save alert'));
   await waitFor(() => expect(calls).toContainEqual(expect.stringMatching(/^PUT \/alerts/)));
   expect(notifee.requestPermission).toHaveBeenCalledTimes(1);
+});
+
+test('a history that fails to refresh says so, as it may lack an alert', async () => {
+  const fires = jest.fn(() => ({ fires: [FIRE], hasMore: false }));
+  await open(AlertsScreen, { view: 'history' }, { 'GET /alerts/fires': fires });
+  await screen.findByText(FIRE.payload.body);
+  fires.mockRejectedValue({ status: 500 });
+  await act(refreshAlerts);
+  expect(await screen.findByText('History is not updating. Retry')).toBeTruthy();
+});
+
+test('the editor warns of a delayed price, and works nothing out from a stale one', async () => {
+  const quote = { ric: 'AAA', last: '100', asOf: FIRE.firedAt, delayed: true, seq: 1 };
+  await open(AlertEditorScreen, { ric: 'AAA' }, { 'GET /quotes': { quotes: [quote], errors: [] } });
+  fireEvent.changeText(screen.getByLabelText('Threshold'), '110');
+  await screen.findByText('The price is 10.00% away.');
+  expect(screen.getByText(/so the alert will be too/)).toBeTruthy();
+  act(() => receiveQuotes([{ ...quote, stale: true, seq: 2 }], 'streamed'));
+  expect(screen.queryByText(/away|\+5%/)).toBeNull();
+});
+
+test('an instrument on the watchlist is picked without typing', async () => {
+  const list = { id: 'l1', name: 'Desk', version: 1, items: [{ ric: 'AAA', position: 0 }] };
+  await open(
+    AlertEditorScreen,
+    {},
+    {
+      'GET /sync': { records: { watchlists: [list] } },
+      'GET /instruments': { instruments: [{ ric: 'AAA', name: 'AAA Holdings' }] },
+    },
+  );
+  fireEvent.press(screen.getByLabelText('Instrument: Choose'));
+  await screen.findByText('From Desk');
+  fireEvent.press(screen.getByText('AAA Holdings'));
+  expect(await screen.findByLabelText('Instrument: AAA')).toBeTruthy();
 });

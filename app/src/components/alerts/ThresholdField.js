@@ -6,6 +6,7 @@ import { parseTypedDecimal } from '@fmd/core/decimal.js';
 import { formatPercent, formatPrice } from '@fmd/core/prices/format.js';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
+import { useDoubt } from '../../hooks/useDoubt';
 import { useQuote, useWatchQuotes } from '../../hooks/useQuotes';
 import { createStyles, radius, space, TOUCH } from '../../theme';
 import { Field, Text, Touchable } from '../primitives';
@@ -13,14 +14,14 @@ import { QuoteBadge } from '../quotes/QuoteBadge';
 
 const UNITS = { pence: ', in pence', yield: ', as a yield in %', '32nds': ', as a decimal' };
 
-function PriceNow({ ric, quote, instrument, moving }) {
+function PriceNow({ ric, quote, instrument, moving, doubtful }) {
   const styles = useStyles();
   return (
     <View style={styles.price}>
       <Text variant="caption" tone="muted">
         {moving ? 'Today' : 'Last'}
       </Text>
-      <Text variant="row" tabular>
+      <Text variant="row" tone={doubtful ? 'stale' : 'text'} tabular>
         {moving ? formatPercent(quote?.pctChange) : formatPrice(quote?.last, instrument)}
       </Text>
       <QuoteBadge ric={ric} />
@@ -57,8 +58,11 @@ export function ThresholdField({ control, rule, instrument, onChange }) {
   const { ric } = rule;
   useWatchQuotes(ric ? [ric] : []);
   const quote = useQuote(ric);
+  const doubtful = useDoubt(ric);
+  // Nothing is worked out from a price that is in doubt.
+  const trusted = doubtful ? null : quote;
   const moving = rule.condition === 'pct_move';
-  const suggestions = suggestThresholds(rule.condition, quote, instrument);
+  const suggestions = suggestThresholds(rule.condition, trusted, instrument);
   return (
     <View style={styles.group}>
       <Field
@@ -69,9 +73,7 @@ export function ThresholdField({ control, rule, instrument, onChange }) {
         value={value ?? ''}
         onChangeText={onChange}
         error={fieldState.error?.message}
-        accessory={
-          ric ? <PriceNow ric={ric} quote={quote} instrument={instrument} moving={moving} /> : null
-        }
+        accessory={ric ? <PriceNow {...{ ric, quote, instrument, moving, doubtful }} /> : null}
       />
       {suggestions.length > 0 ? (
         <View role="group" aria-label="Suggestions" style={styles.suggestions}>
@@ -86,7 +88,12 @@ export function ThresholdField({ control, rule, instrument, onChange }) {
           ))}
         </View>
       ) : null}
-      <Outlook rule={rule} quote={quote} />
+      <Outlook rule={rule} quote={trusted} />
+      {quote?.delayed ? (
+        <Text variant="note" tone="delayed">
+          This price is delayed, so the alert will be too.
+        </Text>
+      ) : null}
     </View>
   );
 }
