@@ -10,3 +10,14 @@ test('a setting that cannot be used is refused by name', () => {
   const { trustedProxies } = readConfig({ FMD_TRUSTED_PROXIES: '127.0.0.0/8, ::1' });
   assert.deepEqual(trustedProxies, ['127.0.0.0/8', '::1']);
 });
+
+test('an address that cannot work stops the start, and an empty setting is none', () => {
+  for (const name of ['FMD_PUBLIC_URL', 'FMD_SMTP_URL', 'FMD_ALLOWED_ORIGINS']) {
+    assert.throws(() => readConfig({ [name]: 'example.com:587' }), new RegExp(name));
+  }
+  const config = readConfig({ FMD_PUBLIC_URL: '', FMD_ALLOWED_ORIGINS: 'http://localhost:8081/' });
+  assert.deepEqual(
+    [config.publicUrl, config.allowedOrigins],
+    [undefined, ['http://localhost:8081']],
+  );
+});
