@@ -1,11 +1,18 @@
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
-import { Option } from 'commander';
+import { InvalidArgumentError, Option } from 'commander';
 import { readConfig } from '../platform/config.js';
+
+// With no folder the store is in memory, so `--data "$UNSET"` would keep nothing.
+function readFolder(text) {
+  if (!text) throw new InvalidArgumentError('Name a folder.');
+  return text;
+}
 
 export const dataOption = (fallback = 'data') =>
   new Option('--data <dir>', 'the data folder, created when missing')
     .env('FMD_DATA')
+    .argParser(readFolder)
     .default(fallback);
 
 /** Runs `work(platform)` on the store that `--data` or DATABASE_URL names, then closes it. */

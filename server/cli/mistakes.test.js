@@ -26,5 +26,25 @@ test('a mistaken path is named', async () => {
   writeFileSync(rates, 'Date,USD\n2026-04-13,1.1684');
   assert.match(await said('user', 'list'), /Created a new database in .*dta/);
   assert.match(await said('import', 'fx', rates, folder), /a folder.*before it were imported/);
+  assert.match(await said('key', 'add', 'feed', '--data', ''), /Name a folder/);
   assert.match(await said('backup', join(folder, 'none', 'a.sqlite')), /no folder .*none/);
+});
+
+test('a file in a legacy code page is refused, and not stored with spoiled letters', async () => {
+  const folder = temporaryFolder();
+  const files = {
+    holders: ['company,holder,pctHeld,asOf\nA,Société,1,2026-09-30'],
+    facts: ['{"cik":1,"entityName":"Société","facts":{}}'],
+    news: ['<rss><channel><item><title>Société</title></item></channel></rss>', '--source', 'A'],
+  };
+  for (const [kind, [text, ...flags]] of Object.entries(files)) {
+    writeFileSync(join(folder, kind), text, 'latin1');
+    const { stderr } = await fmd(['import', kind, join(folder, kind), ...flags], sqlite(folder));
+    assert.match(stderr, /UTF-8/, kind);
+  }
+});
+
+test('a single sign-on user of an unknown organisation gets a warning', async () => {
+  const args = ['user', 'add', 'jdoe', '--method', 'sso', '--org', 'acme'];
+  assert.match((await fmd(args, sqlite(temporaryFolder()))).stderr, /fmd org set acme/);
 });

@@ -1,9 +1,9 @@
-import { readFile } from 'node:fs/promises';
 import { parseTypedDecimal } from '@fmd/core/decimal.js';
 import { Refusal, invalid, validate } from '@fmd/core/errors.js';
 import { instrumentSchema, usTicker } from '@fmd/core/instruments.js';
 import { createConventions } from '../importing/conventions.js';
 import { readDay } from '../importing/dates.js';
+import { readJson } from '../importing/json.js';
 import { isMissing } from '../importing/numbers.js';
 import { checkCells, checkLetters, readTable } from '../importing/table.js';
 import { saveCompanies, saveInstruments } from './reference.js';
@@ -65,15 +65,6 @@ function fromOwnTable(row, dateOrder) {
     fields[field] &&= parseTypedDecimal(fields[field].replace('%', '')) ?? fields[field];
   }
   return { instrument: validate(instrumentSchema, fields) };
-}
-
-async function readJson(file) {
-  const text = new TextDecoder().decode(await readFile(file));
-  try {
-    return JSON.parse(text);
-  } catch (error) {
-    throw invalid(`It is not JSON: ${error.message}`);
-  }
 }
 
 /** Both readers yield `[place, read]`, where `read()` gives `{ instrument, company }` or refuses. */

@@ -1,5 +1,6 @@
 import { text } from 'node:stream/consumers';
 import { ENTITLEMENTS, SIGN_IN_METHODS, STATUSES } from '@fmd/core/accounts.js';
+import { getOrg } from '../../accounts/orgs.js';
 import { dataOption, withPlatform } from '../data.js';
 
 const users = () => import('../../accounts/users.js');
@@ -30,6 +31,13 @@ async function readFields(options) {
 const describe = (user) =>
   [user.userId, user.subscriptionStatus, user.signInMethod, user.entitlements.join()].join('\t');
 
+async function show(store, user) {
+  console.log(describe(user));
+  if (user.signInMethod === 'sso' && !(await getOrg(store.db, user.orgId))) {
+    console.error(`This user cannot sign in until you run fmd org set ${user.orgId}.`);
+  }
+}
+
 export function register(program) {
   const user = program.command('user').description('add, change and list subscribers');
 
@@ -38,7 +46,7 @@ export function register(program) {
     .action((userId, options) =>
       withPlatform(options, async ({ store }) => {
         const { addUser } = await users();
-        console.log(describe(await addUser(store, { userId, ...(await readFields(options)) })));
+        await show(store, await addUser(store, { userId, ...(await readFields(options)) }));
       }),
     );
 
@@ -47,7 +55,7 @@ export function register(program) {
     .action((userId, options) =>
       withPlatform(options, async ({ store }) => {
         const { changeUser } = await users();
-        console.log(describe(await changeUser(store, userId, await readFields(options))));
+        await show(store, await changeUser(store, userId, await readFields(options)));
       }),
     );
 

@@ -1,8 +1,6 @@
-import { readFile, stat } from 'node:fs/promises';
 import { toUtcDay } from '@fmd/core/time.js';
+import { readJson } from '../../importing/json.js';
 import { padCik, saveCompanies } from '../../market/reference.js';
-
-const LARGEST_JSON = 100 * 2 ** 20;
 
 /** The id of the company that an id, an instrument code or a CIK names. */
 export async function findCompanyId(db, name) {
@@ -18,14 +16,7 @@ export async function findCompanyId(db, name) {
 }
 
 export async function readSecFile(file) {
-  if ((await stat(file)).size > LARGEST_JSON) throw new Error('It is larger than 100 MB.');
-  const text = new TextDecoder().decode(await readFile(file));
-  let document;
-  try {
-    document = JSON.parse(text);
-  } catch (error) {
-    throw new Error('It is not JSON, or it was cut short.', { cause: error });
-  }
+  const document = await readJson(file);
   if (!/^\d{1,10}$/.test(document?.cik)) throw new Error('It has no "cik", as SEC files do.');
   return document;
 }
@@ -38,7 +29,7 @@ export async function companyOfCik(store, cik, name) {
     .where('cik', '=', padCik(cik))
     .executeTakeFirst();
   if (known) return known.id;
-  const printable = typeof name === 'string' && name.replace(/\p{Cc}/gu, '').trim();
+  const printable = typeof name === 'string' && name.replace(/[\s\p{Cc}]+/gu, ' ').trim();
   const [id] = await saveCompanies(store, [{ cik, name: printable || `CIK ${cik}` }]);
   return id;
 }
