@@ -42,6 +42,17 @@ test('each device collects a fire once, and read marks are shared but private', 
   assert.equal((await server.store.db.selectFrom('devices').selectAll().execute()).length, 2);
 });
 
+test("a user's devices are listed by name until they sign out", async (t) => {
+  const { server, user } = await startAlertDesk(t);
+  const [phone, stranger] = [await server.signIn('analyst'), await server.signIn('other')];
+  const names = async () => (await user.get('/devices')).body.devices.map(({ name }) => name);
+  await phone.post('/devices', { platform: 'ios', name: 'iPhone 15' });
+  await stranger.post('/devices', { platform: 'android', name: 'Pixel 8' });
+  assert.deepEqual(await names(), ['iPhone 15']);
+  await phone.post('/auth/sign-out', {});
+  assert.deepEqual(await names(), []);
+});
+
 test('a mail says what fired and when, and links to it', async (t) => {
   const smtp = await startMailServer(t);
   const options = { smtpUrl: smtp.url, publicUrl: 'https://desk.example.com' };

@@ -11,6 +11,13 @@ const posted = (summary, properties) => ({
   },
 });
 
+const toDevice = ({ id, platform, name, registeredAt }) => ({
+  id,
+  platform,
+  name,
+  registeredAt: toInstant(registeredAt),
+});
+
 /** Each device has its own place in its user's fires, so that it shows each of them once. */
 export function deviceRoutes(app, { store, clock }) {
   async function deviceOf(db, { sessionId }) {
@@ -22,19 +29,38 @@ export function deviceRoutes(app, { store, clock }) {
 
   app.post(
     '/devices',
-    posted('Register this session for push', { platform: { enum: ['ios', 'android', 'web'] } }),
+    posted('Register this session for push', {
+      platform: { enum: ['ios', 'android', 'web'] },
+      name: { type: 'string', minLength: 1, maxLength: 200, default: 'Device' },
+    }),
     (request) =>
       store.write(async (trx) => {
-        const { platform } = request.body;
+        const { platform, name } = request.body;
         const id = request.sessionId;
+        const deliveredSeq = await lastFireSeq(trx);
         await trx
           .insertInto('devices')
-          .values({ id, platform, registeredAt: clock.now(), deliveredSeq: await lastFireSeq(trx) })
-          .onConflict((conflict) => conflict.column('id').doUpdateSet({ platform }))
+          .values({ id, platform, name, registeredAt: clock.now(), deliveredSeq })
+          .onConflict((conflict) => conflict.column('id').doUpdateSet({ platform, name }))
           .execute();
-        const { registeredAt } = await deviceOf(trx, request);
-        return { id, platform, registeredAt: toInstant(registeredAt) };
+        return toDevice(await deviceOf(trx, request));
       }),
+  );
+
+  app.get(
+    '/devices',
+    { schema: { summary: 'The devices that get push alerts', tags: ['Alerts'] } },
+    async ({ user }) => {
+      const rows = await store.db
+        .selectFrom('devices')
+        .innerJoin('sessions', 'sessions.id', 'devices.id')
+        .selectAll('devices')
+        .where('sessions.owner', '=', user.id)
+        .where('sessions.expiresAt', '>', clock.now())
+        .orderBy('registeredAt')
+        .execute();
+      return { devices: rows.map(toDevice) };
+    },
   );
 
   app.get(

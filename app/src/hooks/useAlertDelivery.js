@@ -31,7 +31,7 @@ function useCollection() {
     let registered = false;
     async function collect() {
       try {
-        if (!registered) await PushGateway.register({ platform: notifier.platform });
+        if (!registered) await PushGateway.register(notifier.device);
         registered = true;
         await PushGateway.collect();
       } catch {

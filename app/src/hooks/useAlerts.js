@@ -48,6 +48,14 @@ export async function markRead(from, to = from) {
   await refreshAlerts();
 }
 
+/** The names of the user's devices that get push alerts, each once. */
+export const useDeviceNames = () =>
+  useQuery({
+    queryKey: ['alerts', 'devices'],
+    queryFn: ({ signal }) => api.get('/devices', { signal }),
+    select: ({ devices }) => [...new Set(devices.map(({ name }) => name))],
+  }).data;
+
 export const sendTestAlert = () => api.post('/alerts/test', {});
 
 /** Opens what a fire is about, or else History, and marks it read. Offline it stays unread. */

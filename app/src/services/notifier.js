@@ -1,4 +1,5 @@
 import * as BackgroundTask from 'expo-background-task';
+import { modelName } from 'expo-device';
 import * as TaskManager from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
 import notifee, {
@@ -30,7 +31,7 @@ async function toPermission({ authorizationStatus }) {
 
 /** The system's local notifications. */
 export const notifier = {
-  platform: Platform.OS,
+  device: { platform: Platform.OS, name: modelName || 'Phone' },
   closedNote:
     'While the app is closed, it arrives only when the phone allows a background check. Email does not wait.',
   permission: async () => toPermission(await notifee.getNotificationSettings()),

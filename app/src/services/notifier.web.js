@@ -23,7 +23,7 @@ async function activeWorker() {
 
 /** The browser's notifications. A hidden tab keeps its socket, so there is no background check. */
 export const notifier = {
-  platform: 'web',
+  device: { platform: 'web', name: 'Browser' },
   closedNote: 'Arrives while a tab of this app is open, even a hidden one.',
   permission: async () => toPermission(Notification?.permission),
   ask: async () => toPermission(await Notification?.requestPermission()),

@@ -38,6 +38,7 @@ export async function up(db) {
       primary(column).references('sessions.id').onDelete('cascade'),
     )
     .addColumn('platform', 'text', required)
+    .addColumn('name', 'text', required)
     .addColumn('registeredAt', 'bigint', required)
     .addColumn('deliveredSeq', 'bigint', required)
     .execute();

@@ -1,5 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
-import { sendTestAlert } from '../../hooks/useAlerts';
+import { sendTestAlert, useDeviceNames } from '../../hooks/useAlerts';
 import { setSetting, useSettings } from '../../hooks/useSettings';
 import { askPushPermission } from '../../store/pushPermission';
 import { showToast } from '../../store/toasts';
@@ -18,10 +18,11 @@ async function sendTest() {
 
 export function NotificationSettings() {
   const settings = useSettings();
+  const notes = { notifyPush: useDeviceNames()?.join(', ') };
   return (
     <Panel title="Notifications" icon={Bell}>
       {Object.entries(SWITCHES).map(([name, label]) => (
-        <RuledRow key={name} label={label}>
+        <RuledRow key={name} label={label} note={notes[name]}>
           <Toggle
             label={label}
             value={settings[name]}
