@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { answer, renderScreen } from '../../testing/render';
 import { Financials } from './Financials';
+import { layOut } from './StatementTable';
 
 const figure = (value, fields) => ({
   value,
@@ -86,4 +87,10 @@ test('a statement with no figures says what to try', async () => {
   await open();
   fireEvent.press(await screen.findByText('Cash flow'));
   expect(await screen.findByText('No annual figures')).toBeTruthy();
+});
+
+test('a narrow phone shows two whole columns, and in large text one beside wider labels', () => {
+  const table = { lines: [{ key: 'revenue' }], periods: TABLES.annual, scale: { size: 1e6 } };
+  expect(layOut(table, 288, 1)).toMatchObject({ count: 2, window: { width: 176 } });
+  expect(layOut(table, 288, 1.6)).toMatchObject({ count: 1, window: { width: 134 } });
 });

@@ -108,7 +108,8 @@ export function layOut({ lines, periods, scale }, width, textScale) {
   const least = Math.ceil(text) + space.xs + space.sm;
   const room = Math.ceil(width - Math.min(width * LABELS_SHARE, WIDEST_LABELS));
   const count = Math.max(1, Math.min(periods.length, Math.floor(room / least)));
-  const column = Math.max(least, Math.floor(Math.min(room / count, least * MOST_STRETCH)));
+  // A lone column leaves its spare room to the labels, which large text would cut.
+  const column = count === 1 ? least : Math.floor(Math.min(room / count, least * MOST_STRETCH));
   return {
     count,
     row: { height: TOUCH * textScale },
