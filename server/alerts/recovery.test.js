@@ -68,6 +68,18 @@ test('a delayed price that fell due while the server was down still fires', asyn
   assert.match((await fires())[0].payload.body, /106\.00 \(delayed\)/);
 });
 
+test('a price from within a cooldown stays within it, however late its second was saved', async (t) => {
+  const { server, save, tick, play, fires } = await startDesk(t);
+  const rule = await save({});
+  await play('106', '104');
+  await save({ ...rule, threshold: '107' });
+  await server.clock.advance(1);
+  tick('108', '104');
+  await server.clock.jumpTo(server.clock.now() + 20 * MINUTE);
+  await server.restart();
+  assert.equal((await fires()).length, 1);
+});
+
 test('catching up never judges a price twice', async (t) => {
   const { server, save, play, wait, fires } = await startDesk(t);
   await save({});

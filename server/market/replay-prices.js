@@ -2,10 +2,14 @@ import { toPrice } from './book.js';
 import { isAhead } from './quote-state.js';
 import { seqAt, timeOfSeq } from './sequence.js';
 
-/** When a book that runs `delay` behind took the first and the last tick of a batch. */
-function timesOf({ openedAt, newest, seq }, delay) {
-  const at = Math.max(timeOfSeq(seq), newest + delay);
-  return { from: delay > 0 ? at : openedAt, at };
+/** By when a book that runs `delay` behind had taken a batch. */
+const takenBy = ({ newest, seq }, delay) => Math.max(timeOfSeq(seq), newest + delay);
+
+/** The live book took each tick as it entered, which after a stall is long before its batch ended. */
+function timesOf(batch, state, delay) {
+  if (delay === 0) return { from: batch.openedAt, at: timeOfSeq(state.entered) };
+  const at = takenBy(batch, delay);
+  return { from: at, at };
 }
 
 /**
@@ -23,7 +27,7 @@ export function createPriceReplay({ clock, journal, sampler }) {
       .where((eb) => eb('seq', '>=', seqAt(since)).or('newest', '>=', since - delay))
       .execute();
     const batches = [...saved, ...unsaved]
-      .filter((batch) => batch.newest <= shown && timesOf(batch, delay).at >= since)
+      .filter((batch) => batch.newest <= shown && takenBy(batch, delay) >= since)
       .sort((a, b) => a.newest - b.newest || a.seq - b.seq);
 
     // Each server journals the same ticks, and none may be told twice or out of order.
@@ -33,7 +37,7 @@ export function createPriceReplay({ clock, journal, sampler }) {
         const { ric, state, first, low, high } = sample;
         if (first === null || (told.has(ric) && !isAhead(state, told.get(ric)))) continue;
         told.set(ric, state);
-        onPrice(Object.assign(toPrice(sample, low, high), timesOf(batch, delay)));
+        onPrice(Object.assign(toPrice(sample, low, high), timesOf(batch, state, delay)));
       }
     });
   };
