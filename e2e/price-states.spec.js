@@ -86,6 +86,17 @@ test('a row is loading, then unavailable, and Retry brings its price', async ({ 
   await expect(row(page, 'NEW.N')).toContainText('No price');
 });
 
+test('a list says so when its prices wait for their instruments', async ({ page, demo }) => {
+  await page.route('**/instruments?*', (route) => route.fulfill({ status: 500, json: {} }));
+  await openList(page, demo, ['T.N'], [TICK]);
+  await expect(page.getByText('Data temporarily unavailable')).toBeVisible();
+  await expect(row(page, 'T.N')).not.toContainText('10.00');
+
+  await page.unroute('**/instruments?*');
+  await expect(row(page, 'T.N')).toContainText('10.00');
+  await expect(page.getByText('Data temporarily unavailable')).toBeHidden();
+});
+
 test('a suspect tick is held back, and a renamed symbol keeps its row (cases 2, 15)', async ({
   page,
   demo,

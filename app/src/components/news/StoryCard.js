@@ -1,7 +1,8 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsRead } from '../../hooks/useReadMarks';
-import { createStyles, radius, space } from '../../theme';
+import { createStyles, radius, space, useTheme } from '../../theme';
 import { Text, Touchable } from '../primitives';
 import { sourcesOf, storyTime } from './byline';
 import { Move } from './Move';
@@ -33,6 +34,11 @@ function Codes({ story }) {
   );
 }
 
+function Wash() {
+  const { colors } = useTheme();
+  return <LinearGradient colors={[colors.chrome, colors.panel]} style={StyleSheet.absoluteFill} />;
+}
+
 /** The `lead` card is larger, and opens with the story's first paragraph. */
 export const StoryCard = memo(function StoryCard({ story, lead, onOpen }) {
   const styles = useStyles();
@@ -41,6 +47,7 @@ export const StoryCard = memo(function StoryCard({ story, lead, onOpen }) {
 
   return (
     <Touchable onPress={() => onOpen(story.id)} style={[styles.card, lead && styles.lead]}>
+      {lead ? <Wash /> : null}
       <View style={styles.top}>
         <Text variant="pill" tone={read ? 'muted' : 'title'} tabular style={styles.time}>
           {storyTime(story.published)}
@@ -80,7 +87,7 @@ const useStyles = createStyles(({ colors }) => ({
     overflow: 'hidden',
     backgroundColor: colors.panel,
   },
-  lead: { gap: space.sm, paddingBottom: PADDING, backgroundColor: colors.chrome },
+  lead: { gap: space.sm, paddingBottom: PADDING },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   time: { fontWeight: '700' },
   sources: { flex: 1 },

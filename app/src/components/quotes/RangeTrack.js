@@ -49,7 +49,7 @@ const BAR = { height: 4, borderRadius: radius.pill };
 
 const useStyles = createStyles(({ colors }) => ({
   range: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  track: { ...BAR, flex: 1, paddingRight: MARKER, backgroundColor: colors.chrome },
+  track: { ...BAR, flex: 1, paddingRight: MARKER, backgroundColor: colors.track },
   marker: { ...BAR, width: MARKER, backgroundColor: colors.action },
   doubtful: { backgroundColor: colors.outline },
 }));

@@ -2,9 +2,9 @@ import { arrange, MANUAL_ORDER, SORTS } from '@fmd/core/lists/arrange.js';
 import { ricsOf } from '@fmd/core/watchlists.js';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import ListPlus from 'lucide-react-native/icons/list-plus';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useInstruments, useSparklines } from '../../hooks/useInstruments';
+import { useInstruments, useInstrumentsQuery, useSparklines } from '../../hooks/useInstruments';
 import { useListEdits } from '../../hooks/useListEdits';
 import { usePreference } from '../../hooks/usePreference';
 import { usePolledQuotes, useSurvey } from '../../hooks/useQuotes';
@@ -51,11 +51,16 @@ export function Watchlist({ list, chosen, onAdd, onImport, onOpen, onRefresh }) 
   const rics = ricsOf(list);
   const instruments = useInstruments(rics, list.id);
   const sparklines = useSparklines(list.viewMode === 'compact' ? [] : rics);
-  const { isError } = usePolledQuotes(rics, list.id);
+  const poll = usePolledQuotes(rics, list.id);
+  const lookup = useInstrumentsQuery(rics, list.id);
+  // A row shows no price without its instrument.
+  const failed = poll.isError || (lookup.isError && rics.some((ric) => !instruments[ric]));
   const [order, setOrder] = usePreference(`order:${list.id}`, MANUAL_ORDER);
   const [sorting, setSorting] = useState(false);
   const shown = useArranged(rics, instruments, order);
   const edits = useListEdits(list.id);
+  const { refetch } = lookup;
+  const retry = useCallback(() => Promise.all([onRefresh(), refetch()]), [onRefresh, refetch]);
   const unsent = useUnsentMark(list);
   const manual = order.sort === 'manual' && !order.assetClass;
 
@@ -101,7 +106,7 @@ export function Watchlist({ list, chosen, onAdd, onImport, onOpen, onRefresh }) 
           onPress={() => setSorting(true)}
         />
       </View>
-      <ListSummary rics={shown} unsent={unsent} failed={isError} onRetry={onRefresh} />
+      <ListSummary rics={shown} unsent={unsent} failed={failed} onRetry={retry} />
       {shown.length ? (
         <QuoteList
           key={list.viewMode}
