@@ -1,7 +1,7 @@
 import { encodeDelta } from '@fmd/core/stream/wire.js';
 import { toBytes } from './outlet.js';
 
-export const WINDOW_MS = 85;
+export const WINDOW_MS = 90;
 
 /**
  * Sends one quote book's changes to its watchers, conflated to a frame per window. Every watcher

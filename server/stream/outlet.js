@@ -1,20 +1,22 @@
 const BEHIND_BYTES = 64 * 1024;
 const HOPELESS_BYTES = 1024 * 1024;
 const TEXT_FRAME = 0x81;
-const [OPEN, COMMA, CLOSE] = Buffer.from('[,]');
 
-/** A message or a row, encoded once however many clients it goes to. */
-export const toBytes = (value) => Buffer.from(JSON.stringify(value));
+/**
+ * A message or a row in UTF-8, encoded once however many clients it goes to. It is a string with a
+ * character for each byte, since strings join faster than buffers and go to a socket as they are.
+ */
+export function toBytes(value) {
+  const json = JSON.stringify(value);
+  return Buffer.byteLength(json) === json.length ? json : Buffer.from(json).toString('latin1');
+}
 
-/** An unmasked text frame (RFC 6455, 5.2) whose last `length` bytes are still to be filled in. */
-function blankFrame(length) {
-  const lengthBytes = length < 126 ? 0 : length < 0x10000 ? 2 : 8;
-  const frame = Buffer.allocUnsafe(2 + lengthBytes + length);
-  frame[0] = TEXT_FRAME;
-  frame[1] = lengthBytes === 0 ? length : lengthBytes === 2 ? 126 : 127;
-  if (lengthBytes === 2) frame.writeUInt16BE(length, 2);
-  if (lengthBytes === 8) frame.writeBigUInt64BE(BigInt(length), 2);
-  return frame;
+/** The header of an unmasked text frame (RFC 6455, 5.2). */
+function headerFor(length) {
+  const byte = (place) => (length >>> (8 * place)) & 0xff;
+  if (length < 126) return String.fromCharCode(TEXT_FRAME, length);
+  if (length < 0x10000) return String.fromCharCode(TEXT_FRAME, 126, byte(1), byte(0));
+  return String.fromCharCode(TEXT_FRAME, 127, 0, 0, 0, 0, byte(3), byte(2), byte(1), byte(0));
 }
 
 /**
@@ -35,37 +37,19 @@ export class Outlet {
     this.#onCaughtUp = onCaughtUp;
   }
 
-  #write(frame) {
+  send(bytes) {
     if (this.#ws.readyState !== this.#ws.OPEN) return;
     if (this.#socket.writableLength > HOPELESS_BYTES) return this.#ws.terminate();
-    this.#socket.write(frame);
-  }
-
-  send(bytes) {
-    const frame = blankFrame(bytes.length);
-    frame.set(bytes, frame.length - bytes.length);
-    this.#write(frame);
+    this.#socket.write(headerFor(bytes.length) + bytes, 'latin1');
   }
 
   /** Sends the `row` of each channel that has one, as a JSON array. */
   sendRows(channels) {
     if (this.#behind) return;
-    let length = 1;
-    for (const { row } of channels) if (row !== null) length += row.length + 1;
-    if (length === 1) return;
-
-    const frame = blankFrame(length);
-    const start = frame.length - length;
-    let offset = start;
-    for (const { row } of channels) {
-      if (row === null) continue;
-      frame[offset] = COMMA;
-      frame.set(row, offset + 1);
-      offset += row.length + 1;
-    }
-    frame[start] = OPEN;
-    frame[offset] = CLOSE;
-    this.#write(frame);
+    let rows = '';
+    for (const { row } of channels) if (row !== null) rows += rows ? `,${row}` : row;
+    if (!rows) return;
+    this.send(`[${rows}]`);
 
     if (this.#socket.writableLength <= BEHIND_BYTES) return;
     this.#behind = true;
