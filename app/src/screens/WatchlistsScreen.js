@@ -1,4 +1,3 @@
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import List from 'lucide-react-native/icons/list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useState } from 'react';
@@ -22,7 +21,6 @@ export function WatchlistsScreen({ navigation }) {
   const [beside, setBeside] = useState(null);
   const { lists, isLoading, error, refetch } = useWatchlists();
   const [chosenId, choose] = usePreference('watchlist');
-  const [menuOpen, setMenuOpen] = useState(false);
   const [naming, setNaming] = useState(null);
   const list = lists.find(({ id }) => id === chosenId) ?? lists[0];
   const shown = list?.items.find(({ ric }) => ric === beside) ?? list?.items[0];
@@ -61,10 +59,11 @@ export function WatchlistsScreen({ navigation }) {
                 style={styles.pills}
               />
               <IconButton label="Add instruments" icon={Plus} onPress={add} />
-              <IconButton
-                label="List menu"
-                icon={EllipsisVertical}
-                onPress={() => setMenuOpen(true)}
+              <ListMenu
+                list={list}
+                onName={setNaming}
+                onImport={importSymbols}
+                onRefresh={refresh}
               />
             </View>
             <Watchlist
@@ -74,14 +73,6 @@ export function WatchlistsScreen({ navigation }) {
               onAdd={add}
               onImport={importSymbols}
               onOpen={open}
-              onRefresh={refresh}
-            />
-            <ListMenu
-              list={list}
-              visible={menuOpen}
-              onClose={() => setMenuOpen(false)}
-              onName={setNaming}
-              onImport={importSymbols}
               onRefresh={refresh}
             />
           </View>

@@ -7,6 +7,7 @@ import { useWatchlists } from '../../hooks/useWatchlists';
 import { space, useTheme } from '../../theme';
 import { FieldFrame, IconButton, RuledRow, Sheet, Text, Touchable } from '../primitives';
 import { InstrumentPicker } from '../search/InstrumentPicker';
+import { sizeOf } from '../watchlists/ManageLists';
 
 /** Looks like a field, and opens the picker that `children(close)` gives. */
 function Choice({ label, value, detail, placeholder = 'Choose', error, onClear, children }) {
@@ -51,8 +52,6 @@ export const InstrumentChoice = ({ title, onPick, ...field }) => (
     )}
   </Choice>
 );
-
-const sizeOf = ({ items }) => (items.length === 1 ? '1 instrument' : `${items.length} instruments`);
 
 export function WatchlistChoice({ id, onPick, ...field }) {
   const { colors } = useTheme();

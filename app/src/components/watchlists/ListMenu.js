@@ -1,18 +1,20 @@
 import { toCsv } from '@fmd/core/lists/exchange.js';
 import { ricsOf } from '@fmd/core/watchlists.js';
 import { useNavigation } from '@react-navigation/native';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Settings2 from 'lucide-react-native/icons/settings-2';
+import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useInstruments } from '../../hooks/useInstruments';
 import { report } from '../../hooks/useListEdits';
 import { shareText } from '../../services/files';
 import { useTheme } from '../../theme';
-import { RuledRow, Sheet } from '../primitives';
+import { IconButton, RuledRow, Sheet } from '../primitives';
 
 const exportList = (list, instruments) =>
   shareText({
@@ -49,10 +51,16 @@ function Entries({ list, onClose, onName, onImport, onRefresh }) {
   );
 }
 
-export function ListMenu({ visible, ...props }) {
+/** The button and its sheet. It holds its own state, so that opening it redraws no list. */
+export function ListMenu(props) {
+  const [open, setOpen] = useState(false);
+  const close = () => setOpen(false);
   return (
-    <Sheet visible={visible} title={props.list.name} onClose={props.onClose}>
-      <Entries {...props} />
-    </Sheet>
+    <>
+      <IconButton label="List menu" icon={EllipsisVertical} onPress={() => setOpen(true)} />
+      <Sheet visible={open} title={props.list.name} onClose={close}>
+        <Entries {...props} onClose={close} />
+      </Sheet>
+    </>
   );
 }
