@@ -4,12 +4,17 @@ import { describeRule, formatLevel } from '@fmd/core/alerts/wording.js';
 import { afterSplit } from '@fmd/core/quotes/arithmetic.js';
 import { getUser } from '../accounts/users.js';
 import { isPlainlyLike, isUnmistakable } from '../market/share-base.js';
-import { keyOf, markSplit, readState } from './states.js';
+import { markSplit, readState } from './states.js';
 
 const DAYS_MOVE = 0.15;
 
 /** Makes rules follow a symbol change, and rescales their levels after a split. */
 export function followActions({ clock }, { market, sync, record }) {
+  const rewriteRules = (trx, announce, { ric }, change) =>
+    sync.rewrite(trx, announce, { name: ALERT_RULES.name, ric }, (rule, owner) =>
+      rule.ric === ric ? change(rule, owner) : null,
+    );
+
   /** A level is in the shares of the day on which it was set. On a split's own day, either may be. */
   function isInOldShares(rule, setAt, split) {
     const instrument = market.instruments.get(split.ric);
@@ -30,17 +35,11 @@ export function followActions({ clock }, { market, sync, record }) {
 
   async function rescale(trx, announce, split) {
     const instrument = market.instruments.get(split.ric);
-    const levels = (await sync.all(ALERT_RULES.name, trx)).filter(
-      (rule) => rule.ric === split.ric && rule.condition !== 'pct_move',
-    );
-    const old = new Set();
-    for (const rule of levels) {
-      const { levelSetAt = Date.parse(rule.createdAt) } = await readState(trx, rule.owner, rule.id);
-      if (isInOldShares(rule, levelSetAt, split)) old.add(keyOf(rule.owner, rule.id));
-    }
     const rescaled = [];
-    await sync.rewrite(trx, announce, ALERT_RULES.name, (rule, owner) => {
-      if (!old.has(keyOf(owner, rule.id))) return null;
+    await rewriteRules(trx, announce, split, async (rule, owner) => {
+      if (rule.deletedAt || rule.condition === 'pct_move') return null;
+      const { levelSetAt = Date.parse(rule.createdAt) } = await readState(trx, owner, rule.id);
+      if (!isInOldShares(rule, levelSetAt, split)) return null;
       const threshold = afterSplit(rule.threshold, split);
       rescaled.push({ owner, rule, threshold });
       return { threshold };
@@ -65,8 +64,6 @@ export function followActions({ clock }, { market, sync, record }) {
   market.onAction((trx, announce, action) =>
     action.type === 'split'
       ? rescale(trx, announce, action)
-      : sync.rewrite(trx, announce, ALERT_RULES.name, (rule) =>
-          rule.ric === action.ric ? { ric: action.newRic } : null,
-        ),
+      : rewriteRules(trx, announce, action, () => ({ ric: action.newRic })),
   );
 }

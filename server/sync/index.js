@@ -2,7 +2,7 @@ import { toSettings } from '@fmd/core/settings.js';
 import { USER_SETTINGS, WATCHLISTS } from '@fmd/core/sync/kinds.js';
 import { DAY, HOUR } from '@fmd/core/time.js';
 import { followSymbol } from '@fmd/core/watchlists.js';
-import { findRow, liveRows, rowsOfKind, saveVersion, toRecord } from './records.js';
+import { findRow, liveRows, rowsNaming, saveVersion, toRecord } from './records.js';
 import { syncRoutes } from './routes.js';
 import { applyWrite } from './writes.js';
 
@@ -14,14 +14,15 @@ export function createSync(platform, { market }) {
   const kinds = new Map([WATCHLISTS, USER_SETTINGS].map((kind) => [kind.name, kind]));
 
   /**
-   * An edit by the server, inside the caller's transaction. `change(record, owner)` gives the
-   * fields to replace, or null. Deleted records are included, as they may be restored.
+   * An edit by the server, inside the caller's transaction, of the records that may name `ric`.
+   * `change(record, owner)` gives the fields to replace, or null. Deleted records are included, as
+   * they may be restored.
    */
-  async function rewrite(trx, announce, name, change) {
+  async function rewrite(trx, announce, { name, ric }, change) {
     const kind = kinds.get(name);
-    for (const previous of await rowsOfKind(trx, kind).execute()) {
+    for (const previous of await rowsNaming(trx, kind, ric)) {
       const { owner, id, deletedAt } = previous;
-      const changed = change(toRecord(previous), owner);
+      const changed = await change(toRecord(previous), owner);
       if (!changed) continue;
       const fields = { ...JSON.parse(previous.fields), ...changed };
       const edit = { owner, id, previous, fields, deletedAt, now: clock.now(), byServer: true };
@@ -36,7 +37,8 @@ export function createSync(platform, { market }) {
 
   market.onAction(async (trx, announce, action) => {
     if (action.type !== 'symbol_change') return;
-    await rewrite(trx, announce, WATCHLISTS.name, (list) => followSymbol(list, action));
+    const lists = { name: WATCHLISTS.name, ric: action.ric };
+    await rewrite(trx, announce, lists, (list) => followSymbol(list, action));
   });
 
   const pruneReceipts = () =>
@@ -60,12 +62,6 @@ export function createSync(platform, { market }) {
     watchlist: (owner, id) => get(WATCHLISTS.name, owner, id),
     settings: async (owner, db = store.db) =>
       toSettings((await liveRows(db, USER_SETTINGS, owner)).map(toRecord)),
-
-    /** Every user's records of a kind, each with its `owner`. */
-    async all(name, db = store.db) {
-      const rows = await rowsOfKind(db, kinds.get(name)).where('deletedAt', 'is', null).execute();
-      return rows.map((row) => ({ ...toRecord(row), owner: row.owner }));
-    },
 
     async create(name, owner, id, input) {
       const write = { action: 'put', owner, id, version: 0, input };

@@ -15,8 +15,16 @@ export const toRecord = (row) => ({
 
 export const restorableSince = (now) => now - RESTORE_DAYS * DAY;
 
-export const rowsOfKind = (db, kind) =>
-  db.selectFrom('records').selectAll().where('kind', '=', kind.name);
+const rowsOfKind = (db, kind) => db.selectFrom('records').selectAll().where('kind', '=', kind.name);
+
+/**
+ * Every user's rows that may name `ric`, deleted ones too. The database picks them, as reading all
+ * rows would hold up prices. A few others may come along, since LIKE is not exact.
+ */
+export const rowsNaming = (db, kind, ric) =>
+  rowsOfKind(db, kind)
+    .where('fields', 'like', `%${JSON.stringify(ric).replace(/[%\\]/g, '_')}%`)
+    .execute();
 
 const rowsOf = (db, kind, owner) => rowsOfKind(db, kind).where('owner', '=', owner);
 

@@ -102,3 +102,17 @@ test('rows follow a change of symbol, and other devices hear of it', async (t) =
   const { record } = await stream.next('record');
   assert.deepEqual([record.version, ricsOf(record)], [2, ['A', 'NEW.N', 'Z']]);
 });
+
+test('a change of symbol finds its rows whatever the punctuation, and no look-alike', async (t) => {
+  const { server, user } = await signedIn(t);
+  const changing = ['A%B', 'A\\B', 'A"B', 'C_D', 'Eb'];
+  const staying = ['AXB', 'CXD', 'EB'];
+  await addInstruments(server, changing);
+  for (const [place, ric] of [...changing, ...staying].entries()) {
+    await user.put(`/watchlists/${place}`, list({ items: toItems([ric]) }));
+  }
+  const actions = changing.map((ric) => ({ type: 'symbol_change', ric, newRic: `${ric}2` }));
+  await (await server.feed()).post('/ingest/actions', { actions });
+  const { watchlists } = (await user.get('/watchlists')).body;
+  assert.deepEqual(watchlists.flatMap(ricsOf), [...changing.map((ric) => `${ric}2`), ...staying]);
+});
