@@ -8,6 +8,8 @@ const US_GAAP = {
     'RegulatedAndUnregulatedOperatingRevenue',
     'RealEstateRevenueNet',
   ],
+  goodsRevenue: ['SalesRevenueGoodsNet'],
+  servicesRevenue: ['SalesRevenueServicesNet'],
   netInterestIncome: ['InterestIncomeExpenseNet'],
   noninterestIncome: ['NoninterestIncome'],
   costOfRevenue: ['CostOfRevenue', 'CostOfGoodsAndServicesSold', 'CostOfGoodsSold'],
@@ -26,8 +28,16 @@ const US_GAAP = {
   ],
   incomeTax: ['IncomeTaxExpenseBenefit'],
   netIncome: ['NetIncomeLoss', 'NetIncomeLossAvailableToCommonStockholdersBasic', 'ProfitLoss'],
-  basicEps: ['EarningsPerShareBasic', 'EarningsPerShareBasicAndDiluted'],
-  dilutedEps: ['EarningsPerShareDiluted', 'EarningsPerShareBasicAndDiluted'],
+  basicEps: [
+    'EarningsPerShareBasic',
+    'EarningsPerShareBasicAndDiluted',
+    'NetIncomeLossPerOutstandingLimitedPartnershipUnitBasicNetOfTax',
+  ],
+  dilutedEps: [
+    'EarningsPerShareDiluted',
+    'EarningsPerShareBasicAndDiluted',
+    'NetIncomeLossNetOfTaxPerOutstandingLimitedPartnershipUnitDiluted',
+  ],
   dilutedShares: [
     'WeightedAverageNumberOfDilutedSharesOutstanding',
     'WeightedAverageNumberOfShareOutstandingBasicAndDiluted',
@@ -106,7 +116,11 @@ const IFRS = {
   longTermDebt: ['LongtermBorrowings'],
   totalLiabilities: ['Liabilities'],
   equity: ['EquityAttributableToOwnersOfParent', 'Equity'],
-  operatingCashFlow: ['CashFlowsFromUsedInOperatingActivities', 'CashFlowsFromUsedInOperations'],
+  operatingCashFlow: [
+    'CashFlowsFromUsedInOperatingActivities',
+    'CashFlowsFromUsedInOperations',
+    'CashFlowsFromUsedInOperatingActivitiesContinuingOperations',
+  ],
   depreciation: [
     'AdjustmentsForDepreciationAndAmortisationExpense',
     'DepreciationAndAmortisationExpense',

@@ -1,7 +1,9 @@
 import { Decimal } from '@fmd/core/decimal.js';
+import { LINES } from '@fmd/core/financials.js';
 import { addDays } from '@fmd/core/time.js';
 import { conceptsOf } from './concepts.js';
 import { groupBy } from './group.js';
+import { createRecastFinder } from './recasts.js';
 
 export const byFiling = (a, b) =>
   a.filed.localeCompare(b.filed) || a.filing.localeCompare(b.filing);
@@ -20,7 +22,7 @@ function asFigure(versions) {
 }
 
 /** A figure worked out from `terms`, which are figures or facts with a `sign` and a `label` or dates. */
-export function deriveFigure(terms) {
+function deriveFigure(terms) {
   const { concept, form, filed } = terms.reduce((a, b) => (b.filed > a.filed ? b : a));
   const signed = terms.map(({ label, start, end, value, sign }) => ({
     ...(label ? { label } : { start, end }),
@@ -35,6 +37,14 @@ export function deriveFigure(terms) {
     filed,
     terms: signed,
   };
+}
+
+/** A line that no filing states, as the sum of others. `signs` maps their keys to 1 or -1. */
+export function sumOfLines(lines, signs, among = LINES) {
+  const parts = among.filter(({ key }) => key in signs);
+  if (!parts.every(({ key }) => lines[key])) return null;
+  const terms = parts.map(({ key, label }) => ({ ...lines[key], label, sign: signs[key] }));
+  return { ...deriveFigure(terms), concept: terms.map(({ concept }) => concept).join(', ') };
 }
 
 /**
@@ -54,6 +64,7 @@ function onOneBasis(terms) {
 export function createFigureReader(facts, { currency, taxonomy }) {
   const units = { money: currency, perShare: `${currency}/shares`, shares: 'shares' };
   const versions = groupVersions(facts);
+  const isRecast = createRecastFinder(facts, currency);
   const factsByEnd = groupBy(facts, (fact) => fact.start && fact.end);
   const startsOf = (end) => [...new Set(factsByEnd.get(end)?.map((fact) => fact.start))].sort();
   const versionsOf = (concepts, unit, start, end) =>
@@ -78,8 +89,14 @@ export function createFigureReader(facts, { currency, taxonomy }) {
         const whole = versionsOf(choice, currency, yearStart, end);
         const parts = whole && cover(choice, yearStart, addDays(start, -1));
         if (!parts) continue;
+        // A year first filed without a business that was sold needs its parts filed without it too.
+        const outdated = isRecast(whole[0], concepts)
+          ? parts.filter(([first]) => !isRecast(first, concepts))
+          : [];
+        if (outdated.some((part) => part.at(-1).filed < whole[0].filed)) continue;
+        const terms = [whole, ...parts];
         return deriveFigure(
-          onOneBasis([whole, ...parts]).map((term, place) => ({
+          (outdated.length > 0 ? terms : onOneBasis(terms)).map((term, place) => ({
             ...term.at(-1),
             restated: asFigure(term).restated,
             sign: place === 0 ? 1 : -1,

@@ -18,13 +18,14 @@ export function commonest(values) {
   return groups.sort((a, b) => b.length - a.length)[0]?.[0];
 }
 
-/** Newest first. Filings misdate a period by a day or two, and then the commoner dates stand. */
+/** Newest first. Filings misdate a period's start or end, and then the commoner dates stand. */
 function distinctPeriods(spans) {
   const periods = [];
   const byEnd = [...groupBy(spans, (span) => span.end)].sort(([, a], [, b]) => b.length - a.length);
   for (const [end, group] of byEnd) {
-    if (periods.some((period) => Math.abs(daysBetween(period.end, end)) < 7)) continue;
-    periods.push({ start: commonest(group.map((span) => span.start)), end });
+    const start = commonest(group.map((span) => span.start));
+    const isSame = (period) => period.start === start || Math.abs(daysBetween(period.end, end)) < 7;
+    if (!periods.some(isSame)) periods.push({ start, end });
   }
   return periods.sort(newestFirst);
 }
@@ -100,7 +101,8 @@ function quarterLabel(quarter, years, own) {
   const yearsOn = Math.floor(passed / 4);
   const number = `Q${passed - yearsOn * 4 + 1}`;
   // The company counts its quarters otherwise only once it has moved its year end.
-  if (tagged && (nearest.transition || tagged.fp !== number)) return asTagged;
+  const hasMoved = tagged?.fp !== number && tagged?.fy > nearest.fiscalYear;
+  if (hasMoved || (tagged && nearest.transition)) return asTagged;
   return `${number} FY${nearest.fiscalYear + yearsOn + 1}`;
 }
 

@@ -2,16 +2,16 @@ import { Decimal, toPlaces } from '@fmd/core/decimal.js';
 import { LINES } from '@fmd/core/financials.js';
 import { pctChange } from '@fmd/core/quotes/arithmetic.js';
 import { daysBetween } from '@fmd/core/time.js';
-import { BALANCE_SHARES, conceptsOf, CONTRACT_REVENUE, COVER_SHARES } from './concepts.js';
-import { byFiling, createFigureReader, deriveFigure } from './figures.js';
+import { BALANCE_SHARES, conceptsOf, COVER_SHARES } from './concepts.js';
+import { byFiling, createFigureReader, sumOfLines } from './figures.js';
 import { commonest, fiscalQuarters, fiscalYears, yearBefore } from './periods.js';
+import { createRevenueReader } from './revenue.js';
 import { createShareBaseMarker } from './share-bases.js';
 
 // A period counts once it has one of these.
 const PERIOD_LINES = ['revenue', 'netIncome', 'operatingCashFlow'];
 const PERIOD_CONCEPTS = new Set(PERIOD_LINES.flatMap((key) => conceptsOf(key)));
 const BANK_CONCEPTS = new Set(['deposits', 'noninterestIncome'].flatMap((key) => conceptsOf(key)));
-const REVENUE = LINES.find(({ key }) => key === 'revenue');
 const SHARE_COUNT_MAX_AGE_DAYS = 400;
 
 /** The newest filing sets the currency, so convenience translations and old currencies stay out. */
@@ -25,28 +25,12 @@ function reportingBasis(amounts) {
   };
 }
 
-/** A line that no filing states, as the sum of others. `signs` maps their keys to 1 or -1. */
-function sumOfLines(lines, signs) {
-  const parts = LINES.filter(({ key }) => key in signs);
-  if (!parts.every(({ key }) => lines[key])) return null;
-  const terms = parts.map(({ key, label }) => ({ ...lines[key], label, sign: signs[key] }));
-  return { ...deriveFigure(terms), concept: terms.map(({ concept }) => concept).join(', ') };
-}
-
-function readLines(span, figure, { derive, bank }) {
+function readLines(span, { figure, revenue }, { derive, bank }) {
   const lines = {};
   for (const line of LINES) {
     if (bank || !line.banksOnly) lines[line.key] = figure(line, span, { derive });
   }
-  // A bank's revenue from contracts is only its fees.
-  if (
-    lines.netInterestIncome &&
-    (!lines.revenue || CONTRACT_REVENUE.includes(lines.revenue.concept))
-  ) {
-    lines.revenue =
-      figure(REVENUE, span, { derive, except: CONTRACT_REVENUE }) ??
-      sumOfLines(lines, { netInterestIncome: 1, noninterestIncome: 1 });
-  }
+  lines.revenue = revenue(span, lines, { derive });
   lines.freeCashFlow = bank
     ? null
     : sumOfLines(lines, { operatingCashFlow: 1, capitalExpenditure: -1 });
@@ -104,6 +88,7 @@ export function buildStatements(facts) {
   const { currency, foreignFiler } = basis;
   const durations = amounts.filter((fact) => fact.unit === currency);
   const figure = createFigureReader(facts, basis);
+  const revenue = createRevenueReader(facts, figure);
   const markShareBases = createShareBaseMarker(facts);
   const bank = facts.some(({ concept }) => BANK_CONCEPTS.has(concept));
 
@@ -111,7 +96,7 @@ export function buildStatements(facts) {
     const periods = spans
       .map((span) => ({
         ...span,
-        lines: readLines(span, figure, { derive, bank }),
+        lines: readLines(span, { figure, revenue }, { derive, bank }),
       }))
       .filter(({ lines }) => PERIOD_LINES.some((key) => lines[key]));
     markShareBases(periods);

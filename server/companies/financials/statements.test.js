@@ -123,6 +123,69 @@ test("a bank's revenue is more than its fees, and other companies have no bank l
   assert.deepEqual(await column('annual', 'netIncome', 'margin'), ['FY2026 25.00']);
 });
 
+test("a total's concept on a mere part gives way to the whole", async (t) => {
+  const maker = await setUp(t, {
+    Revenues: [fact(Y2025, 60), fact(Y2026, 4)],
+    SalesRevenueNet: [fact(Y2025, 90, { filed: '2026-02-20' }), fact(Y2026, 100)],
+  });
+  assert.deepEqual(await maker.column('annual', 'revenue'), ['FY2026 100', 'FY2025 60']);
+  const bank = await setUp(t, {
+    Revenues: [fact(Y2026, 15)],
+    InterestIncomeExpenseNet: [fact(Y2026, 80)],
+    NoninterestIncome: [fact(Y2026, 20)],
+  });
+  assert.deepEqual(await bank.column('annual', 'revenue'), ['FY2026 100']);
+});
+
+test('with no total, revenue is goods and services, and never half of them', async (t) => {
+  const { column } = await setUp(t, {
+    NetIncomeLoss: [fact(Y2025, 5), fact(Y2026, 6)],
+    SalesRevenueGoodsNet: [fact(Y2025, 60), fact(Y2026, 70)],
+    SalesRevenueServicesNet: [fact(Y2026, 30)],
+  });
+  assert.deepEqual(await column('annual', 'revenue'), ['FY2026 100', 'FY2025 undefined']);
+});
+
+test('after a business is sold in the fourth quarter, its revenue waits for recast nine months', async (t) => {
+  const nineMonths = '2026-01-01/2026-09-30';
+  const { server, column } = await setUp(t, {
+    Revenues: [
+      fact(Y2025, 100, { filed: '2026-02-20' }),
+      fact(nineMonths, 78, quarterly('2026-11-01')),
+      fact(Y2025, 80),
+      fact(Y2026, 84),
+    ],
+    NetIncomeLoss: [fact(nineMonths, 7, quarterly('2026-11-01')), fact(Y2026, 10)],
+  });
+  assert.deepEqual(await column('quarterly', 'revenue'), ['Q4 FY2026 undefined']);
+  assert.deepEqual(await column('quarterly', 'netIncome'), ['Q4 FY2026 3']);
+  await loadFacts(server, {
+    Revenues: [fact(Y2026, 84), fact(nineMonths, 62, quarterly('2027-11-01'))],
+  });
+  assert.deepEqual(await column('quarterly', 'revenue'), ['Q4 FY2026 22']);
+});
+
+test('EPS is read whether its unit is dollars or dollars a share', async (t) => {
+  const { column } = await setUp(t, {
+    NetIncomeLoss: [fact(Y2025, 50), fact(Y2026, 60)],
+    EarningsPerShareDiluted: [fact(Y2025, 0.5, { unit: 'USD' }), fact(Y2026, 0.6)],
+  });
+  assert.deepEqual(await column('annual', 'dilutedEps'), ['FY2026 0.6', 'FY2025 0.5']);
+});
+
+test("a filer's slip in a date or a fiscal tag adds no period and renames none", async (t) => {
+  const { column } = await setUp(t, {
+    Revenues: [
+      fact(Y2026, 100),
+      fact('2027-01-01/2027-12-31', 3),
+      fact('2027-01-01/2027-03-31', 30, quarterly('2027-05-01', { fy: 2026, fp: 'Q3' })),
+    ],
+    NetIncomeLoss: [fact(Y2026, 10), fact('2026-01-01/2026-12-23', 10)],
+  });
+  assert.deepEqual(await column('annual', 'revenue'), ['FY2026 100']);
+  assert.deepEqual(await column('quarterly', 'revenue'), ['Q1 FY2027 30']);
+});
+
 test('a translation into dollars never enters the statements', async (t) => {
   const filing = (unit) => ({ form: '20-F', unit });
   const { table, column } = await setUp(t, {

@@ -2,14 +2,22 @@ import { readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Decimal } from '@fmd/core/decimal.js';
 import { invalid } from '@fmd/core/errors.js';
+import { LINES } from '@fmd/core/financials.js';
 import { isDay } from '@fmd/core/instruments.js';
-import { KNOWN_CONCEPTS } from '../financials/concepts.js';
+import { conceptsOf, KNOWN_CONCEPTS } from '../financials/concepts.js';
 import { buildStatements } from '../financials/statements.js';
 import { saveFacts } from '../financials/store.js';
 import { companyOfCik, readSecFile } from './company.js';
 
 // Proxy statements and 8-Ks repeat figures, sometimes rounded or on another basis.
 const REPORT_FORM = /^(10-[KQ]T?|[24]0-F)(\/A)?$/;
+const PER_SHARE = new Set(
+  LINES.filter(({ kind }) => kind === 'perShare').flatMap(({ key }) => conceptsOf(key)),
+);
+
+/** Older SEC files give earnings per share in `USD`, beside others in `USD/shares`. */
+const unitOf = (concept, unit) =>
+  PER_SHARE.has(concept) && /^[A-Z]{3}$/.test(unit) ? `${unit}/shares` : unit;
 
 function* entriesOf(taxonomies) {
   for (const [taxonomy, concepts] of Object.entries(taxonomies)) {
@@ -27,6 +35,7 @@ function problemWith({ start, end, val, form, filed }) {
   const isDate = (day) => typeof day === 'string' && day > '1900' && day < '2200' && isDay(day);
   if (![start ?? end, end, filed].every(isDate)) return 'A date is not YYYY-MM-DD.';
   if (start > end) return 'It ends before it starts.';
+  if (end > filed) return 'It ends after it was filed.';
   return typeof form === 'string' ? null : 'It names no form.';
 }
 
@@ -53,7 +62,7 @@ async function importFile({ store }, file, report) {
       firstProblem ??= problem;
       report.skip(`a fact of ${concept}`, problem);
     } else if (REPORT_FORM.test(entry.form)) {
-      facts.push(toFact(concept, unit, entry));
+      facts.push(toFact(concept, unitOf(concept, unit), entry));
     }
   }
   if (!buildStatements(facts)) {
