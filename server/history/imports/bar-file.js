@@ -1,5 +1,5 @@
 import { Decimal } from '@fmd/core/decimal.js';
-import { DAY, toUtcDay } from '@fmd/core/time.js';
+import { DAY, HOUR, toUtcDay } from '@fmd/core/time.js';
 import { readStamp, stampText } from '../../importing/dates.js';
 import { createLocalTime } from '../../importing/local-time.js';
 import { isMissing, readNumber } from '../../importing/numbers.js';
@@ -19,17 +19,22 @@ function readSplit(text, decimalMark) {
   return real ? { sharesBefore: before, sharesAfter: after } : null;
 }
 
+/** Whether an instant is a full hour from 21:00 UTC, when FX, futures and Sydney open. */
+export const isEveningOpening = (instant) => instant % DAY >= 21 * HOUR && instant % HOUR === 0;
+
 /** Gives `readBar(row)`: `{ bar }`, for a daily one also `split` and `adjustedClose`, or `{ problem }`. */
 export function createBarReader(survey, { venue, assetClass, tz, now }) {
   const { dateOrder, decimalMark, intraday, localTime, withSeconds, countsTicks } = survey;
   const zeroIsMissing = !MAY_BE_ZERO.includes(assetClass);
   const latest = intraday ? now : toUtcDay(now + DAY);
   const dayZone = tz ? localTime : createLocalTime(venue.timeZone);
+  const opensEvenings = survey.opensOnSunday && !tz && !venue.at(0).certain;
 
   /** Charting sites time a daily bar at its session's opening, which may be the evening before. */
   function tradingDayOf(stamp) {
     if (!stamp.clock || stamp.offset === null) return stamp.day;
     const instant = localTime.instantOf(stamp);
+    if (opensEvenings && isEveningOpening(instant)) return toUtcDay(instant + DAY);
     const { state, day } = venue.at(instant);
     if (!venue.neverCloses && state === 'open') return day;
     return stamp.offset === 0 ? dayZone.dayOf(instant) : stamp.day;

@@ -20,12 +20,12 @@ const HEADINGS = {
     closeclosepriceadjustedforsplits settle settlement last lastprice lastpx trdprc1
     schlusskurs schluss schlieen zuletzt letzter letzterkurs cloture clot coursdecloture dernier
     fermer cierre cerrar ultimo chiusura prezzodichiusura ultimoprezzo fechamento slot slotkoers
-    laatste zamkniecie bidclose price kurs cours precio prezzo koers nav netassetvalue
+    laatste zamkniecie ostatnio bidclose price kurs cours precio prezzo koers nav netassetvalue
     valeurliquidative valorliquidativo c adjclose adjustedclose value`,
   adjustedClose: 'adjclose adjustedclose',
-  volume: `stuecke stucke stuck umsatzinstuck numberofshares nombredetitres sharestraded
-    totaltradedquantity volume pxvolume totalvolume tradevolume acvoluns realvolume vol volumen
-    volumi wolumen v`,
+  volume: `stuecke stucke stuck umsatzinstuck numberofshares nombredetitres sharestraded noofshares
+    totaltradedquantity tottrdqty volume pxvolume totalvolume tradevolume acvoluns realvolume vol
+    volumen volumi wolumen wol v`,
   tickVolume: 'tickvol tickvolume',
   symbol: 'ticker symbol ric instrument security isin',
   split: 'stocksplits splitcoefficient splitfactor splitratio splits split',

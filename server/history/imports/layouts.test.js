@@ -18,6 +18,8 @@ const DAILY = {
   'Investing.com in Spanish': `"Fecha","Último","Apertura","Máximo","Mínimo","Vol.","% var."\n"15.03.2024",${QUOTED}`,
   'Investing.com in Italian': `"Data","Ultimo","Apertura","Massimo","Minimo","Vol.","Var. %"\n"15.03.2024",${QUOTED}`,
   'Investing.com in Dutch': `"Datum","Laatste","Open","Hoog","Laag","Vol.","+/- %"\n"15-03-2024",${QUOTED}`,
+  'Investing.com in Polish': `"Data","Ostatnio","Otwarcie","Max.","Min.","Wol.","Zmiana%"\n"15.03.2024",${QUOTED}`,
+  'the Bombay exchange': `Date,Open Price,High Price,Low Price,Close Price,No.of Shares,No. of Trades\n15-March-2024,${PRICES},5500,70`,
   "German Excel's code page": Buffer.from(
     `sep=;\r\nDatum;Eröffnung;Höchst;Tief;Schluss;Stück\r\n15. Mrz 24;${PRICES_DE};5.500`,
     'latin1',
@@ -128,5 +130,25 @@ for (const [kind, exchange, stamp] of [
     const { load, bars } = await startWithInstrument(t, { exchange });
     await load(`time,close\n${stamp},5`);
     assert.equal((await bars())[0].time, '2024-03-15');
+  });
+}
+
+for (const [kind, stamps, days] of [
+  ['opening in UTC', ['10T21:00Z', '14T21:00Z'], ['11', '15']],
+  [
+    'opening in local time',
+    ['08T00:00+02:00', '10T23:00+02:00', '11T23:00+02:00'],
+    ['08', '11', '12'],
+  ],
+  ['close', ['07T21:00Z', '08T21:00Z'], ['07', '08']],
+  ['last second', ['09T23:59:59Z', '10T23:59:59Z'], ['09', '10']],
+]) {
+  test(`with no calendar, daily bars timed at their ${kind} land on their own day`, async (t) => {
+    const { load, bars } = await startWithInstrument(t, { exchange: 'XXXX' });
+    await load(['time,close', ...stamps.map((stamp) => `2024-03-${stamp},5`)].join('\n'));
+    assert.deepEqual(
+      (await bars()).map(({ time }) => time.slice(8)),
+      days,
+    );
   });
 }

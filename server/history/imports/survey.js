@@ -6,6 +6,7 @@ import { createLocalTime } from '../../importing/local-time.js';
 import { readNumber } from '../../importing/numbers.js';
 import { headingKey, isRagged } from '../../importing/table.js';
 import { FIGURES, PRICES } from '../bars.js';
+import { isEveningOpening } from './bar-file.js';
 import { readBarRows } from './columns.js';
 
 // Over these first rows every cell counts as evidence, such as a change of "0,26%".
@@ -46,9 +47,15 @@ function checkRanges(rows, decimalMark) {
   }
 }
 
+/** No market closes on a Sunday evening, so a file with that time gives each bar's opening. */
+function isSundayOpening({ day, clock, offset }) {
+  const instant = Date.parse(day) + clock - offset;
+  return offset !== null && isEveningOpening(instant) && new Date(instant).getUTCDay() === 0;
+}
+
 /** How each row's time stands to the one before, counted over the file. */
 function createSteps() {
-  const steps = { all: 0, withinDay: 0, rising: 0, repeated: 0 };
+  const steps = { all: 0, withinDay: 0, rising: 0, repeated: 0, opensOnSunday: false };
   let previous;
   return Object.assign(steps, {
     see(stamp) {
@@ -56,6 +63,8 @@ function createSteps() {
       if (previous?.day === stamp.day) {
         steps[previous.clock === stamp.clock ? 'repeated' : 'withinDay'] += 1;
         steps.rising += Math.sign(stamp.clock - previous.clock);
+      } else {
+        steps.opensOnSunday ||= isSundayOpening(stamp);
       }
       previous = stamp;
     },
@@ -131,6 +140,7 @@ export async function surveyBars(file, options, report) {
     // MetaTrader has a traded volume for shares and futures, and only a count of ticks for FX.
     countsTicks: !found.volume && 'tickVolume' in first.values,
     intraday,
+    opensOnSunday: steps.opensOnSunday,
     withSeconds: found.withSeconds,
     localTime: createLocalTime(zone ?? 'UTC', { newestFirst: steps.rising < 0 }),
   };
