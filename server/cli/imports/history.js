@@ -34,6 +34,13 @@ export function register(parent) {
     .option('--asset-class <class>', 'its asset class')
     .option('--currency <code>', 'its currency')
     .option('--exchange <mic>', 'its venue');
-  withConventions(importCommand(parent, 'fx', 'ECB euro reference rates', series('ECB_RATES')));
-  withConventions(importCommand(parent, 'rates', 'US Treasury yields', series('TREASURY_RATES')));
+  for (const [kind, description, source] of [
+    ['fx', 'ECB euro reference rates', 'ECB_RATES'],
+    ['rates', 'US Treasury par yields', 'TREASURY_RATES'],
+  ]) {
+    withConventions(importCommand(parent, kind, description, series(source))).option(
+      '--overwrite',
+      'store the file although most of its figures differ from the stored ones',
+    );
+  }
 }

@@ -12,15 +12,12 @@ import { ECB_RATES, importSeries, TREASURY_RATES } from './series.js';
 async function setUp(t, options) {
   const world = await startWithInstrument(t, options);
   const folder = temporaryFolder();
-  async function loadSeries(source, content, name = 'rates.csv') {
+  async function loadSeries(source, content, name = 'rates.csv', flags = {}) {
     writeFileSync(join(folder, name), content);
-    const counts = await importSeries(
-      source,
-      world.server,
-      join(folder, name),
-      {},
-      { skip() {}, progress() {} },
-    );
+    const counts = await importSeries(source, world.server, join(folder, name), flags, {
+      skip() {},
+      progress() {},
+    });
     await world.server.bus.settle();
     return counts;
   }
@@ -50,6 +47,28 @@ test('tenors are read from the header, and an empty cell is no yield', async (t)
 test("a bar file's Low is no currency", async (t) => {
   const { loadSeries } = await setUp(t);
   await assert.rejects(loadSeries(ECB_RATES, 'Date,Low,Close\n2026-04-13,1,2'), /currency codes/);
+});
+
+test('rates per dollar are not stored as rates per euro', async (t) => {
+  const { loadSeries, closes } = await setUp(t, { ric: 'EUR/GBP', assetClass: 'fx' });
+  await assert.rejects(
+    loadSeries(ECB_RATES, 'Date,EUR,GBP\n2026-04-13,0.86,0.74'),
+    /not rates per euro.*line 2/,
+  );
+  await loadSeries(ECB_RATES, 'Date,EUR,GBP\n2026-04-10,1.00,0.87');
+  assert.deepEqual(await closes(), ['0.87']);
+});
+
+test('real yields do not replace par yields unasked, but a correction does', async (t) => {
+  const { loadSeries, closes } = await setUp(t, { ric: 'US10Y', assetClass: 'rate' });
+  const load = (yields, flags) =>
+    loadSeries(TREASURY_RATES, `Date,5 Yr,10 Yr,30 Yr\n02/18/2025,${yields}`, 'rates.csv', flags);
+  await load('4.30,5.40,4.70');
+  await load('4.30,4.50,4.70');
+  await assert.rejects(load('1.70,2.10,2.40'), /differ from the stored.*--overwrite/);
+  assert.deepEqual(await closes(), ['4.50']);
+  await load('1.70,2.10,2.40', { overwrite: true });
+  assert.deepEqual(await closes(), ['2.10']);
 });
 
 test('a workbook or a broken zip is refused with its cause', async (t) => {
