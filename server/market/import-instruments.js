@@ -6,6 +6,7 @@ import { readDay } from '../importing/dates.js';
 import { readJson } from '../importing/json.js';
 import { isMissing } from '../importing/numbers.js';
 import { checkCells, checkLetters, readTable } from '../importing/table.js';
+import { loadCalendars } from './calendars.js';
 import { saveCompanies, saveInstruments } from './reference.js';
 
 const SEC_VENUES = new Map(
@@ -101,7 +102,19 @@ async function* tableRows(file, options) {
   }
 }
 
-export async function importInstruments({ store }, file, report, options = {}) {
+/** `NYSE` in place of `XNYS` would show a closed market as open, and roll its close at midnight. */
+function noteUnknownVenues(listings, dataDir, report) {
+  const { venue } = loadCalendars(dataDir);
+  const named = new Set(listings.map(({ instrument }) => instrument.exchange));
+  const unknown = [...named].filter((exchange) => exchange && !venue(exchange).at(0).certain);
+  if (unknown.length === 0) return;
+  report.progress(
+    `no calendar for ${unknown.join(', ')}. Such a venue counts as always open. ` +
+      'Give a MIC such as XNYS, or add it to calendars.json in the data folder.',
+  );
+}
+
+export async function importInstruments({ store, config }, file, report, options = {}) {
   const listings = [];
   let read = 0;
   const rows = /\.json$/i.test(file) ? secRows(file) : tableRows(file, options);
@@ -126,5 +139,6 @@ export async function importInstruments({ store }, file, report, options = {}) {
     store,
     listings.map(({ instrument }) => instrument),
   );
+  noteUnknownVenues(listings, config.dataDir, report);
   return { read, stored: listings.length, skipped: read - listings.length };
 }

@@ -20,9 +20,12 @@ function fileOf(name, text) {
   return file;
 }
 
-async function load(server, file) {
+async function load(server, file, progress = () => {}) {
   const skips = [];
-  const counts = await importInstruments(server, file, { skip: (place) => skips.push(place) });
+  const counts = await importInstruments(server, file, {
+    skip: (place) => skips.push(place),
+    progress,
+  });
   await server.bus.settle();
   return { ...counts, skips };
 }
@@ -218,4 +221,30 @@ test('a replay sends only the prices of one instrument, in their order', async (
   await assert.rejects(replay('time,last\n2027-01-05 10:01,5\n2027-01-05 10:00,9'), /newest first/);
   await replay('Date,Time,Last\n2027.01.05,10:00,5.25\n2027.01.05,10:01,5,75');
   assert.equal(server.market.live.quote('A').last, '5.25');
+});
+
+test("a replay reads terminals' tick exports, and sums the sizes of trades", async (t) => {
+  const server = await startServer(t, { clock: null });
+  const options = { speed: Infinity, url: await server.listen(), key: (await server.feed()).key };
+  async function replay(ric, assetClass, text) {
+    await addInstruments(server, { ric, assetClass, exchange: 'CRYPTO' });
+    await replayTicks(fileOf('ticks.csv', text), { ...options, ric });
+    return server.market.live.quote(ric);
+  }
+  const at = '2027-01-05 10:00:00';
+  const dukascopy = await replay('A', 'fx', `Gmt time,Ask,Bid,AskVolume\n${at},1.2,1.1,5`);
+  const metaTrader = await replay('B', 'fx', `time,bid,ask,last\n${at},1.1,1.2,0.0`);
+  assert.deepEqual([dukascopy.last, metaTrader.last], ['1.15', '1.15']);
+
+  const trades = (...volumes) =>
+    ['time,price,volume', ...volumes.map((volume) => `${at},5,${volume}`)].join('\n');
+  assert.equal((await replay('C', 'equity', trades(300, 100, 200, 50))).volume, '650');
+  assert.equal((await replay('D', 'equity', trades(300, 400, 600, 650))).volume, '650');
+});
+
+test('an instrument list says which of its exchanges have no calendar', async (t) => {
+  const list = 'ric,name,assetClass,currency,exchange\nA,A,equity,USD,NYSE\nB,B,equity,USD,XNYS';
+  const notes = [];
+  await load(await startServer(t), fileOf('a.csv', list), (note) => notes.push(note));
+  assert.match(notes.join(), /^no calendar for NYSE\. /);
 });

@@ -96,9 +96,10 @@ test('a malformed list of instruments is read or refused with a reason', async (
   );
   const settled = fc.asyncProperty(files, async ([name, content]) => {
     writeFileSync(join(folder, name), content);
-    const result = await importInstruments(server, join(folder, name), { skip() {} }).catch(
-      (error) => assert.ok(error instanceof Refusal, error.stack),
-    );
+    const result = await importInstruments(server, join(folder, name), {
+      skip() {},
+      progress() {},
+    }).catch((error) => assert.ok(error instanceof Refusal, error.stack));
     if (result) assert.equal(result.read, result.stored + result.skipped);
   });
   await fc.assert(settled, { ...RUNS, numRuns: 200 });

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { Decimal, isDecimal } from '@fmd/core/decimal.js';
 import { invalid } from '@fmd/core/errors.js';
 import { SECOND, toInstant } from '@fmd/core/time.js';
 import { createConventions } from '../importing/conventions.js';
@@ -10,16 +11,16 @@ import { UNKNOWN_RIC } from './ticks.js';
 const BATCH = 500;
 const HEARTBEAT = 10 * SECOND;
 const FIGURES = {
-  last: ['last', 'price'],
-  bid: ['bid'],
-  ask: ['ask', 'offer'],
+  last: ['last', 'last price', 'price'],
+  bid: ['bid', 'bid price'],
+  ask: ['ask', 'ask price', 'offer'],
   volume: ['volume'],
   yield: ['yield'],
 };
 const PRICES = ['last', 'bid', 'ask', 'yield'];
 const TABLE = {
   columns: {
-    date: ['timestamp', 'asOf', 'datetime', 'date', 'time'],
+    date: ['timestamp', 'asOf', 'datetime', 'date', 'gmt time', 'local time', 'time'],
     time: ['time'],
     symbol: ['ric', 'symbol', 'ticker'],
     ...FIGURES,
@@ -34,11 +35,12 @@ function timeOf({ values }) {
   return stamp && Date.parse(stamp.day) + (stamp.clock ?? 0) - (stamp.offset ?? 0);
 }
 
-/** Reads the whole file before any price goes out, and gives its decimal mark. */
+/** Reads the whole file before any price goes out, and settles how to read its figures. */
 async function survey(file, decimal) {
   const conventions = createConventions();
   const symbols = new Set();
   let [commas, priced, rising] = [false, false, 0];
+  const volumes = { last: 0, rises: 0, falls: 0 };
   let previous;
   for await (const row of readTable(file, TABLE)) {
     const { values } = row;
@@ -47,6 +49,11 @@ async function survey(file, decimal) {
     if (time === null) continue;
     rising += Math.sign(time - (previous ?? time));
     previous = time;
+    const volume = Number(readNumber(values.volume) ?? readNumber(values.volume, ','));
+    if (volume && volume !== volumes.last) {
+      volumes[volume > volumes.last ? 'rises' : 'falls'] += 1;
+      volumes.last = volume;
+    }
     if (values.symbol && symbols.add(values.symbol.toUpperCase()).size > 1) {
       throw invalid(`The file mixes ${[...symbols].join(' and ')}. Replay one instrument a file.`);
     }
@@ -58,7 +65,30 @@ async function survey(file, decimal) {
   if (!priced) throw invalid('There are no prices under last, bid, ask or yield.');
   if (rising < 0) throw invalid('The ticks run newest first. Sort them oldest first.');
   // `86.655` is a price with a point, but `86,655` needs other cells or `decimal` to explain it.
-  return conventions.settle({ decimal: decimal ?? (commas ? undefined : 'point') }).decimalMark;
+  const { decimalMark } = conventions.settle({
+    decimal: decimal ?? (commas ? undefined : 'point'),
+  });
+  // A day's total falls only at a new day.
+  return { decimalMark, hasTradeSizes: volumes.falls > Math.max(1, volumes.rises / 4) };
+}
+
+/** Gives `figuresOf(values)`, a row's fields as a tick has them. Call it in the file's order. */
+function createFigureReader({ decimalMark, hasTradeSizes }) {
+  let traded = new Decimal(0);
+  return function figuresOf(values) {
+    const figures = Object.fromEntries(
+      Object.keys(FIGURES)
+        .filter((field) => !isMissing(values[field]))
+        .map((field) => [field, readNumber(values[field], decimalMark) ?? values[field]]),
+    );
+    // MetaTrader writes 0 for the last price of a pair, which has no trades.
+    if (Number(figures.last) === 0 && figures.bid > 0) delete figures.last;
+    if (hasTradeSizes && isDecimal(figures.volume)) {
+      traded = traded.plus(figures.volume);
+      figures.volume = traded.toFixed();
+    }
+    return figures;
+  };
 }
 
 async function postTicks({ url, key }, ticks) {
@@ -78,7 +108,7 @@ async function postTicks({ url, key }, ticks) {
 /** Sends a file's ticks at `speed` times their own pace, with heartbeats through quiet spells. */
 export async function replayTicks(file, options) {
   const { ric, speed, skip } = options;
-  const decimalMark = await survey(file, options.decimal);
+  const figuresOf = createFigureReader(await survey(file, options.decimal));
   const total = { accepted: 0, skipped: 0 };
   const batch = [];
   let origin;
@@ -116,10 +146,7 @@ export async function replayTicks(file, options) {
       await send();
       await sleep(Math.max(0, Math.min(due - Date.now(), HEARTBEAT)));
     }
-    const figures = Object.keys(FIGURES)
-      .filter((field) => !isMissing(values[field]))
-      .map((field) => [field, readNumber(values[field], decimalMark) ?? values[field]]);
-    batch.push({ line, figures: Object.fromEntries(figures) });
+    batch.push({ line, figures: figuresOf(values) });
     if (batch.length === BATCH) await send();
   }
   await send();
