@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { invalid, validate } from '@fmd/core/errors.js';
 import { storySchema } from '@fmd/core/news.js';
+import { readDay } from '../importing/dates.js';
 import { toLine, toParagraphs } from './text.js';
 
 const LAST_INSTANT = Date.UTC(9999, 0);
@@ -16,11 +17,22 @@ const NAMED_ZONES = {
 export const hash = (...parts) =>
   createHash('sha256').update(JSON.stringify(parts)).digest('base64url').slice(0, 22);
 
-/** ISO 8601 or RFC 822. A time with no zone is UTC, never the server's own. */
+/** Feeds also write the day in their own language, as in `Seg, 24 Set 2018`. */
+function withPlainDay(text) {
+  const [, written, time] = /^([^:]+?)[\s,-]+(\d\d?:\d\d.*)$/.exec(text) ?? [];
+  const day = readDay(written) ?? readDay(written?.replace(/^[\p{L}-]+\.?,? /u, ''));
+  return day ? `${day} ${time}` : text;
+}
+
+/** ISO 8601, RFC 822 or a day in words. A time with no zone is UTC, never the server's own. */
 export function readTime(value) {
-  if (typeof value !== 'string' || value.length > 60 || !DATE.test(value.trim())) return null;
+  if (typeof value !== 'string' || value.length > 60) return null;
+  return parseTime(value.trim()) ?? parseTime(withPlainDay(value.trim()));
+}
+
+function parseTime(value) {
+  if (!DATE.test(value)) return null;
   const text = value
-    .trim()
     .replace(/ \(.*\)$/, '')
     .replace(/(?<=:\d\d ?)[+-]\d\d$/, '$&:00')
     .replace(/[A-Z]+$/, (zone) => NAMED_ZONES[zone] ?? zone);
