@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import test from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { toInstant } from '@fmd/core/time.js';
 import fc from 'fast-check';
 import { WebSocket } from 'ws';
@@ -247,4 +248,17 @@ test('an instrument list says which of its exchanges have no calendar', async (t
   const notes = [];
   await load(await startServer(t), fileOf('a.csv', list), (note) => notes.push(note));
   assert.match(notes.join(), /^no calendar for NYSE\. /);
+});
+
+test('a replay waits for a server that is still starting', async (t) => {
+  const server = await startServer(t, { clock: null, durable: true });
+  await addInstruments(server, { ric: 'A' });
+  const [url, { key }] = [await server.listen(), await server.feed()];
+  await server.restart();
+  const file = fileOf('ticks.csv', 'time,last\n2027-01-05 10:00,5');
+  const [{ accepted }] = await Promise.all([
+    replayTicks(file, { ric: 'A', speed: Infinity, url, key }),
+    sleep(300).then(() => server.app.listen({ host: '127.0.0.1', port: new URL(url).port })),
+  ]);
+  assert.equal(accepted, 1);
 });

@@ -10,6 +10,7 @@ import { UNKNOWN_RIC } from './ticks.js';
 
 const BATCH = 500;
 const HEARTBEAT = 10 * SECOND;
+const LONGEST_START = 5 * SECOND;
 const FIGURES = {
   last: ['last', 'last price', 'price'],
   bid: ['bid', 'bid price'],
@@ -91,8 +92,18 @@ function createFigureReader({ decimalMark, hasTradeSizes }) {
   };
 }
 
+const rootOf = (url) => url.replace(/(\/app)?\/?$/, '');
+
+/** After `fmd serve &` the server may still be starting. If it stays silent, the first send says so. */
+async function awaitServer(url) {
+  const signal = AbortSignal.timeout(LONGEST_START);
+  const answers = () =>
+    fetch(`${rootOf(url)}/health`, { method: 'HEAD', signal }).catch(() => null);
+  while (!signal.aborted && !(await answers())) await sleep(SECOND / 5);
+}
+
 async function postTicks({ url, key }, ticks) {
-  const response = await fetch(`${url.replace(/(\/app)?\/?$/, '')}/ingest/ticks`, {
+  const response = await fetch(`${rootOf(url)}/ingest/ticks`, {
     method: 'POST',
     headers: { authorization: `Bearer ${key}`, 'content-type': 'application/json' },
     body: JSON.stringify({ ticks }),
@@ -109,6 +120,7 @@ async function postTicks({ url, key }, ticks) {
 export async function replayTicks(file, options) {
   const { ric, speed, skip } = options;
   const figuresOf = createFigureReader(await survey(file, options.decimal));
+  await awaitServer(options.url);
   const total = { accepted: 0, skipped: 0 };
   const batch = [];
   let origin;
