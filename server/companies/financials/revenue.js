@@ -43,7 +43,8 @@ export function createRevenueReader(facts, figure) {
   }
 
   return function revenue(span, lines, options) {
-    const found = (lines.netInterestIncome ? ofBank : ofOther)(span, lines, options);
+    if (lines.netInterestIncome) return ofBank(span, lines, options);
+    const found = ofOther(span, lines, options);
     // A year that is less than its first nine months is on another basis than they are.
     return found?.derived && found.value < 0 ? null : found;
   };
