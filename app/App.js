@@ -7,6 +7,7 @@ import { queryClient } from './src/api/queryClient';
 import { Notices } from './src/components/notices/Notices';
 import { CrashGuard } from './src/guards/CrashGuard';
 import { SessionGate } from './src/guards/SessionGate';
+import { expectRelaunch } from './src/services/incomingLinks';
 import { restoreSession } from './src/store/session';
 import { useTheme } from './src/theme';
 
@@ -14,6 +15,7 @@ export function App() {
   const { dark, colors } = useTheme();
   useEffect(() => {
     restoreSession();
+    return expectRelaunch;
   }, []);
 
   return (

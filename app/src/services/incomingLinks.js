@@ -3,6 +3,8 @@ import { SIGN_ON_RETURN } from './server';
 
 export const LINK_ROOT = undefined;
 
+const UNREAD = Symbol('unread');
+
 let waiting = Linking.getInitialURL();
 let follow = null;
 
@@ -16,11 +18,16 @@ export function forgetLink() {
   waiting = null;
 }
 
+/** Android can close the app's window and keep its code. The next window's link sends no event. */
+export function expectRelaunch() {
+  waiting = UNREAD;
+}
+
 /** The navigator exists only after sign-in. A link that comes earlier waits, and opens once. */
 export const linkSource = {
   prefixes: ['fmd://'],
   getInitialURL() {
-    const url = waiting;
+    const url = waiting === UNREAD ? Linking.getInitialURL() : waiting;
     forgetLink();
     return url;
   },
