@@ -1,14 +1,20 @@
 import { ALERT_RULES } from '@fmd/core/alerts/rules.js';
 import { SECOND } from '@fmd/core/time.js';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { navigationRef } from '../layout/Navigator';
 import { notifier } from '../services/notifier';
 import { PushGateway } from '../services/push';
-import { readPushPermission } from '../store/pushPermission';
+import { askPushPermission, readPushPermission, usePushPermission } from '../store/pushPermission';
 import { showToast } from '../store/toasts';
 import { useUnread } from '../store/unread';
 import { stream } from '../ws/stream';
-import { openFire, refreshAlerts, refreshAlertStatus, useAlertStatus } from './useAlerts';
+import {
+  openFire,
+  refreshAlerts,
+  refreshAlertStatus,
+  useAlertStatus,
+  usePushWanted,
+} from './useAlerts';
 import { useForeground } from './useForeground';
 
 const open = (fire) => openFire(navigationRef.navigate, fire);
@@ -60,14 +66,29 @@ function useCollection() {
   }, []);
 }
 
-/** Shows fires as they happen, opens tapped ones, and keeps the bell's count. */
-export function useAlertDelivery() {
+/** A new phone's rules were saved elsewhere, so no save here has asked for permission. */
+function usePermission() {
   const foreground = useForeground();
-  const unread = useAlertStatus().data?.unread ?? 0;
-  useCollection();
-  useTaps();
-  useEffect(() => useUnread.setState({ Alerts: unread }), [unread]);
+  const unasked = usePushPermission(({ permission }) => permission === 'undetermined');
+  const due = usePushWanted() && unasked && foreground && notifier.asksWithoutTap;
+  const asked = useRef(false);
+
   useEffect(() => {
     if (foreground) readPushPermission().catch(() => {});
   }, [foreground]);
+
+  useEffect(() => {
+    if (!due || asked.current) return;
+    asked.current = true;
+    askPushPermission().catch(() => {});
+  }, [due]);
+}
+
+/** Shows fires as they happen, opens tapped ones, and keeps the bell's count. */
+export function useAlertDelivery() {
+  const unread = useAlertStatus().data?.unread ?? 0;
+  useCollection();
+  useTaps();
+  usePermission();
+  useEffect(() => useUnread.setState({ Alerts: unread }), [unread]);
 }

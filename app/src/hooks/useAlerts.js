@@ -5,11 +5,19 @@ import { api } from '../api/client';
 import { queryClient } from '../api/queryClient';
 import { askPushPermission } from '../store/pushPermission';
 import { recordActions, useRecords } from './useRecords';
+import { useSettings } from './useSettings';
 
 const TYPING_PAUSE = 300;
 
 export const useRules = () => useRecords(ALERT_RULES);
 export const ruleActions = recordActions(ALERT_RULES);
+
+/** Whether any rule would send a push alert. */
+export function usePushWanted() {
+  const { notifyPush } = useSettings();
+  const { records } = useRules();
+  return notifyPush && records.some((rule) => rule.enabled && rule.channels.includes('push'));
+}
 
 /** Creates a rule, or with an `id` changes one. The first push rule asks for permission. */
 export function saveRule(id, fields) {

@@ -36,6 +36,7 @@ export const notifier = {
     'While the app is closed, it arrives only when the phone allows a background check. Email does not wait.',
   permission: async () => toPermission(await notifee.getNotificationSettings()),
   ask: async () => toPermission(await notifee.requestPermission()),
+  asksWithoutTap: true,
   openSettings: () => Linking.openSettings(),
 
   async show({ id, title, body, at, target }) {

@@ -27,6 +27,7 @@ export const notifier = {
   closedNote: 'Arrives while a tab of this app is open, even a hidden one.',
   permission: async () => toPermission(Notification?.permission),
   ask: async () => toPermission(await Notification?.requestPermission()),
+  asksWithoutTap: false,
   openSettings: null,
 
   async show({ id, title, body, at, target }) {

@@ -8,9 +8,12 @@ export async function readPushPermission() {
   usePushPermission.setState({ permission: await notifier.permission() });
 }
 
-/** The system shows its question only while it has no answer. */
+let question = null;
+
+/** The system shows its question only while it has no answer. Android takes one at a time. */
 export async function askPushPermission() {
-  const permission = await notifier.ask();
+  question ??= notifier.ask().finally(() => (question = null));
+  const permission = await question;
   usePushPermission.setState({ permission });
   return permission;
 }
