@@ -67,10 +67,19 @@ function loseAccess() {
   if (status === 'active') adopt({ ...user, subscriptionStatus: 'suspended' });
 }
 
+let lastPushed = null;
+
+function adoptPushed({ user }) {
+  lastPushed = user;
+  return adopt(user);
+}
+
+/** A change that the stream brings meanwhile is newer than the reply, and stands. */
 export async function checkAccount() {
+  const pushed = lastPushed;
   const user = await api.get('/me');
   await leaving;
-  if (useSession.getState().user?.id === user.id) await adopt(user);
+  if (pushed === lastPushed && useSession.getState().user?.id === user.id) await adopt(user);
 }
 
 /** Only the server can remove a browser's cookie, so a sign-out made offline stays owed to it. */
@@ -116,4 +125,6 @@ tokenEvents.onRefused = () => end('expired');
 tokenEvents.onRenewed = (token) => stream.send({ type: 'auth', token });
 clientEvents.onNoAccess = loseAccess;
 stream.on('no_access', loseAccess);
-stream.on('user', ({ user }) => adopt(user));
+stream.on('user', adoptPushed);
+// A change is pushed only to open sockets, and a phone in a pocket has none.
+stream.on('ready', () => checkAccount().catch(() => {}));
