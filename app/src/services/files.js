@@ -2,8 +2,11 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+// The library leaves these unescaped in a file's address, and Android refuses such an address.
+const UNADDRESSABLE = /[[\]^|]/g;
+
 export async function shareText({ name, mimeType, text }) {
-  const file = new File(Paths.cache, name);
+  const file = new File(Paths.cache, name.replace(UNADDRESSABLE, '-'));
   file.create({ overwrite: true });
   file.write(text);
   await shareAsync(file.uri, { mimeType });
