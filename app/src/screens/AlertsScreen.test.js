@@ -1,5 +1,8 @@
+import { COOLDOWN } from '@fmd/core/alerts/conditions.js';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { format } from 'date-fns/format';
 import notifee from 'react-native-notify-kit';
+import { RuleForm } from '../components/alerts/RuleForm';
 import { refreshAlerts } from '../hooks/useAlerts';
 import { usePushPermission } from '../store/pushPermission';
 import { forgetQuotes, receiveQuotes } from '../store/quotes';
@@ -57,6 +60,26 @@ test('rules say where they stand, history says how each was delivered, and denia
   expect(screen.getByText(/Notifications are off/)).toBeTruthy();
   fireEvent.press(await screen.findByText('History · 1 new'));
   expect(await screen.findByText('Push not shown · Email retrying')).toBeTruthy();
+});
+
+test('a rule does not promise a push that More has switched off', async () => {
+  const settings = [{ id: 'notifyPush', value: false, version: 1 }];
+  await open(AlertsScreen, undefined, { 'GET /sync': { records: { rules: [RULE], settings } } });
+  expect(await screen.findByText('Push switched off in More')).toBeTruthy();
+  expect(screen.getByText('History only')).toBeTruthy();
+  expect(screen.queryByText('Push')).toBeNull();
+});
+
+test('the editor says that a rule which has just fired must wait to fire again', async () => {
+  const firedAt = new Date();
+  const asOf = firedAt.toISOString();
+  const Editor = () => <RuleForm initial={RULE} saveLabel="Save alert" />;
+  await open(Editor, undefined, {
+    'GET /alerts/status': { states: { r1: { version: 1, lastFiredAt: asOf } } },
+    'GET /quotes': { quotes: [{ ric: 'AAA', last: '106', asOf, seq: 1 }], errors: [] },
+  });
+  const until = format(firedAt.getTime() + COOLDOWN, 'HH:mm');
+  expect(await screen.findByText(new RegExp(`it fires after ${until}`))).toBeTruthy();
 });
 
 test('check 7: "above 0" shows an error and saves nothing', async () => {

@@ -9,16 +9,11 @@ import { ruleActions, useCompanyName } from '../../hooks/useAlerts';
 import { showToast } from '../../store/toasts';
 import { createStyles, radius, space, TOUCH, useTheme } from '../../theme';
 import { Text, Touchable } from '../primitives';
+import { RuleDelivery } from './RuleDelivery';
 import { RuleStanding } from './RuleStanding';
 import { Toggle } from './Toggle';
 
 const ICONS = { above: TrendingUp, below: TrendingDown, pct_move: Activity };
-const CHANNELS = {
-  '': 'History only',
-  push: 'Push',
-  email: 'Email',
-  'push,email': 'Push and email',
-};
 
 export function RuleRow({ rule, instrument, list, state }) {
   const styles = useStyles();
@@ -41,9 +36,7 @@ export function RuleRow({ rule, instrument, list, state }) {
             {title}
           </Text>
           <RuleStanding rule={rule} instrument={instrument} list={list} state={state} />
-          <Text variant="caption" tone="muted" numberOfLines={1}>
-            {[CHANNELS[rule.channels.join()], instrument?.name].filter(Boolean).join(' · ')}
-          </Text>
+          <RuleDelivery rule={rule} name={instrument?.name} />
         </View>
       </Touchable>
       <Toggle label={title} value={rule.enabled} onChange={toggle} />

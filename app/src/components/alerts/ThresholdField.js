@@ -1,11 +1,13 @@
-import { holdsFor } from '@fmd/core/alerts/conditions.js';
+import { COOLDOWN, holdsFor, isCooling } from '@fmd/core/alerts/conditions.js';
 import { thresholdProblem } from '@fmd/core/alerts/rules.js';
 import { describeDistance } from '@fmd/core/alerts/standing.js';
 import { suggestThresholds } from '@fmd/core/alerts/suggestions.js';
 import { parseTypedDecimal } from '@fmd/core/decimal.js';
 import { formatPercent, formatPrice } from '@fmd/core/prices/format.js';
+import { format } from 'date-fns/format';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
+import { useAlertStatus } from '../../hooks/useAlerts';
 import { useDoubt } from '../../hooks/useDoubt';
 import { useQuote, useWatchQuotes } from '../../hooks/useQuotes';
 import { createStyles, radius, space, TOUCH } from '../../theme';
@@ -29,15 +31,23 @@ function PriceNow({ ric, quote, instrument, moving, doubtful }) {
   );
 }
 
+function whenItFires(lastFiredAt) {
+  const firedAt = lastFiredAt ? Date.parse(lastFiredAt) : null;
+  return isCooling(firedAt, Date.now())
+    ? `after ${format(firedAt + COOLDOWN, 'HH:mm')}, if it still holds`
+    : 'on the next price';
+}
+
 function Outlook({ rule, quote }) {
   const styles = useStyles();
+  const state = useAlertStatus().data?.states[rule.id];
   const typed = { ...rule, threshold: parseTypedDecimal(rule.threshold) };
   if (!quote || thresholdProblem(rule)) return null;
   if (holdsFor(typed, quote)) {
     return (
       <View role="status" style={styles.warning}>
         <Text variant="note" tone="delayed">
-          This is already true, so the next price will fire it.
+          This is already true. Once saved, it fires {whenItFires(state?.lastFiredAt)}.
         </Text>
       </View>
     );
