@@ -3,22 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { createStyles, space, useTextScale, useTheme } from '../../theme';
 import { Text } from '../primitives';
+import { marksThatFit } from './axes';
 
 export const DIGIT_WIDTH = 6.6;
 const VOLUME_HEIGHT = 22;
-
-/** Every nth mark, so that they stand evenly, and none that would touch another or an edge. */
-function marksThatFit({ marks, shares }, width, room) {
-  const placed = marks.map(({ place, text }) => ({ text, x: shares[place] * width }));
-  const reach = placed.at(-1)?.x - placed[0]?.x || 1;
-  const stride = Math.max(1, Math.ceil(((placed.length - 1) * room) / reach));
-  const kept = [];
-  for (const [count, { text, x }] of placed.entries()) {
-    const left = Math.max(0, x - room / 2);
-    if (count % stride === 0 && !(left < kept.at(-1)?.left + room * 0.7)) kept.push({ text, left });
-  }
-  return kept;
-}
 
 export const TimeScale = memo(function TimeScale({ time, width }) {
   const styles = useStyles();

@@ -15,6 +15,8 @@ const MARKS = {
 
 // Down to an eighth of a 32nd.
 const MOST_HALVINGS = 8;
+// The price's tag may hide one value of a scale, and it takes two to read it.
+const FEWEST_STEPS = 3;
 
 export const formatTime = (time, pattern) => format(parseISO(time), pattern);
 
@@ -59,14 +61,30 @@ export function timeAxis(times, { range, intraday, sessionStarts = [] }) {
   };
 }
 
-/** A round step that cuts `reach` into at most six, and the places that write it. */
+/** Every nth mark, so that they stand evenly, and none that would touch another or an edge. */
+export function marksThatFit({ marks, shares }, width, room) {
+  const placed = marks.map(({ place, text }) => ({ text, left: shares[place] * width - room / 2 }));
+  const reach = placed.at(-1)?.left - placed[0]?.left || 1;
+  const stride = Math.max(1, Math.ceil(((placed.length - 1) * room) / reach));
+  const kept = [];
+  for (const { text, left } of placed.filter((_, count) => count % stride === 0)) {
+    const touches = () => left < kept.at(-1)?.left + room * 0.7;
+    // A mark that the edge pushed inwards gives way, or its neighbour would leave a hole.
+    if (kept.at(-1)?.left === 0 && touches()) kept.pop();
+    if (!touches()) kept.push({ text, left: Math.max(0, left) });
+  }
+  return kept;
+}
+
+/** A round step that cuts `reach` into three to eight, and the places that write it. */
 function stepFor(reach, fractional) {
   if (fractional && reach < 6) {
     const halvings = Math.min(MOST_HALVINGS, Math.floor(Math.log2(6 / reach)));
     return { step: 2 ** -halvings, places: halvings };
   }
-  const power = Math.floor(Math.log10(reach / 5));
-  const step = [1, 2, 5, 10].map((unit) => unit * 10 ** power).find((size) => size * 6 > reach);
+  const power = Math.floor(Math.log10(reach / FEWEST_STEPS));
+  const unit = [5, 2].find((size) => size * 10 ** power * FEWEST_STEPS < reach) ?? 1;
+  const step = unit * 10 ** power;
   return { step, places: Math.min(18, Math.max(0, -Math.floor(Math.log10(step) + 1e-9))) };
 }
 
@@ -81,7 +99,7 @@ export function valueAxis(values, { fractional } = {}) {
   const [min, max] = [low - air, high + air];
   const { step, places } = stepFor(max - min, fractional);
   const ticks = [];
-  for (let count = Math.ceil(min / step); count * step < max && ticks.length < 7; count += 1) {
+  for (let count = Math.ceil(min / step); count * step < max && ticks.length < 8; count += 1) {
     ticks.push((count * step).toFixed(places));
   }
   return { min, max, ticks, places };

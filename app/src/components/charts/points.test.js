@@ -1,4 +1,4 @@
-import { timeAxis, valueAxis } from './axes';
+import { marksThatFit, timeAxis, valueAxis } from './axes';
 import { compareInPercent, extremesOf, liveClose } from './points';
 
 test('the last point follows a newer quote, but not one after hours or of another day', () => {
@@ -32,6 +32,23 @@ test('the scale has round values, for tiny and for negative prices too', () => {
   expect(valueAxis(['121', '286']).ticks).toEqual(['150', '200', '250', '300']);
   expect(valueAxis(['0.00000071', '0.00000074']).ticks[0]).toBe('0.00000071');
   expect(valueAxis(['-0.26', '-0.24']).ticks).toContain('-0.250');
+});
+
+test('a scale has three values or more, so that two are left beside the price tag', () => {
+  for (let cents = 1; cents < 1000; cents += 1) {
+    const { ticks } = valueAxis(['30.62', (30.62 + cents / 100).toFixed(2)]);
+    expect(ticks.length).toBeGreaterThanOrEqual(3);
+    expect(ticks.length).toBeLessThanOrEqual(8);
+  }
+});
+
+test('time labels stand evenly when the edge crowds the first one', () => {
+  const days = Array.from(
+    { length: 31 },
+    (_, day) => `2027-01-${String(day + 1).padStart(2, '0')}`,
+  );
+  const labels = marksThatFit(timeAxis(days, { range: '1M' }), 290, 52).map(({ text }) => text);
+  expect(labels).toEqual(['7 Jan', '13 Jan', '19 Jan', '25 Jan', '31 Jan']);
 });
 
 test('a scale in 32nds steps by whole fractions', () => {
