@@ -61,6 +61,20 @@ test('each section lists its records, and an event goes to either calendar', asy
   await expect(page.getByText('Invitation on its way to analyst@example.com')).toBeVisible();
 });
 
+test('the strip of sections shows that more lie beyond its edge', async ({ page, demo }) => {
+  const cue = (side) => page.getByTestId(`more-${side}`).filter({ visible: true });
+  await signIn(page, demo);
+  await page.goto(`${demo.url}/app/instrument/ALDB.N`);
+  await button(page, 'Company').tap();
+  await expect(cue('right')).toHaveCount(1);
+  await expect(cue('left')).toHaveCount(0);
+  await tab(page, 'Events').tap();
+  await expect(cue('left')).toHaveCount(1);
+  await expect(cue('right')).toHaveCount(0);
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await expect(cue('left')).toHaveCount(0);
+});
+
 test('a narrow statement shows whole columns, before and after a swipe', async ({ page, demo }) => {
   await page.setViewportSize({ width: 320, height: 844 });
   await signIn(page, demo);

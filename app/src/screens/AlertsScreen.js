@@ -25,6 +25,7 @@ export function AlertsScreen({ navigation, route }) {
             <View style={styles.views}>
               <Pills
                 label="Alerts view"
+                ground="chrome"
                 options={views}
                 value={view}
                 onChange={(chosen) => navigation.setParams({ view: chosen })}
@@ -46,6 +47,6 @@ export function AlertsScreen({ navigation, route }) {
 const useStyles = createStyles(({ colors }) => ({
   page: { flex: 1, alignItems: 'center', backgroundColor: colors.chrome },
   column: { flex: 1, width: '100%', maxWidth: READING_WIDTH },
-  bar: { flexDirection: 'row', alignItems: 'center', paddingRight: space.sm },
+  bar: { flexDirection: 'row', alignItems: 'center', paddingTop: space.xs, paddingRight: space.sm },
   views: { flex: 1 },
 }));

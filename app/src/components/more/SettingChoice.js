@@ -13,6 +13,7 @@ export function SettingChoice({ title, icon, name, options }) {
     <Panel title={title} icon={icon}>
       <Pills
         label={title}
+        ground="panel"
         options={options}
         value={value}
         onChange={choose}
