@@ -1,12 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../components/primitives';
+import { Text, Touchable } from '../components/primitives';
 import { InstrumentFinder } from '../components/search/InstrumentPicker';
 import { useWatchlists, watchlistActions } from '../hooks/useWatchlists';
 import { StackScreen } from '../layout/StackScreen';
 import { showToast } from '../store/toasts';
-import { space, useTheme } from '../theme';
+import { READING_WIDTH, space, TOUCH, useTheme } from '../theme';
 
 /** Search in add mode. It stays open, so that several can be added in a row. */
 export function AddInstrumentsScreen({ route, navigation }) {
@@ -31,7 +31,13 @@ export function AddInstrumentsScreen({ route, navigation }) {
   return (
     <StackScreen
       title={`Add to ${list?.name ?? 'list'}`}
-      right={<Button label="Done" onPress={() => navigation.goBack()} />}
+      right={
+        <Touchable aria-label="Done" onPress={() => navigation.goBack()} style={styles.done}>
+          <Text variant="row" tone="action">
+            Done
+          </Text>
+        </Touchable>
+      }
     >
       <View style={styles.body}>
         <InstrumentFinder onPick={add} renderMark={renderMark} />
@@ -41,5 +47,13 @@ export function AddInstrumentsScreen({ route, navigation }) {
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1, paddingHorizontal: space.lg, paddingTop: space.md },
+  done: { minHeight: TOUCH, justifyContent: 'center', paddingHorizontal: space.sm },
+  body: {
+    flex: 1,
+    width: '100%',
+    maxWidth: READING_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+  },
 });

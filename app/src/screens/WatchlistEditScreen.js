@@ -10,7 +10,7 @@ export function WatchlistEditScreen({ navigation }) {
     navigation.goBack();
   }
   return (
-    <StackScreen title="Manage lists">
+    <StackScreen scroll title="Manage lists">
       <ManageLists onCreated={show} />
     </StackScreen>
   );

@@ -49,5 +49,11 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.dialog,
     backgroundColor: colors.card,
   },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+    marginTop: space.sm,
+  },
 }));

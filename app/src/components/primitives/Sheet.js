@@ -25,7 +25,7 @@ export function Sheet({ visible, title, onClose, tall, children }) {
             <Text role="heading" variant="heading" tone="title" style={styles.title}>
               {title}
             </Text>
-            <IconButton label="Close" icon={X} onPress={onClose} />
+            <IconButton label="Close" icon={X} onPress={onClose} style={styles.close} />
           </View>
           {children}
         </View>
@@ -48,10 +48,14 @@ const useStyles = createStyles(({ colors }) => ({
     maxHeight: '85%',
     paddingHorizontal: space.lg,
     backgroundColor: colors.page,
+    // In the dark theme the scrim alone does not part a sheet from the page.
+    borderTopWidth: 1,
+    borderColor: colors.line,
     borderTopLeftRadius: radius.dialog,
     borderTopRightRadius: radius.dialog,
   },
   tall: { height: '70%' },
   head: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.xs },
   title: { flex: 1 },
+  close: { marginRight: -space.md },
 }));

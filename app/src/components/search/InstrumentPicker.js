@@ -1,11 +1,12 @@
 import { ricsOf } from '@fmd/core/watchlists.js';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useInstruments } from '../../hooks/useInstruments';
 import { usePreference } from '../../hooks/usePreference';
 import { useSearch } from '../../hooks/useSearch';
 import { useWatchlists } from '../../hooks/useWatchlists';
+import { space } from '../../theme';
 import { EmptyState, QueryState, Sheet } from '../primitives';
 import { InstrumentRow } from './InstrumentRow';
 import { Group } from './ResultGroup';
@@ -61,7 +62,13 @@ export function InstrumentFinder({ offered, onPick, renderMark }) {
 
   return (
     <>
-      <SearchBox autoFocus value={text} onChangeText={setText} placeholder="Symbol or name" />
+      <SearchBox
+        autoFocus
+        value={text}
+        onChangeText={setText}
+        placeholder="Symbol or name"
+        style={styles.box}
+      />
       <ScrollView
         // New results start from the top.
         key={text.trim()}
@@ -92,3 +99,5 @@ export function InstrumentPicker({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ box: { marginBottom: space.sm } });

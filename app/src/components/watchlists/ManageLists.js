@@ -1,11 +1,9 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { report } from '../../hooks/useListEdits';
 import { useDeletedWatchlists, useWatchlists, watchlistActions } from '../../hooks/useWatchlists';
 import { confirm } from '../../store/dialogs';
-import { space } from '../../theme';
 import { Button, IconButton, Panel, RuledRow, Sheet } from '../primitives';
 import { NameForm } from './NameForm';
 
@@ -14,7 +12,7 @@ export const sizeOf = ({ items }) => `${items.length} instrument${items.length =
 async function remove({ id, name }) {
   const agreed = await confirm({
     title: `Delete ${name}?`,
-    message: 'It is removed from all your devices.',
+    message: 'It is removed from all your devices. You can restore it here for 30 days.',
     confirmLabel: 'Delete',
     destructive: true,
   });
@@ -40,7 +38,7 @@ export function ManageLists({ onCreated }) {
   const deleted = useDeletedWatchlists();
   const [naming, setNaming] = useState(null);
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <>
       {lists.length > 0 && (
         <Panel>
           {lists.map((list) => (
@@ -88,8 +86,6 @@ export function ManageLists({ onCreated }) {
         </Panel>
       )}
       <NameSheet list={naming} onClose={() => setNaming(null)} onCreated={onCreated} />
-    </ScrollView>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ content: { padding: space.lg, gap: space.lg } });
