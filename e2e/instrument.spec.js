@@ -36,6 +36,16 @@ test('the last point moves with the stream, and a range compares in percent', as
   await expect(page.getByRole('img', { name: /ALDB\.N 1Y chart, \+/ })).toBeVisible();
 });
 
+test('a tap right after a flick across the chart is not lost', async ({ page, demo }) => {
+  await openInstrument(page, demo, 'ALDB.N');
+  const chart = page.getByRole('img', { name: /1D chart/ });
+  const finger = await touchChart(page, await chart.boundingBox(), 0.8);
+  for (const share of [0.75, 0.7]) await finger.moveTo(share);
+  await Promise.all([...[0.5, 0.3, 0.1].map(finger.moveTo), finger.lift()]);
+  await tab(page, '1Y').tap();
+  await expect(page.getByRole('img', { name: /1Y chart/ })).toBeVisible();
+});
+
 test("Apple's imported five years follow the finger, and lead to its accounts", async ({
   page,
 }) => {

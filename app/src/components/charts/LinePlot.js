@@ -1,6 +1,7 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { blockTouchScroll } from '../../services/touchScroll';
 import { createStyles, space, useTextScale } from '../../theme';
 import { Text } from '../primitives';
 import { nearestPlace, valueAxis } from './axes';
@@ -11,14 +12,21 @@ export const PLOT_HEIGHT = 230;
 const DOT = 10;
 const HOLD_MS = 150;
 
+// Not state: a browser decides on the very move that starts a scrub, before the next render.
+let scrubbing = false;
+
 /** A sideways drag or a short hold scrubs, and an upward drag is left to scroll the page. */
 function scrubGesture(scrubTo) {
+  function moveTo(x) {
+    scrubbing = x !== null;
+    scrubTo(x);
+  }
   const follow = (pan) =>
     pan
       .runOnJS(true)
-      .onStart(({ x }) => scrubTo(x))
-      .onUpdate(({ x }) => scrubTo(x))
-      .onEnd(() => scrubTo(null));
+      .onStart(({ x }) => moveTo(x))
+      .onUpdate(({ x }) => moveTo(x))
+      .onEnd(() => moveTo(null));
   return Gesture.Race(
     follow(Gesture.Pan().withTestId('scrub').activeOffsetX([-6, 6]).failOffsetY([-12, 12])),
     follow(Gesture.Pan().activateAfterLongPress(HOLD_MS)),
@@ -75,6 +83,8 @@ export function LinePlot(props) {
     [onScrub, time, width],
   );
   const gesture = useMemo(() => scrubGesture(scrubTo), [scrubTo]);
+  // Left to itself a browser ends a scrub with an unseen fling, which swallows the next tap.
+  useEffect(() => blockTouchScroll(() => scrubbing), []);
   const hover = ({ nativeEvent: { pointerType, offsetX } }, over) => {
     if (pointerType === 'mouse') scrubTo(over ? offsetX : null);
   };
