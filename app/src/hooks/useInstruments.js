@@ -6,6 +6,7 @@ import { useSavedVersion } from '../store/queryCache';
 import { joinRics, savedAs, savedReplies } from './useQuotes';
 
 const NONE = {};
+const STARTED_AT = Date.now();
 const byRic = ({ instruments }) => Object.fromEntries(instruments.map((one) => [one.ric, one]));
 
 function useRicsQuery(subject, rics, options) {
@@ -33,7 +34,8 @@ function savedInstruments(joined) {
 export const useInstrumentsQuery = (rics, slot) =>
   useRicsQuery('instruments', rics, {
     select: byRic,
-    staleTime: 10 * MINUTE,
+    // A copy saved before this start is shown, and read again.
+    staleTime: ({ state }) => (state.dataUpdatedAt < STARTED_AT ? 0 : 10 * MINUTE),
     refetchInterval: askAgainIn,
     ...(slot && savedAs(slot)),
   });
