@@ -15,9 +15,6 @@ const project = (platform) => ({
   ],
   moduleNameMapper: {
     '^lucide-react-native/icons/(.*)$': inPackage('lucide-react-native/dist/cjs/icons/$1.js'),
-    '^react-native-gesture-handler/ReanimatedSwipeable$': inPackage(
-      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
-    ),
   },
 });
 
