@@ -3,7 +3,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useCallback, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useOnline } from '../../hooks/useOnline';
 import { useOpenStory } from '../../hooks/useOpenStory';
 import { useWatchQuotes } from '../../hooks/useQuotes';
@@ -14,8 +14,9 @@ import { shownRics, StoryCard } from './StoryCard';
 const TOP_ZONE = 40;
 // Prices are asked for in steps of this many stories, so that scrolling seldom changes the set.
 const QUOTE_STEP = 10;
-const ANCHORED = {};
 const NOT_ANCHORED = { disabled: true };
+// Switched on mid-scroll, iOS corrects against the view that it last held, and the list jumps.
+const ANCHORED = Platform.select({ ios: NOT_ANCHORED, default: {} });
 
 const keyOf = ({ id }) => id;
 
