@@ -28,6 +28,8 @@ export const navigationRef = createNavigationContainerRef();
 const Tab = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
 const OWN_HEADERS = { headerShown: false };
+// From iOS 26 a swipe anywhere goes back, which would take a scrub from the chart.
+const BACK_FROM_EDGE = { fullScreenGestureEnabled: false };
 const DOCUMENT_TITLE = { formatter: () => 'Financial Market Data' };
 
 const guarded = ({ navigation, children }) => (
@@ -70,7 +72,7 @@ export function Navigator() {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="WatchlistEdit" component={WatchlistEditScreen} />
         <Stack.Screen name="WatchlistImport" component={WatchlistImportScreen} />
-        <Stack.Screen name="Instrument" component={InstrumentScreen} />
+        <Stack.Screen name="Instrument" component={InstrumentScreen} options={BACK_FROM_EDGE} />
         <Stack.Screen name="Company" component={CompanyScreen} />
         <Stack.Screen name="Report" component={ReportScreen} />
         <Stack.Screen name="Story" component={StoryScreen} />
