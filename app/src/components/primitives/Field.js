@@ -1,14 +1,19 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { TextInput, View } from 'react-native';
+import { announce } from '../../services/screenReader';
 import { atUserSize, createStyles, MAX_TEXT_SCALE, radius, space, useTheme } from '../../theme';
 import { Text } from './Text';
 
-export const FieldError = ({ message }) =>
-  message ? (
-    <Text role="alert" aria-live="polite" variant="note" tone="danger">
+export function FieldError({ message }) {
+  useEffect(() => {
+    if (message) announce(message);
+  }, [message]);
+  return message ? (
+    <Text role="alert" variant="note" tone="danger">
       {message}
     </Text>
   ) : null;
+}
 
 /** A field's label, outlined box and error, around whatever takes its value. */
 export function FieldFrame({ label, error, focused, style, children }) {
