@@ -1,7 +1,6 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { View } from 'react-native';
-import { useRules } from '../../hooks/useAlerts';
-import { useSettings } from '../../hooks/useSettings';
+import { usePushWanted } from '../../hooks/useAlerts';
 import { notifier } from '../../services/notifier';
 import { askPushPermission, usePushPermission } from '../../store/pushPermission';
 import { createStyles, radius, space, TOUCH, useTheme } from '../../theme';
@@ -17,9 +16,8 @@ export function PermissionBanner() {
   const styles = useStyles();
   const { colors } = useTheme();
   const permission = usePushPermission((state) => state.permission);
-  const { notifyPush } = useSettings();
-  const wanted = useRules().records.some((rule) => rule.enabled && rule.channels.includes('push'));
-  if (!wanted || !notifyPush || !permission || permission === 'granted') return null;
+  const wanted = usePushWanted();
+  if (!wanted || !permission || permission === 'granted') return null;
 
   const action =
     permission === 'undetermined'
