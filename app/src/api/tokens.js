@@ -5,6 +5,7 @@ import { ApiError, send } from './http';
 const KEY = 'fmd.tokens';
 
 let credentials = null;
+let unread = false;
 
 export const tokenEvents = { onRefused: () => {}, onRenewed: () => {}, belongs: () => true };
 
@@ -38,21 +39,26 @@ const begin = (tokens) =>
 /** Begins a session, or with null ends one. Calls of the session before it fail from here on. */
 export async function setTokens(next) {
   const tokens = next && timeTokens(next, Date.now());
+  unread = false;
   credentials?.end();
   credentials = tokens && begin(tokens);
   await keep(tokens);
 }
 
 export async function loadTokens() {
+  unread = true;
   const tokens = vault.usesCookie ? null : await vault.read(KEY);
-  credentials ??= begin(tokens);
+  if (unread) credentials ??= begin(tokens);
+  unread = false;
 }
 
-function current() {
+/** A keychain that could not be read at the start is asked again by each call that needs it. */
+async function withCredentials(use) {
+  if (unread) await loadTokens().catch(() => {});
   if (!credentials) throw new ApiError();
-  return credentials;
+  return use(credentials);
 }
 
-export const accessToken = async () => current().accessToken();
-export const refreshTokens = async () => current().refresh();
-export const authorise = async (call) => current().authorise(call);
+export const accessToken = () => withCredentials((held) => held.accessToken());
+export const refreshTokens = () => withCredentials((held) => held.refresh());
+export const authorise = (call) => withCredentials((held) => held.authorise(call));
