@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { InstrumentPanel } from '../components/instrument/InstrumentPanel';
 import { EmptyState, ErrorState, IconButton, Loading, Pills, Text } from '../components/primitives';
 import { ListMenu } from '../components/watchlists/ListMenu';
-import { NameSheet } from '../components/watchlists/ManageLists';
+import { NameSheet } from '../components/watchlists/NameForm';
 import { Watchlist } from '../components/watchlists/Watchlist';
 import { usePreference } from '../hooks/usePreference';
 import { pollNow } from '../hooks/useQuoteFeed';
@@ -61,7 +61,7 @@ export function WatchlistsScreen({ navigation }) {
               <IconButton label="Add instruments" icon={Plus} onPress={add} />
               <ListMenu
                 list={list}
-                onName={setNaming}
+                onCreated={choose}
                 onImport={importSymbols}
                 onRefresh={refresh}
               />

@@ -1,7 +1,7 @@
 import { ricsOf, toItems } from '@fmd/core/watchlists.js';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
-import { RefreshControl } from 'react-native';
+import { AccessibilityInfo, Modal, RefreshControl } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { forgetQuotes, receiveQuotes } from '../store/quotes';
@@ -121,4 +121,22 @@ test('an import names the symbols that did not match', async () => {
   fireEvent.changeText(screen.getByLabelText('Symbols'), 'ZZ');
   fireEvent.press(screen.getByLabelText('Find matches'));
   expect(await screen.findByText('Not found')).toBeTruthy();
+});
+
+test('the list menu renames in its own sheet, and speaks what is wrong with a name', async () => {
+  await show(WatchlistsScreen);
+  fireEvent.press(await screen.findByLabelText('List menu'));
+  const sheet = screen.UNSAFE_getByType(Modal);
+  fireEvent.press(screen.getByText('Rename'));
+  expect(screen.UNSAFE_getByType(Modal) === sheet).toBe(true);
+
+  fireEvent.changeText(screen.getByLabelText('List name'), '');
+  fireEvent.press(screen.getByLabelText('Save'));
+  const { children } = (await screen.findByRole('alert')).props;
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(children);
+
+  fireEvent.changeText(screen.getByLabelText('List name'), 'Rates');
+  fireEvent.press(screen.getByLabelText('Save'));
+  await waitFor(() => expect(screen.UNSAFE_queryByType(Modal)).toBeNull());
+  expect(useSync.getState().records.watchlists[0].name).toBe('Rates');
 });

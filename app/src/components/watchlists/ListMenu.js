@@ -15,6 +15,7 @@ import { report } from '../../hooks/useListEdits';
 import { shareText } from '../../services/files';
 import { useTheme } from '../../theme';
 import { IconButton, RuledRow, Sheet } from '../primitives';
+import { ListNaming, namingTitle } from './NameForm';
 
 const exportList = (list, instruments) =>
   shareText({
@@ -32,8 +33,8 @@ function Entries({ list, onClose, onName, onImport, onRefresh }) {
     run();
   };
   const entries = [
-    ['New list', ListPlus, closing(() => onName({}))],
-    ['Rename', Pencil, closing(() => onName(list))],
+    ['New list', ListPlus, () => onName({})],
+    ['Rename', Pencil, () => onName(list)],
     ['Import symbols', FileDown, closing(onImport)],
     // iOS shows its share sheet over this one, and would take it away with it.
     ['Export as CSV', FileUp, () => exportList(list, instruments).catch(report).then(onClose)],
@@ -52,14 +53,23 @@ function Entries({ list, onClose, onName, onImport, onRefresh }) {
 }
 
 /** The button and its sheet. It holds its own state, so that opening it redraws no list. */
-export function ListMenu(props) {
+export function ListMenu({ onCreated, ...props }) {
   const [open, setOpen] = useState(false);
-  const close = () => setOpen(false);
+  // Naming stays in this sheet, because iOS does not present one while another is closing.
+  const [naming, setNaming] = useState(null);
+  function close() {
+    setOpen(false);
+    setNaming(null);
+  }
   return (
     <>
       <IconButton label="List menu" icon={EllipsisVertical} onPress={() => setOpen(true)} />
-      <Sheet visible={open} title={props.list.name} onClose={close}>
-        <Entries {...props} onClose={close} />
+      <Sheet visible={open} title={naming ? namingTitle(naming) : props.list.name} onClose={close}>
+        {naming ? (
+          <ListNaming list={naming} onClose={close} onCreated={onCreated} />
+        ) : (
+          <Entries {...props} onName={setNaming} onClose={close} />
+        )}
       </Sheet>
     </>
   );

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { report } from '../../hooks/useListEdits';
 import { useDeletedWatchlists, useWatchlists, watchlistActions } from '../../hooks/useWatchlists';
 import { confirm } from '../../store/dialogs';
-import { Button, IconButton, Panel, RuledRow, Sheet } from '../primitives';
-import { NameForm } from './NameForm';
+import { Button, IconButton, Panel, RuledRow } from '../primitives';
+import { NameSheet } from './NameForm';
 
 export const sizeOf = ({ items }) => `${items.length} instrument${items.length === 1 ? '' : 's'}`;
 
@@ -17,20 +17,6 @@ async function remove({ id, name }) {
     destructive: true,
   });
   if (agreed) watchlistActions.remove(id).catch(report);
-}
-
-/** Names a new list, or renames the one that `list.id` points to. Hidden without a `list`. */
-export function NameSheet({ list, onClose, onCreated }) {
-  async function save(name) {
-    if (list.id) await watchlistActions.rename(list.id, name);
-    else onCreated(await watchlistActions.create(name));
-    onClose();
-  }
-  return (
-    <Sheet visible={Boolean(list)} title={list?.id ? 'Rename list' : 'New list'} onClose={onClose}>
-      <NameForm name={list?.name} submitLabel={list?.id ? 'Save' : 'Create'} onSubmit={save} />
-    </Sheet>
-  );
 }
 
 export function ManageLists({ onCreated }) {
