@@ -20,6 +20,7 @@ import { WatchlistEditScreen } from '../screens/WatchlistEditScreen';
 import { WatchlistImportScreen } from '../screens/WatchlistImportScreen';
 import { WatchlistsScreen } from '../screens/WatchlistsScreen';
 import { useTheme } from '../theme';
+import { Coverable, COVERING } from './Coverable';
 import { linking } from './links';
 import { TabBar } from './TabBar';
 
@@ -28,14 +29,17 @@ export const navigationRef = createNavigationContainerRef();
 const Tab = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
 const OWN_HEADERS = { headerShown: false };
+const STACKED = { ...OWN_HEADERS, ...COVERING };
 // From iOS 26 a swipe anywhere goes back, which would take a scrub from the chart.
 const BACK_FROM_EDGE = { fullScreenGestureEnabled: false };
 const DOCUMENT_TITLE = { formatter: () => 'Financial Market Data' };
 
 const guarded = ({ navigation, children }) => (
-  <CrashGuard onLeave={navigation.canGoBack() ? () => navigation.goBack() : undefined}>
-    {children}
-  </CrashGuard>
+  <Coverable>
+    <CrashGuard onLeave={navigation.canGoBack() ? () => navigation.goBack() : undefined}>
+      {children}
+    </CrashGuard>
+  </Coverable>
 );
 
 function Tabs() {
@@ -68,7 +72,7 @@ export function Navigator() {
       theme={theme}
       documentTitle={DOCUMENT_TITLE}
     >
-      <Stack.Navigator screenOptions={OWN_HEADERS} screenLayout={guarded}>
+      <Stack.Navigator screenOptions={STACKED} screenLayout={guarded}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="WatchlistEdit" component={WatchlistEditScreen} />
         <Stack.Screen name="WatchlistImport" component={WatchlistImportScreen} />

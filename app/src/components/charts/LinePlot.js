@@ -107,7 +107,7 @@ export function LinePlot(props) {
         role="img"
         accessible
         aria-label={label}
-        onLayout={({ nativeEvent }) => setOuterWidth(nativeEvent.layout.width || outerWidth)}
+        onLayout={({ nativeEvent }) => setOuterWidth(nativeEvent.layout.width)}
         onPointerMove={(event) => hover(event, true)}
         onPointerLeave={(event) => hover(event, false)}
         style={styles.frame}

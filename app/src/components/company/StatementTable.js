@@ -136,9 +136,7 @@ export function StatementHead({ periods, scale, currency, layout, offset, onWidt
   const styles = useStyles();
   const follow = { transform: [{ translateX: Animated.multiply(offset, -1) }] };
   const share = layout.count / periods.length;
-  // A covered screen measures nothing on the web.
-  const measure = ({ nativeEvent }) =>
-    nativeEvent.layout.width && onWidth(nativeEvent.layout.width);
+  const measure = ({ nativeEvent }) => onWidth(nativeEvent.layout.width);
   return (
     <View onLayout={measure} style={styles.head}>
       <View style={styles.labels}>

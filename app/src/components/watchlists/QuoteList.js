@@ -53,8 +53,6 @@ export const QuoteList = memo(function QuoteList(props) {
   );
 
   function onViewport({ offset, height }) {
-    // A browser gives a covered screen no size.
-    if (!height) return;
     setFirst(Math.max(0, Math.floor(offset / rowHeight)));
     setEnd(Math.ceil((offset + height) / rowHeight));
   }
