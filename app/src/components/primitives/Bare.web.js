@@ -1,25 +1,15 @@
 // For what is redrawn many times a second. In a browser each View and Text runs some twenty hooks
 // and is a paint layer of its own. These take the same styles, and do nothing but draw.
-import { StyleSheet } from 'react-native';
+import { unstable_createElement as createElement, StyleSheet } from 'react-native-web';
 import { useTextLook } from './Text';
 
-export function BareView({ style, ...props }) {
-  const [className, inline] = StyleSheet([styles.view, style]);
-  return <div className={className} style={inline} {...props} />;
-}
+export const BareView = ({ style, ...props }) =>
+  createElement('div', { ...props, style: [styles.view, style] });
 
 /** Text that never wraps. `numberOfLines={1}` cuts it short where it does not fit. */
 export function BareText({ testID, numberOfLines, children, ...look }) {
-  const [className, inline] = StyleSheet([
-    styles.text,
-    numberOfLines && styles.cut,
-    useTextLook(look),
-  ]);
-  return (
-    <span className={className} style={inline} data-testid={testID}>
-      {children}
-    </span>
-  );
+  const style = [styles.text, numberOfLines && styles.cut, useTextLook(look)];
+  return createElement('span', { style, testID, children });
 }
 
 const styles = StyleSheet.create({
