@@ -6,6 +6,8 @@ import { MovableRow } from './MovableRow';
 import { QuoteRow, useRowHeight } from './QuoteRow';
 
 const UNANCHORED = { disabled: true };
+// A phone's default. A browser's is twice that, and each poll redraws the rows out of sight too.
+const DRAW_DISTANCE = 250;
 
 function LiveRow(props) {
   return <QuoteRow held={useHeldQuote(props.ric)} {...props} />;
@@ -27,6 +29,7 @@ function StreamingList({ span, renderRow, chosen, ...props }) {
     <FlashList
       {...props}
       renderItem={renderItem}
+      drawDistance={DRAW_DISTANCE}
       // FlashList does not redraw a row whose index alone has changed.
       extraData={data}
       maintainVisibleContentPosition={UNANCHORED}
