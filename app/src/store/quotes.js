@@ -48,7 +48,8 @@ function survey() {
 function hold(ric, entry) {
   held.set(ric, entry);
   listeners.get(ric)?.forEach((listener) => listener());
-  if (surveyors.size) surveyTimer ??= setTimeout(survey, surveyedAt + SECOND - performance.now());
+  if (!surveyors.size) return;
+  surveyTimer ??= setTimeout(survey, Math.max(0, surveyedAt + SECOND - performance.now()));
 }
 
 function endFlashes() {
