@@ -134,3 +134,17 @@ test('a quote from a file drops float noise, and keeps real digits', async (t) =
     assert.equal((await quote()).last, shown);
   }
 });
+
+test('a week stays intraday in the pre-market, before the day has a daily bar', async (t) => {
+  const { skip, tick, get } = await setUp(t, { exchange: 'XNYS', now: '2027-03-02T15:00:00Z' });
+  for (const wait of [DAY, 5 * DAY, DAY - 3 * HOUR]) {
+    tick('10');
+    await skip(wait);
+  }
+  tick('11');
+  const { bars } = (await get('range=1W')).body;
+  assert.deepEqual(
+    bars.map(({ time }) => time.slice(5, 13)),
+    ['03-03T15', '03-08T15', '03-09T12'],
+  );
+});

@@ -43,9 +43,11 @@ async function previousClose(reader, day) {
 async function intradayChart(reader, range, days) {
   const to = reader.dayOf(await reader.lastInstant());
   if (to < days.at(-1)?.time) return null;
-  const all = await intradayOfDays(reader, addDays(to, -DAYS_BACK[range]), to);
-  if (all.length === 0 || (range !== '1D' && days[0]?.time < reader.dayOf(all[0].time)))
-    return null;
+  const from = addDays(to, -DAYS_BACK[range]);
+  const all = await intradayOfDays(reader, from, to);
+  // In the pre-market `days` end a day earlier, and so begin before the range does.
+  const firstDay = days.find(({ time }) => time >= from)?.time;
+  if (all.length === 0 || firstDay < reader.dayOf(all[0].time)) return null;
   const bars = thinBars(all, MOST_BARS, sessionStarts(reader, all));
   return {
     intraday: true,
