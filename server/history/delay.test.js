@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY, MINUTE, toInstant } from '@fmd/core/time.js';
+import { DAY, HOUR, MINUTE, SECOND, toInstant } from '@fmd/core/time.js';
 import { startWithInstrument } from './testing/instrument.js';
 
 const QUERIES = [
@@ -73,4 +73,42 @@ test('imported bars of the last 15 minutes are withheld too', async (t) => {
   await load(['Time,Close', ago(DAY, 99), ago(30 * MINUTE, 100), ago(MINUTE, 177)].join('\n'));
   assert.match(await everythingSeen(), /"100"/);
   assert.doesNotMatch(await everythingSeen(), /177/);
+});
+
+test('a lone closing trade stays out of a delayed daily bar for 15 minutes', async (t) => {
+  const options = { exchange: 'XNYS', now: '2027-03-10T20:00:00Z' };
+  const { tick, skip, closes, delayed, everythingSeen } = await setUp(t, options);
+  tick('100');
+  await skip(HOUR);
+  tick('177');
+  assert.doesNotMatch(await everythingSeen(), /177/);
+  await skip(15 * MINUTE);
+  assert.deepEqual(await closes('range=1M', delayed), ['177']);
+});
+
+for (const [when, late, close] of [
+  ['at', 0, '120'],
+  ['just after', SECOND, '100'],
+]) {
+  test(`a delayed chart keeps the morning that last traded ${when} the lunch bell`, async (t) => {
+    const options = { exchange: 'XTKS', now: '2027-03-10T01:30:00Z' };
+    const { tick, skip, closes, delayed, everythingSeen } = await setUp(t, options);
+    tick('100');
+    await skip(HOUR + late);
+    tick('120');
+    await skip(HOUR);
+    tick('177');
+    assert.doesNotMatch(await everythingSeen(), /177/);
+    assert.deepEqual(await closes('range=1M', delayed), [close]);
+  });
+}
+
+test("a fund's new valuation hides no earlier one from a delayed chart", async (t) => {
+  const options = { assetClass: 'fund', exchange: 'XNYS', now: '2027-03-10T01:00:00Z' };
+  const { server, tick, skip, closes, delayed } = await setUp(t, options);
+  tick('20');
+  await skip(DAY);
+  tick('21');
+  await server.market.save();
+  assert.deepEqual(await closes('range=1M', delayed), ['20']);
 });

@@ -19,10 +19,12 @@ export async function openReader({ store, clock }, market, instrument, user, spl
   const horizon = now - book.delay;
   const venue = market.calendars.venue(exchange);
   const dayOf = (instant) => venue.at(instant).day;
-  const inSession = (instant) => venue.at(instant).state === 'open';
+  // The closing trade is stamped with the very instant of the close.
+  const inSession = (instant) => [instant, instant - 1].some((at) => venue.at(at).state === 'open');
   const today = dayOf(horizon);
   const quote = book.quote(ric);
   const tradedAt = quote?.last != null && !quote.dated ? Date.parse(quote.asOf) : null;
+  const regularClose = book.entries.get(ric)?.state.close;
   const shareBase =
     splits === 'none'
       ? AS_STORED
@@ -32,21 +34,25 @@ export async function openReader({ store, clock }, market, instrument, user, spl
   async function firstWithheldDay() {
     if (!delayed) return NO_DAY;
     const live = market.live.quote(ric);
-    if (live?.dated) return Date.parse(live.asOf) > horizon ? dayOf(Date.parse(live.asOf)) : NO_DAY;
+    if (live?.dated) return Date.parse(live.asOf) > horizon ? live.asOf.slice(0, 10) : NO_DAY;
     const minutes = await market.minuteBars(ric, horizon - MINUTE, now, { delayed: false });
     const first = minutes.find(({ time }) => inSession(time));
     return first ? dayOf(first.time) : NO_DAY;
   }
 
   /** The day in progress comes from the user's own book, which is ahead of the store. */
-  function barInProgress() {
-    if (tradedAt === null || !inSession(tradedAt)) return null;
+  function barInProgress(withheld) {
+    if (tradedAt === null) return null;
     const { open, high, low, last, volume } = quote;
-    return { time: dayOf(tradedAt), open, high, low, close: last, volume };
+    const time = dayOf(tradedAt);
+    if (inSession(tradedAt)) return { time, open, high, low, close: last, volume };
+    // After a trade outside regular hours the stored bar serves, unless it is withheld.
+    const close = time === withheld ? regularClose : null;
+    return close && { time, open, high, low, close, volume };
   }
 
   const withheld = await firstWithheldDay();
-  const current = barInProgress();
+  const current = barInProgress(withheld);
   const storedDays = (from, to) =>
     selectBars(db, 'dailyBars', ric, from, to).where('time', '<', withheld);
   const importedUntil = (from, to) =>
@@ -62,7 +68,7 @@ export async function openReader({ store, clock }, market, instrument, user, spl
     valued: isValued(instrument),
     neverCloses: venue.neverCloses,
     splits: shareBase.splits,
-    dayInProgress: current?.time,
+    dayInProgress: current && inSession(tradedAt) ? current.time : undefined,
 
     async lastDay() {
       const stored = await newest(storedDays('0000', NO_DAY));
