@@ -124,3 +124,15 @@ test('waiting delayed prices follow two changes and a reused symbol over a resta
   shows('delayed', 'C')({ last: '10' });
   shows('delayed', 'A')({ last: '77' });
 });
+
+test('with no calendar, a quote is in the new shares as soon as its chart and alerts are', async (t) => {
+  const { server, tick, tickAt, live, delayed } = await openDesk(t, { exchange: 'XPAR' });
+  tick({ last: '800' });
+  await server.market.ingestActions([SPLIT]);
+  await server.clock.jumpTo('2027-01-06T23:59:30Z');
+  live({ last: '800' });
+  await server.clock.jumpTo('2027-01-07T05:00:00Z');
+  for (const shows of [live, delayed]) shows({ last: '200', previousClose: '200' });
+  await tickAt('2027-01-07T08:00:00Z', { last: '202' });
+  live({ previousClose: '200', pctChange: '1.00' });
+});

@@ -75,6 +75,10 @@ export function createBook(parts, delay, isHeldUp = () => false) {
     notify(changeListeners, entry.ric, entry);
   }
 
+  /** Where no calendar vouches for a day, a split does: its day is a trading day. */
+  const splitDayAhead = ({ ric, state }, today) =>
+    splits.of(ric).findLast(({ day }) => state.day < day && day <= today)?.day ?? null;
+
   /** Brings up to date what time alone changes. Says whether anything did. */
   function age(entry, instrument) {
     const { state } = entry;
@@ -84,7 +88,8 @@ export function createBook(parts, delay, isHeldUp = () => false) {
     const venue = calendars.venue(instrument.exchange);
     const { day, state: marketState, certain } = venue.at(shown);
     const dated = state.imported || isValued(instrument);
-    const newDay = !dated && certain && day > state.day ? day : null;
+    const later = !dated && day > state.day;
+    const newDay = later ? (certain ? day : splitDayAhead(entry, day)) : null;
     const trading = !dated && marketState === 'open';
     const stale = trading && shown - state.asOf > STALE_AFTER;
     // A feed may rest after the close, while the delayed book is still in the session.
