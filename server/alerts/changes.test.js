@@ -215,3 +215,38 @@ test('a small split told late rescales the levels saved before the open', async 
   await act({ type: 'split', sharesBefore: '20', sharesAfter: '21', day: '2027-01-07' });
   assert.deepEqual(await levelsOf(user), ['110', '120']);
 });
+
+for (const when of ['before', 'during']) {
+  test(`a restart sends nothing from a suspension that ended ${when} it`, async (t) => {
+    const { server, save, setUser, tick, wait, fires } = await startDesk(t, { durable: true });
+    await save({});
+    await setUser({ subscriptionStatus: 'suspended' });
+    await wait(MINUTE);
+    tick('106');
+    await server.clock.advance(MINUTE);
+    if (when === 'before') await setUser({ subscriptionStatus: 'active' });
+    else {
+      await server.duties.stop();
+      await setUser({ subscriptionStatus: 'active' });
+    }
+    await wait(MINUTE);
+    await server.restart();
+    assert.deepEqual(await fires(), []);
+    tick('106');
+    assert.equal((await fires()).length, 1);
+  });
+}
+
+test('a restart reports no move from before its instrument joined the watchlist', async (t) => {
+  const { server, save, setList, tick, wait, fires } = await startDesk(t, { durable: true });
+  await setList('BBB');
+  await save(LIST_MOVE);
+  await wait(MINUTE);
+  tick('110');
+  await wait(2 * DAY);
+  await setList('BBB', 'AAA');
+  await wait(MINUTE);
+  tick({ bid: '109' });
+  await server.restart();
+  assert.deepEqual(await fires(), []);
+});

@@ -99,7 +99,9 @@ export async function startEngine(platform, deps) {
     if (outdated.size > 0) await reload();
     if (storiesOwed) await readStories();
     await commit();
-    const aged = !roster.isEmpty() && judgedAt - place?.judgedAt >= PLACE_SAVED_EVERY;
+    // A rule of a suspended user may be back in force for the next engine.
+    const needed = !roster.isEmpty() || stoppedAt < Infinity;
+    const aged = needed && judgedAt - place?.judgedAt >= PLACE_SAVED_EVERY;
     if (!aged && revision === place?.revision) return;
     await store.write((trx) => writeMeta(trx, PLACE, { revision, judgedAt }));
     place = { revision, judgedAt };

@@ -1,10 +1,17 @@
 import { toPrice } from '../market/book.js';
+import { timeOfSeq } from '../market/sequence.js';
 
 /** A book's latest price as `onPrice` gave it, or null where it has none to judge. */
 export function latestPrice(book, ric) {
   const entry = book.entries.get(ric);
   const { last = null, suspect, imported } = entry?.state ?? {};
   return last === null || suspect || imported ? null : toPrice(entry, last, last);
+}
+
+/** About when a book took its latest price. `entered` may be that of a later bid or ask. */
+function takenAt(book, ric) {
+  const { asOf, tickAt, entered } = book.entries.get(ric).state;
+  return Math.max(timeOfSeq(entered) - (tickAt - asOf), asOf + book.delay);
 }
 
 /**
@@ -30,7 +37,8 @@ export async function joinFrom(since, entries, { clock, market, rulebook }) {
   const judge = rulebook.judgeOfPast(entries);
   for (const ric of rics) {
     const price = latestPrice(book, ric);
-    if (price) judge(dated(price, Math.min(price.asOf + book.delay, clock.now())));
+    if (!price || takenAt(book, ric) < since) continue;
+    judge(dated(price, Math.min(price.asOf + book.delay, clock.now())));
   }
   entries.forEach(rulebook.add);
 }
