@@ -15,8 +15,8 @@ const PLACE_SAVED_EVERY = 10 * SECOND;
 const IN_FLIGHT = 5 * SECOND;
 
 /** A story is judged as it arrives, and at each change in its first day: a flash gains its text late. */
-const isNews = ({ archive, seq, revision, received }, now) =>
-  !archive && (revision === seq || now - Date.parse(received) < DAY);
+const isNews = ({ archive, withdrawn, seq, revision, received }, now) =>
+  !archive && !withdrawn && (revision === seq || now - Date.parse(received) < DAY);
 
 /**
  * Judges every price at once, in memory. All that needs the database is noted as owed and done by
@@ -84,6 +84,7 @@ export async function startEngine(platform, deps) {
       if (stories.length > 0) await bus.settle();
       if (outdated.size > 0) await reload();
       for (const story of stories) {
+        if (story.revision > story.seq) rulebook.reviseDigests(story);
         if (isNews(story, clock.now())) rulebook.onStory(story, factsOf(market, story));
         revision = story.revision;
       }

@@ -117,6 +117,25 @@ export function createRulebook({ now, books, onChange }) {
       }
     },
 
+    /** Brings the digests that are still waiting in line with a correction or a withdrawal. */
+    reviseDigests({ id, groupId, headline, withdrawn }) {
+      for (const entry of cooling) {
+        const { state } = entry;
+        const item = state.gathered?.items.find(({ storyId }) => storyId === id);
+        if (!item || item.headline === headline) continue;
+        if (withdrawn) {
+          const items = state.gathered.items.filter((other) => other !== item);
+          state.gathered = items.length > 0 ? { count: state.gathered.count - 1, items } : null;
+          // Another source's copy may now be reported in its place.
+          state.stories = state.stories.map(([group, at]) => [
+            group === groupId ? null : group,
+            at,
+          ]);
+        } else item.headline = headline;
+        changed(entry, now());
+      }
+    },
+
     /** Sends the digests that are due, and fires the rules that waited and still hold. */
     endCooldowns() {
       const at = now();

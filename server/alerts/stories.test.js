@@ -149,3 +149,37 @@ test('a change to a story of days ago alerts no one', async (t) => {
   await publish('Oil prices climb', { id: '1' });
   assert.deepEqual(await titles(), []);
 });
+
+test('a digest leaves out a withdrawn story, and gives a corrected headline', async (t) => {
+  const { server, publish, wait, fires } = await startNewsDesk(
+    t,
+    { keywords: ['oil'] },
+    { durable: true },
+  );
+  await publish('Oil climbs');
+  await publish('Oil major is bankrupt', { id: 'false' });
+  await publish('Oil field sold for $5bn', { id: 'typo' });
+  await publish('', { id: 'false', withdrawn: true });
+  await publish('Oil field sold for $5m', { id: 'typo' });
+  await server.restart();
+  await wait(15 * MINUTE);
+  const [, { payload }] = await fires();
+  assert.equal(payload.title, 'Oil field sold for $5m');
+});
+
+test("a withdrawn story gives way in a digest to another source's copy, or to nothing", async (t) => {
+  const { publish, wait, fires } = await startNewsDesk(t, { keywords: ['oil'] });
+  const headline = 'Oil output is cut for a third month';
+  await publish('Oil climbs');
+  await publish(headline, { id: 'cut' });
+  await publish(headline, { source: 'Ledger' });
+  await publish('', { id: 'cut', withdrawn: true });
+  await wait(15 * MINUTE);
+  await publish('Oil major is bankrupt', { id: 'false' });
+  await publish('', { id: 'false', withdrawn: true });
+  await wait(15 * MINUTE);
+  assert.deepEqual(
+    (await fires()).map(({ payload }) => payload.body),
+    ['Wire', 'Ledger'],
+  );
+});

@@ -52,8 +52,8 @@ export function createReader(store) {
   }
 
   /** Oldest first, with no body withheld. */
-  async function standingAfter(column, value, limit) {
-    const rows = stories().selectAll().where(column, '>', value).where('withdrawn', '=', 0);
+  async function readAfter(query, column, value, limit) {
+    const rows = query.selectAll().where(column, '>', value);
     return (await rows.orderBy(column).limit(limit).execute()).map(toStory);
   }
 
@@ -174,8 +174,8 @@ export function createReader(store) {
     latestRevision: () => highest('revision'),
 
     /** Arrivals after `seq`. An edit is no new arrival. */
-    after: (seq, limit) => standingAfter('seq', seq, limit),
-    /** The stories that have arrived or changed since `revision`. */
-    changedAfter: (revision, limit) => standingAfter('revision', revision, limit),
+    after: (seq, limit) => readAfter(stories().where('withdrawn', '=', 0), 'seq', seq, limit),
+    /** The stories that have arrived, changed or been withdrawn since `revision`. */
+    changedAfter: (revision, limit) => readAfter(stories(), 'revision', revision, limit),
   };
 }
