@@ -162,3 +162,14 @@ test('stories follow a changed symbol, and new ones are tagged with it', async (
   assert.deepEqual(await list('ric=NEW.N'), ['Quill Paper slips', 'Quill Paper gains']);
   assert.deepEqual(await list('ric=OLD.N'), []);
 });
+
+test('a correction that still carries the old symbol stays with its instrument', async (t) => {
+  const { feed, send, list } = await openNewsroom(t);
+  await feed.post('/ingest/instruments', { instruments: [equity('OLD.N', 'Quill Paper Inc')] });
+  await send({ id: 'a', headline: 'Mill raises outlook', rics: ['OLD.N'] });
+  const actions = [{ type: 'symbol_change', ric: 'OLD.N', newRic: 'NEW.N' }];
+  await feed.post('/ingest/actions', { actions });
+  await send({ id: 'a', headline: 'Mill cuts outlook', rics: ['OLD.N'] });
+  assert.deepEqual(await list('ric=NEW.N'), ['Mill cuts outlook']);
+  assert.deepEqual(await list('ric=OLD.N'), []);
+});

@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { DAY } from '@fmd/core/time.js';
 import { inChunks, upsert } from '../market/batch.js';
+import { seqAt } from '../market/sequence.js';
 import { inEdition } from './edition.js';
 import { tagsFor } from './filters.js';
 import { boilerplateOf, findRelatives, fingerprints, isAnotherStory } from './repeats.js';
@@ -81,6 +82,15 @@ const digestOf = (story) => hash({ ...story, published: null });
 const findKey = (trx, key) =>
   trx.selectFrom('storyKeys').selectAll().where('key', '=', key).executeTakeFirst();
 
+const renamed = (rics, { ric, newRic }) =>
+  JSON.stringify([...new Set(JSON.parse(rics).map((code) => (code === ric ? newRic : code)))]);
+
+/** A source corrects a story under the symbols that it first gave, which may have changed since. */
+async function currentRics(trx, rics, { received }) {
+  const changes = trx.selectFrom('symbolChanges').selectAll().where('seq', '>=', seqAt(received));
+  return (await changes.orderBy('seq').execute()).reduce(renamed, rics);
+}
+
 async function saveOne(trx, story, { tag, boilerplate, edition, now }) {
   const { key } = story;
   const digest = digestOf(story);
@@ -103,6 +113,7 @@ async function saveOne(trx, story, { tag, boilerplate, edition, now }) {
   if (same?.premium && story.premium === null) {
     content = contentOf({ ...story, premium: true }, tag, now);
   }
+  if (same) content.rics = await currentRics(trx, content.rics, same);
 
   const row = same
     ? correction(same, content, edition.nextRevision(), now)
@@ -141,8 +152,7 @@ export const followSymbol = (trx, announce, { ric, newRic }) =>
       .where('tag', 'in', tagsFor({ rics: [ric] }))
       .execute();
     for (const row of rows) {
-      const rics = new Set(JSON.parse(row.rics).map((code) => (code === ric ? newRic : code)));
       const revision = edition.nextRevision();
-      await edition.write({ ...row, revision, rics: JSON.stringify([...rics]) }, row);
+      await edition.write({ ...row, revision, rics: renamed(row.rics, { ric, newRic }) }, row);
     }
   });
