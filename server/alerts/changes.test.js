@@ -250,3 +250,22 @@ test('a restart reports no move from before its instrument joined the watchlist'
   await server.restart();
   assert.deepEqual(await fires(), []);
 });
+
+test('past fires and a waiting digest open an instrument by its new symbol', async (t) => {
+  const { server, user, save, setList, act, tick, wait, fires } = await startDesk(t);
+  const opened = ({ payload }) => [payload, ...(payload.items ?? [])].map(({ ric }) => ric);
+  await user.post('/devices', { platform: 'web', name: 'Desk' });
+  await addInstruments(server, 'CCC');
+  await setList('AAA', 'BBB', 'CCC');
+  await save(LIST_MOVE);
+  tick('106', { ric: 'BBB', last: '106' }, { ric: 'CCC', last: '106' });
+  await wait(MINUTE);
+  await act({ type: 'symbol_change', newRic: 'AAA2' });
+  await act({ type: 'symbol_change', ric: 'BBB', newRic: 'BBB2' });
+  await addInstruments(server, 'BBB');
+  assert.deepEqual((await user.get('/devices/current/fires')).body.fires.map(opened), [['AAA2']]);
+  await wait(15 * MINUTE);
+  await wait(MINUTE);
+  await act({ type: 'symbol_change', ric: 'CCC', newRic: 'CCC2' });
+  assert.deepEqual((await fires()).map(opened), [['AAA2'], ['BBB2', 'BBB2', 'CCC2']]);
+});

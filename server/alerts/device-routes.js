@@ -19,7 +19,7 @@ const toDevice = ({ id, platform, name, registeredAt }) => ({
 });
 
 /** Each device has its own place in its user's fires, so that it shows each of them once. */
-export function deviceRoutes(app, { store, clock }) {
+export function deviceRoutes(app, { store, clock }, { market }) {
   async function deviceOf(db, { sessionId }) {
     const query = db.selectFrom('devices').selectAll().where('id', '=', sessionId);
     const device = await query.executeTakeFirst();
@@ -77,7 +77,7 @@ export function deviceRoutes(app, { store, clock }) {
         .execute();
       return {
         owner: request.user.id,
-        fires: rows.slice(0, PAGE).map(toFire),
+        fires: rows.slice(0, PAGE).map((row) => toFire(market, row)),
         hasMore: rows.length > PAGE,
       };
     },

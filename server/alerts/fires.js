@@ -9,12 +9,20 @@ export const lastFireSeq = async (db) => (await readMeta(db, 'fireSeq')) ?? 0;
 export const nudge = (announce, owner) =>
   announce('stream.user', { owner, message: { type: 'alerts' } });
 
-export const toFire = (row) => ({
+/** The words stay as they were sent, but a tap must open the instrument under today's symbol. */
+function toCurrentPayload(market, { payload, firedAt }) {
+  const follow = (part) =>
+    part.ric ? { ...part, ric: market.currentSymbol(part.ric, firedAt) } : part;
+  const sent = JSON.parse(payload);
+  return { ...follow(sent), items: sent.items?.map(follow) };
+}
+
+export const toFire = (market, row) => ({
   id: row.id,
   seq: row.seq,
   ruleId: row.ruleId,
   firedAt: toInstant(row.firedAt),
-  payload: JSON.parse(row.payload),
+  payload: toCurrentPayload(market, row),
   read: row.read === 1,
   delivery: { push: row.push, email: row.mailStatus ?? row.email },
 });

@@ -58,7 +58,7 @@ export function createAlerts(platform, { market, news, sync, mail }) {
     backlog: () => engine?.backlog() ?? 0,
     routes(app) {
       alertRoutes(app, platform, deps);
-      deviceRoutes(app, platform);
+      deviceRoutes(app, platform, deps);
     },
     start: () =>
       platform.duties.hold('alerts', async () => {

@@ -63,10 +63,13 @@ export function createRoster({ store, clock }, { market, sync, rulebook }) {
       }
     },
 
-    /** Moves the day's reported moves to a new symbol. Gives the entries that had any. */
+    /** Moves the day's reported and gathered moves to a new symbol. Gives the entries that had any. */
     renameMoves(ric, newRic) {
       const entries = [...byOwner.values()].flat().filter(({ state }) => state.moves?.[ric]);
-      for (const { state } of entries) state.moves[newRic] = state.moves[ric];
+      for (const { state } of entries) {
+        state.moves[newRic] = state.moves[ric];
+        for (const item of state.gathered?.items ?? []) if (item.ric === ric) item.ric = newRic;
+      }
       return entries;
     },
   };

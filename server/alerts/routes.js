@@ -72,7 +72,10 @@ export function alertRoutes(app, { store, clock }, { market, news, sync, mail, r
         .orderBy('seq', 'desc')
         .limit(PAGE + 1)
         .execute();
-      return { fires: rows.slice(0, PAGE).map(toFire), hasMore: rows.length > PAGE };
+      return {
+        fires: rows.slice(0, PAGE).map((row) => toFire(market, row)),
+        hasMore: rows.length > PAGE,
+      };
     },
   );
 

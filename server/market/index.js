@@ -18,7 +18,7 @@ import { createPipeline } from './pipeline.js';
 import { createPriceReplay } from './replay-prices.js';
 import { marketRoutes } from './routes.js';
 import { createSampler } from './sampler.js';
-import { createSequence } from './sequence.js';
+import { createSequence, seqAt } from './sequence.js';
 import { loadSplits } from './splits.js';
 import { loadSymbolChanges } from './symbol-changes.js';
 
@@ -68,6 +68,8 @@ export async function createMarket(platform) {
     live,
     delayed,
     bookFor: (user) => (hasEntitlement(user, 'realtime') ? live : delayed),
+    /** Today's symbol of what was called `ric` at the instant `ms`. */
+    currentSymbol: (ric, ms) => parts.symbolChanges.follow(ric, seqAt(ms)),
     ingestTicks: createPipeline(parts),
     replayPrices: createPriceReplay(parts),
     save: persistence.save,
