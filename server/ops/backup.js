@@ -3,20 +3,32 @@ import { existsSync } from 'node:fs';
 import { link, mkdir, open, rm } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import Database from 'better-sqlite3';
+import { RESTORED_AT } from '../platform/database/meta.js';
 import { sqliteFile } from '../platform/database/store.js';
 
-/** Copies one consistent moment of `source`. `target` appears whole or not at all. */
-async function copyDatabase(source, target) {
+/** Copies one consistent moment of `source`. `target` appears whole and amended, or not at all. */
+async function copyDatabase(source, target, amend) {
   const partial = `${target}.${randomUUID()}.partial`;
   // The copy holds password hashes and the signing key, so only its owner may read it.
   const file = await open(partial, 'wx', 0o600);
   try {
     source.prepare('vacuum into ?').run(partial);
+    amend?.(partial);
     await file.sync();
     await link(partial, target);
   } finally {
     await file.close();
     await rm(partial);
+  }
+}
+
+function markRestored(file, now) {
+  const database = new Database(file);
+  try {
+    const mark = database.prepare('insert or replace into meta (key, value) values (?, ?)');
+    mark.run(RESTORED_AT, JSON.stringify(now));
+  } finally {
+    database.close();
   }
 }
 
@@ -50,13 +62,13 @@ export async function backUp(dataDir, file) {
 }
 
 /** Never replaces a database: a server may have it open, and it may hold newer edits. */
-export async function restore(file, dataDir) {
+export async function restore(file, dataDir, now = Date.now()) {
   const target = sqliteFile(dataDir);
   if (existsSync(target) || existsSync(`${target}-wal`)) {
     throw new Error(`${dataDir} holds a database already. Restore into a new folder with --data.`);
   }
   await withDatabase(file, async (database) => {
     await mkdir(dataDir, { recursive: true, mode: 0o700 });
-    await copyDatabase(database, target);
+    await copyDatabase(database, target, (copy) => markRestored(copy, now));
   });
 }

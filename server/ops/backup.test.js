@@ -3,6 +3,7 @@ import { readFileSync, readdirSync, statSync, truncateSync, writeFileSync } from
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { MINUTE } from '@fmd/core/time.js';
 import { fmd } from '../testing/cli.js';
 import { temporaryFolder } from '../testing/files.js';
 import { startServer } from '../testing/server.js';
@@ -60,4 +61,25 @@ test('nothing is overwritten, and a damaged backup is refused', async (t) => {
   await assert.rejects(backUp(dataDir, file), /exists already/);
   assert.equal(readFileSync(file, 'utf8'), 'notes');
   assert.deepEqual(readdirSync(empty), []);
+});
+
+test("a device's version from after the backup overwrites no edit made since the restore", async (t) => {
+  const server = await startServer(t, { durable: true, sqlite: true });
+  const session = await server.signIn();
+  const file = join(temporaryFolder(), 'backup.sqlite');
+  const dataDir = temporaryFolder();
+  const rename = (client, name, { version }) =>
+    client.put('/watchlists/banks', { name, items: [], version });
+  const { body: backedUp } = await rename(session, 'Banks', { version: 0 });
+  await backUp(server.config.dataDir, file);
+  const { body: onPhone } = await rename(session, 'Lost with the disk', backedUp);
+  await restore(file, dataDir, server.clock.now() + MINUTE);
+
+  const restored = await startServer(t, { dataDir, now: server.clock.now() + 2 * MINUTE });
+  const client = restored.client(await session.token());
+  assert.deepEqual((await client.get('/watchlists')).body.watchlists, [backedUp]);
+  const { body: onDesk } = await rename(client, 'From the desk', backedUp);
+  const { status, body } = await rename(client, 'From the phone', onPhone);
+  assert.deepEqual([status, body.current], [409, onDesk]);
+  assert.equal((await rename(client, 'Again', onDesk)).body.version, onDesk.version + 1);
 });

@@ -1,5 +1,6 @@
 import { RESTORE_DAYS } from '@fmd/core/sync/kinds.js';
-import { DAY, toInstant } from '@fmd/core/time.js';
+import { DAY, SECOND, toInstant } from '@fmd/core/time.js';
+import { RESTORED_AT, readMeta } from '../platform/database/meta.js';
 
 // Room for every live record of a full account, and for over 300 deleted ones.
 const MAX_SYNCED = 500;
@@ -58,11 +59,20 @@ export async function present(db, kind, owner, rows) {
   return kind.decorate && records.length > 0 ? kind.decorate(db, owner, records) : records;
 }
 
+/**
+ * Devices may hold versions that were lost in a restore, and a write from one must never pass for
+ * current. So a restored record skips a version for each second in which it could have been edited.
+ */
+async function nextVersion(trx, { version, updatedAt }) {
+  const lostTime = ((await readMeta(trx, RESTORED_AT)) ?? 0) - updatedAt;
+  return version + 1 + Math.max(0, Math.ceil(lostTime / SECOND));
+}
+
 /** Stores the version after `previous` (a row, if there is one) and tells the owner's devices. */
 export async function saveVersion(trx, announce, kind, change) {
   const { owner, id, previous, fields, now, deletedAt = null, byServer = false } = change;
   const next = {
-    version: (previous?.version ?? 0) + 1,
+    version: previous ? await nextVersion(trx, previous) : 1,
     fields: fields ? JSON.stringify(fields) : previous.fields,
     updatedAt: now,
     deletedAt,

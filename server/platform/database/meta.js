@@ -1,3 +1,6 @@
+/** The key of when the database was last restored from a backup. */
+export const RESTORED_AT = 'restoredAt';
+
 /** Single JSON values that describe the store, such as its signing key or a counter. */
 export async function readMeta(db, key) {
   const row = await db.selectFrom('meta').select('value').where('key', '=', key).executeTakeFirst();
