@@ -86,7 +86,7 @@ export function takeTick(state, tick, instrument, regular) {
   if (tick.volume) state.volume = newest ? tick.volume : higher(state.volume, tick.volume);
   if (newest || tick.last) {
     state.yield = tick.yield ?? state.yield;
-    state.previousClose = tick.previousClose ?? state.previousClose;
+    if (tick.previousClose !== undefined) state.previousClose = tick.previousClose;
   }
 
   const quoted = newest && instrument.assetClass === 'fx' && (tick.bid ?? tick.ask);

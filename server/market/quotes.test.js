@@ -234,3 +234,14 @@ test("past its calendar's end, only a tick rolls a venue's close", async (t) => 
   await tickAt('2029-01-16T16:00:00Z', { last: '51.51' });
   live({ pctChange: '1.00' });
 });
+
+for (const [assetClass, previousClose, change] of [
+  ['equity', null, null],
+  ['rate', '0.00', '0.25'],
+]) {
+  test(`a previous close of 0 gives a change of ${change} for the class ${assetClass}`, async (t) => {
+    const { tick, live } = await openDesk(t, { assetClass });
+    tick({ last: '0.25', previousClose: '0.00' });
+    live({ previousClose, change, pctChange: null });
+  });
+}

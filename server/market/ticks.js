@@ -69,6 +69,14 @@ export function createTickReader(instruments) {
     if (!(read.last ?? read.bid ?? read.ask ?? read.yield ?? read.volume ?? read.previousClose)) {
       throw invalid('A tick needs last, bid, ask, yield, volume or previousClose.');
     }
+    // Feeds send 0 for a close that they lack. Taken as a price, it makes the whole price a gain.
+    if (
+      read.previousClose &&
+      !isPositive(read.previousClose) &&
+      ALWAYS_POSITIVE.has(instrument.assetClass)
+    ) {
+      read.previousClose = null;
+    }
     if (instrument.assetClass === 'rate' || instrument.quoteUnit === 'yield')
       read.last ??= read.yield;
     return read;
