@@ -4,9 +4,9 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { DroppedEdits } from '../components/sync/DroppedEdits';
 import { StatusStrip } from '../components/sync/StatusStrip';
-import { useForeground } from '../hooks/useForeground';
 import { useOnline } from '../hooks/useOnline';
 import { usePreference } from '../hooks/usePreference';
+import { useToday } from '../hooks/useToday';
 import { useSync } from '../store/sync';
 
 const lastUpdated = (at) =>
@@ -16,8 +16,7 @@ function ConnectionStatus() {
   const online = useOnline();
   const stuck = useSync(({ unsent, error }) => (error || !online ? unsent : 0));
   const [lastContact] = usePreference('lastContact');
-  // Drawn again on each return to the app, which may be on another day.
-  useForeground();
+  useToday();
   const waiting = stuck > 0 && (stuck === 1 ? '1 edit to send' : `${stuck} edits to send`);
 
   if (!online) {

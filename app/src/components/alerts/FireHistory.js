@@ -3,6 +3,7 @@ import { format, isToday, isYesterday } from 'date-fns';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { StyleSheet, View } from 'react-native';
 import { markRead, useAlertStatus, useFires } from '../../hooks/useAlerts';
+import { useToday } from '../../hooks/useToday';
 import { showToast } from '../../store/toasts';
 import { space, TOUCH } from '../../theme';
 import { Button, EmptyState, NotUpdating, QueryState, Text, Touchable } from '../primitives';
@@ -30,6 +31,7 @@ function MarkAllRead({ newest }) {
 }
 
 function Fires({ fires, query }) {
+  useToday();
   function renderFire({ item, index }) {
     const day = dayOf(item);
     const opensDay = index === 0 || day !== dayOf(fires[index - 1]);

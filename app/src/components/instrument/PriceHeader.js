@@ -3,6 +3,7 @@ import { quoteState } from '@fmd/core/prices/state.js';
 import { isToday } from 'date-fns/isToday';
 import { StyleSheet, View } from 'react-native';
 import { useHeldQuote } from '../../hooks/useQuotes';
+import { useToday } from '../../hooks/useToday';
 import { space } from '../../theme';
 import { formatTime } from '../charts/axes';
 import { Text } from '../primitives';
@@ -20,6 +21,7 @@ function timeOf({ asOf, dated }) {
 export function PriceHeader({ instrument }) {
   const { ric, name, exchange, currency } = instrument;
   const held = useHeldQuote(ric);
+  useToday();
   const { quote } = held;
   const about = [name, exchange, currency].filter((text) => ![ric, ...UNSTATED].includes(text));
   return (

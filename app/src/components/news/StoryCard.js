@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsRead } from '../../hooks/useReadMarks';
+import { useToday } from '../../hooks/useToday';
 import { createStyles, radius, space, useTheme } from '../../theme';
 import { Text, Touchable } from '../primitives';
 import { sourcesOf, storyTime } from './byline';
@@ -43,6 +44,7 @@ function Wash() {
 export const StoryCard = memo(function StoryCard({ story, lead, onOpen }) {
   const styles = useStyles();
   const read = useIsRead(story.groupId);
+  useToday();
   const notes = [sourcesOf(story), story.updated && 'Updated', read && 'Read'].filter(Boolean);
 
   return (
