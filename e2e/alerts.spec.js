@@ -109,6 +109,17 @@ test('offline, a toggle shows as pending and a new rule is kept as a draft', asy
   await expect(page.getByText('2 of 100 alerts')).toBeVisible();
 });
 
+test('the refusal to save offline goes when the connection is back', async ({ page, context }) => {
+  const refusal = page.getByText(/needs a connection/);
+  await startLevel(page, '110');
+  await context.setOffline(true);
+  await expect(page.getByText(/^Offline/).last()).toBeVisible();
+  await button(page, 'Save alert').tap();
+  await expect(refusal).toBeVisible();
+  await context.setOffline(false);
+  await expect(refusal).toBeHidden();
+});
+
 test('a news rule previews its matches, and its fire opens the story', async ({ page, demo }) => {
   await sendStory(demo, 'Zeppelin orders climb');
   await openEditor(page);

@@ -1,8 +1,10 @@
 import { ruleSchema } from '@fmd/core/alerts/rules.js';
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useAlertStatus } from '../../hooks/useAlerts';
+import { useOnline } from '../../hooks/useOnline';
 import { Page } from '../../layout/StackScreen';
 import { createStyles, READING_WIDTH, radius, space } from '../../theme';
 import { Button, FieldError, Text } from '../primitives';
@@ -30,14 +32,21 @@ function describePace({ kind, condition, watchlistId }) {
 /** `onChange` gets the values as typed. `onSave(rule)` may reject with a message fit to show. */
 export function RuleForm({ initial, saveLabel, onChange, onSave, children }) {
   const styles = useStyles();
-  const { control, formState, getValues, handleSubmit, setError, setValue, trigger } = useForm({
-    defaultValues: initial,
-    resolver: yupResolver(ruleSchema),
-  });
+  const { clearErrors, control, formState, getValues, handleSubmit, setError, setValue, trigger } =
+    useForm({
+      defaultValues: initial,
+      resolver: yupResolver(ruleSchema),
+    });
   const { errors, isSubmitted, isSubmitting } = formState;
   const rule = useWatch({ control });
   const emailAvailable = useAlertStatus().data?.emailAvailable ?? true;
   const Fields = rule.kind === 'news' ? NewsFields : PriceFields;
+  const online = useOnline();
+
+  // A save that was refused offline may now go through.
+  useEffect(() => {
+    if (online) clearErrors('root');
+  }, [online, clearErrors]);
 
   function change(fields) {
     for (const [name, value] of Object.entries(fields)) setValue(name, value);
