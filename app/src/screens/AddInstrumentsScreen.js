@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 import { Text, Touchable } from '../components/primitives';
 import { InstrumentFinder } from '../components/search/InstrumentPicker';
+import { DeletedList } from '../components/watchlists/DeletedList';
 import { useWatchlists, watchlistActions } from '../hooks/useWatchlists';
 import { StackScreen } from '../layout/StackScreen';
 import { showToast } from '../store/toasts';
@@ -13,6 +14,8 @@ export function AddInstrumentsScreen({ route, navigation }) {
   const { listId } = route.params;
   const { colors } = useTheme();
   const list = useWatchlists().lists.find(({ id }) => id === listId);
+  if (!list) return <DeletedList title="Add instruments" />;
+
   const say = (message) => showToast(message, { key: 'add' });
 
   const add = ({ ric }) =>
@@ -22,7 +25,7 @@ export function AddInstrumentsScreen({ route, navigation }) {
     );
 
   const renderMark = ({ ric }) =>
-    list?.items.some((item) => item.ric === ric) ? (
+    list.items.some((item) => item.ric === ric) ? (
       <Check size={20} color={colors.up} />
     ) : (
       <Plus size={20} color={colors.title} />
@@ -30,7 +33,7 @@ export function AddInstrumentsScreen({ route, navigation }) {
 
   return (
     <StackScreen
-      title={`Add to ${list?.name ?? 'list'}`}
+      title={`Add to ${list.name}`}
       right={
         <Touchable aria-label="Done" onPress={() => navigation.goBack()} style={styles.done}>
           <Text variant="row" tone="action">

@@ -3,6 +3,7 @@ import { MAX_ITEMS, ricsOf } from '@fmd/core/watchlists.js';
 import { useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button, Field, Text } from '../components/primitives';
+import { DeletedList } from '../components/watchlists/DeletedList';
 import { ImportPreview } from '../components/watchlists/ImportPreview';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { matchSymbols } from '../hooks/useInstruments';
@@ -17,9 +18,11 @@ export function WatchlistImportScreen({ route }) {
   const list = useWatchlists().lists.find(({ id }) => id === listId);
   const [text, setText] = useState('');
   const [{ matches, error, busy }, setOutcome] = useState({});
-  const leave = useDiscardGuard(text.trim() !== '');
+  const leave = useDiscardGuard(Boolean(list) && text.trim() !== '');
   const asked = useRef(null);
-  const held = list ? ricsOf(list) : [];
+  if (!list) return <DeletedList title="Import symbols" />;
+
+  const held = ricsOf(list);
   const preview = matches && previewImport(matches, held, MAX_ITEMS - held.length);
   const fail = ({ message }) => setOutcome({ error: message });
 
@@ -55,7 +58,7 @@ export function WatchlistImportScreen({ route }) {
   }
 
   return (
-    <StackScreen scroll title={`Import to ${list?.name ?? 'list'}`}>
+    <StackScreen scroll title={`Import to ${list.name}`}>
       <Text variant="note" tone="muted">
         Paste symbols, or choose a file: plain text, a CSV with a Symbol column, or a TradingView
         export.

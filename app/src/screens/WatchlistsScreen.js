@@ -60,6 +60,7 @@ export function WatchlistsScreen({ navigation }) {
               />
               <IconButton label="Add instruments" icon={Plus} onPress={add} />
               <ListMenu
+                key={list.id}
                 list={list}
                 onCreated={choose}
                 onImport={importSymbols}
