@@ -1,4 +1,4 @@
-import { button, expect, tab, test } from './support/fixtures.js';
+import { button, expect, signIn, tab, test } from './support/fixtures.js';
 import { card, numbered, openNews, publish, scrollFeed } from './support/news.js';
 import { openList, row } from './support/watchlists.js';
 
@@ -36,4 +36,35 @@ test('the news keeps its place behind a story, and loads no older page there', a
   await button(page, 'Back').tap();
   await expect(reading).toBeInViewport();
   expect(older).toEqual([]);
+});
+
+test('a sheet stays behind with its screen', async ({ page, demo }) => {
+  await openNews(page, demo);
+  await page.getByRole('button', { name: /^Filters/ }).tap();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goBack();
+  await expect(row(page, 'ALDB.N')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a question is withdrawn when its screen is left, unless it is about leaving', async ({
+  page,
+  demo,
+}) => {
+  await signIn(page, demo);
+  await button(page, 'List menu').tap();
+  await button(page, 'Manage lists').tap();
+  await button(page, 'Delete Currencies').tap();
+  await expect(page.getByText('Delete Currencies?')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(tab(page, 'Currencies')).toBeVisible();
+
+  await button(page, 'List menu').tap();
+  await button(page, 'Import symbols').tap();
+  await page.getByLabel('Symbols').fill('ALDB');
+  await page.goBack();
+  await expect(page).toHaveURL(/WatchlistImport/);
+  await button(page, 'Keep editing').tap();
+  await expect(page.getByLabel('Symbols')).toHaveValue('ALDB');
 });

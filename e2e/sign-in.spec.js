@@ -45,6 +45,18 @@ test('a session survives a reload, and a refused refresh keeps the User ID', asy
   await expect(page.getByLabel('User ID')).toHaveValue('analyst');
 });
 
+test('a question does not outlast its session', async ({ page, demo }) => {
+  await page.clock.install();
+  await signIn(page, demo);
+  await button(page, 'List menu').tap();
+  await button(page, 'Manage lists').tap();
+  await button(page, 'Delete Currencies').tap();
+  await page.context().clearCookies();
+  await page.clock.fastForward('02:00:00');
+  await expect(page.getByLabel('User ID')).toHaveValue('analyst');
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 async function signOnAs(page, { url }, account) {
   await page.goto(url);
   await page.getByLabel('User ID').fill('sso');

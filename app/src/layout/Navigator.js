@@ -19,6 +19,7 @@ import { StoryScreen } from '../screens/StoryScreen';
 import { WatchlistEditScreen } from '../screens/WatchlistEditScreen';
 import { WatchlistImportScreen } from '../screens/WatchlistImportScreen';
 import { WatchlistsScreen } from '../screens/WatchlistsScreen';
+import { withdrawQuestion } from '../store/dialogs';
 import { useTheme } from '../theme';
 import { Coverable, COVERING } from './Coverable';
 import { linking } from './links';
@@ -71,6 +72,7 @@ export function Navigator() {
       linking={linking}
       theme={theme}
       documentTitle={DOCUMENT_TITLE}
+      onStateChange={withdrawQuestion}
     >
       <Stack.Navigator screenOptions={STACKED} screenLayout={guarded}>
         <Stack.Screen name="Tabs" component={Tabs} />

@@ -5,6 +5,7 @@ import { useUnreadNews } from '../hooks/useReadMarks';
 import { useAlertDelivery } from '../hooks/useAlertDelivery';
 import { useStream } from '../hooks/useStream';
 import { useSyncEngine } from '../hooks/useSyncEngine';
+import { withdrawQuestion } from '../store/dialogs';
 import { clearToasts } from '../store/toasts';
 import { Navigator } from './Navigator';
 
@@ -16,8 +17,9 @@ function Services() {
   useNewsStream();
   useUnreadNews();
   useSyncEngine();
-  // What one user was told is not for the next.
+  // What one user was told or asked is not for the next.
   useEffect(() => clearToasts, []);
+  useEffect(() => withdrawQuestion, []);
   return null;
 }
 

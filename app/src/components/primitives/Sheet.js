@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, radius, READING_WIDTH, space } from '../../theme';
@@ -10,6 +12,12 @@ import { Text } from './Text';
 export function Sheet({ visible, title, onClose, tall, children }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const navigation = useNavigation();
+  // A modal would stay over the next screen, such as the one that a tapped alert opens.
+  useEffect(
+    () => (visible ? navigation.addListener('blur', () => onClose()) : undefined),
+    [navigation, visible, onClose],
+  );
   if (!visible) return null;
   return (
     <Modal transparent aria-label={title} onRequestClose={onClose}>
