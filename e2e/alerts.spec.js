@@ -120,6 +120,32 @@ test('the refusal to save offline goes when the connection is back', async ({ pa
   await expect(refusal).toBeHidden();
 });
 
+test('a level typed here is not saved as the percentage of a rule changed elsewhere', async ({
+  page,
+  demo,
+  secondDevice,
+}) => {
+  const openRule = (device) => device.getByRole('button', { name: /^ZZA above 105/ }).click();
+  await saveLevel(page, '105');
+  await openRule(page);
+  await page.getByLabel('Threshold').fill('40');
+
+  await signIn(secondDevice, demo, 'fresh');
+  await tab(secondDevice, 'Alerts').click();
+  await openRule(secondDevice);
+  await choose(secondDevice, '% move');
+  await secondDevice.getByLabel('Threshold').fill('3');
+  await button(secondDevice, 'Save alert').click();
+  await expect(page.getByText('ZZA moves 3%')).toBeAttached();
+
+  await button(page, 'Save alert').tap();
+  await expect(page.getByText('Updated from another device')).toBeVisible();
+  await expect(page.getByLabel('Threshold')).toHaveValue('3');
+  await expect(page.getByRole('radio', { name: '% move' })).toBeChecked();
+  await button(page, 'Back').tap();
+  await expect(page.getByText('ZZA moves 3%')).toBeVisible();
+});
+
 test('a news rule previews its matches, and its fire opens the story', async ({ page, demo }) => {
   await sendStory(demo, 'Zeppelin orders climb');
   await openEditor(page);

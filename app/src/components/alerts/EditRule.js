@@ -1,4 +1,5 @@
 import { ALERT_RULES } from '@fmd/core/alerts/rules.js';
+import { MESSAGES } from '@fmd/core/errors.js';
 import Bell from 'lucide-react-native/icons/bell';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -17,19 +18,31 @@ const DELETE = {
   destructive: true,
 };
 
+// These mean something only together: a price level is no percentage, nor another instrument's.
+const TRIGGER = ['kind', 'ric', 'watchlistId', 'condition', 'threshold'];
+
+const sameTrigger = (one, other) => TRIGGER.every((name) => one[name] === other[name]);
+
 const changesFrom = (opened, fields) =>
   Object.entries(fields).filter(([name, value]) => `${value}` !== `${opened[name]}`);
 
 export function EditRule({ id }) {
   const rule = useRules().records.find((held) => held.id === id);
-  const [opened] = useState(rule);
+  const [opened, reopen] = useState(rule);
   const [edited, setEdited] = useState(false);
   const leave = useDiscardGuard(Boolean(rule) && edited);
 
   /** Sends only what was changed here, so that a split or another device's edit is not undone. */
   async function save(values) {
-    const changes = Object.fromEntries(changesFrom(opened, ALERT_RULES.parse(values)));
-    await saveRule(id, ALERT_RULES.parse({ ...rule, ...changes, enabled: true }));
+    const typed = ALERT_RULES.parse(values);
+    const merged = { ...rule, ...Object.fromEntries(changesFrom(opened, typed)), enabled: true };
+    if (!sameTrigger(typed, opened) && !sameTrigger(typed, merged)) {
+      reopen(rule);
+      setEdited(false);
+      showToast(MESSAGES.conflict);
+      return;
+    }
+    await saveRule(id, ALERT_RULES.parse(merged));
     leave();
   }
   async function remove() {
@@ -44,6 +57,7 @@ export function EditRule({ id }) {
     >
       {rule && opened ? (
         <RuleForm
+          key={TRIGGER.map((name) => opened[name]).join()}
           initial={opened}
           saveLabel={rule.enabled ? 'Save alert' : 'Save and switch on'}
           onChange={(values) => setEdited(changesFrom(opened, values).length > 0)}
