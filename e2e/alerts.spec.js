@@ -146,6 +146,20 @@ test('a level typed here is not saved as the percentage of a rule changed elsewh
   await expect(page.getByText('ZZA moves 3%')).toBeVisible();
 });
 
+test('a fire opens on top of the instrument being read, which Back returns to', async ({
+  page,
+  demo,
+}) => {
+  await saveLevel(page, '105');
+  await page.goto(`${demo.url}/app/instrument/ALDB.N`);
+  await tab(page, '1Y').tap();
+  await sendPrices(demo, 'ZZA', '106');
+  await button(page, 'Open').tap();
+  await expect(page.getByRole('heading', { name: 'ZZA' })).toBeVisible();
+  await button(page, 'Back').tap();
+  await expect(page.getByRole('img', { name: /1Y chart, / })).toBeVisible();
+});
+
 test('a news rule previews its matches, and its fire opens the story', async ({ page, demo }) => {
   await sendStory(demo, 'Zeppelin orders climb');
   await openEditor(page);

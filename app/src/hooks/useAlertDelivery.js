@@ -1,5 +1,6 @@
 import { ALERT_RULES } from '@fmd/core/alerts/rules.js';
 import { SECOND } from '@fmd/core/time.js';
+import { StackActions } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { navigationRef } from '../layout/Navigator';
 import { notifier } from '../services/notifier';
@@ -17,7 +18,16 @@ import {
 } from './useAlerts';
 import { useForeground } from './useForeground';
 
-const open = (fire) => openFire(navigationRef.navigate, fire);
+/** `navigate` alone would put the fire's instrument or story in the place of the one being read. */
+function showOnTop(name, params, options) {
+  const shown = navigationRef.getCurrentRoute();
+  const another =
+    shown?.name === name && Object.keys(params).some((key) => params[key] !== shown.params[key]);
+  if (another) navigationRef.dispatch(StackActions.push(name, params));
+  else navigationRef.navigate(name, params, options);
+}
+
+const open = (fire) => openFire(showOnTop, fire);
 
 function useTaps() {
   useEffect(() => {
