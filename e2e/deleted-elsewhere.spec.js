@@ -45,3 +45,16 @@ test('the menu of a deleted list closes, and does not pass to the next list', as
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(tab(page, 'Equities')).toHaveAttribute('aria-selected', 'true');
 });
+
+test('a list can be restored when none is left', async ({ page, secondDevice }) => {
+  await manageLists(secondDevice, async () => {
+    for (const name of ['Equities', 'Currencies', 'Cross-asset']) {
+      await button(secondDevice, `Delete ${name}`).tap();
+      await button(secondDevice, 'Delete').tap();
+    }
+  });
+  await button(page, 'Manage lists').tap();
+  await button(page, 'Restore Currencies').tap();
+  await button(page, 'Back').tap();
+  await expect(tab(page, 'Currencies')).toBeVisible();
+});

@@ -3,13 +3,21 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { InstrumentPanel } from '../components/instrument/InstrumentPanel';
-import { EmptyState, ErrorState, IconButton, Loading, Pills, Text } from '../components/primitives';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  IconButton,
+  Loading,
+  Pills,
+  Text,
+} from '../components/primitives';
 import { ListMenu } from '../components/watchlists/ListMenu';
 import { NameSheet } from '../components/watchlists/NameForm';
 import { Watchlist } from '../components/watchlists/Watchlist';
 import { usePreference } from '../hooks/usePreference';
 import { pollNow } from '../hooks/useQuoteFeed';
-import { useWatchlists } from '../hooks/useWatchlists';
+import { useDeletedWatchlists, useWatchlists } from '../hooks/useWatchlists';
 import { TabScreen } from '../layout/TabScreen';
 import { createStyles, space } from '../theme';
 
@@ -20,6 +28,7 @@ export function WatchlistsScreen({ navigation }) {
   const wide = useWindowDimensions().width >= WIDE;
   const [beside, setBeside] = useState(null);
   const { lists, isLoading, error, refetch } = useWatchlists();
+  const restorable = useDeletedWatchlists().length > 0;
   const [chosenId, choose] = usePreference('watchlist');
   const [naming, setNaming] = useState(null);
   const list = lists.find(({ id }) => id === chosenId) ?? lists[0];
@@ -41,7 +50,15 @@ export function WatchlistsScreen({ navigation }) {
         title="No watchlists yet"
         note="Make a list to follow prices here and on your other devices."
         action={{ label: 'Create a watchlist', onPress: () => setNaming({}) }}
-      />
+      >
+        {restorable ? (
+          <Button
+            kind="secondary"
+            label="Manage lists"
+            onPress={() => navigation.navigate('WatchlistEdit')}
+          />
+        ) : null}
+      </EmptyState>
     );
   }
 
