@@ -77,6 +77,8 @@ export const ALERT_RULES = {
   path: '/alerts/rules',
   limit: MAX_RULES,
   limitMessage: `You can have up to ${MAX_RULES} alerts. Delete one to add another.`,
+  // A price level is no percentage, nor another instrument's.
+  inseparable: ['kind', 'ric', 'watchlistId', 'condition', 'threshold'],
   label: (rule) => `the alert “${describeRule(rule)}”`,
   parse(input) {
     const typed = validate(ruleSchema, input);

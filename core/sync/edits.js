@@ -100,7 +100,10 @@ export const drafts = {
   create: (kind, input, id) => ({ type: 'create', fields: kind.parse(input, id) }),
   update(kind, record, input) {
     const parsed = Object.entries(kind.parse({ ...record, ...input }, record.id));
-    const changed = parsed.filter(([field, value]) => !same(record[field], value));
+    const differs = ([field, value]) => !same(record[field], value);
+    const isBound = ([field]) => kind.inseparable?.includes(field);
+    const allBound = parsed.filter(isBound).some(differs);
+    const changed = parsed.filter((entry) => differs(entry) || (allBound && isBound(entry)));
     const was = Object.fromEntries(changed.map(([field]) => [field, record[field]]));
     return { type: 'update', fields: Object.fromEntries(changed), was };
   },

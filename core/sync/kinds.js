@@ -8,7 +8,8 @@ export const RESTORE_DAYS = 30;
 /**
  * A kind of synced record, as both sides know it. `parse(input, id)` gives the fields to store or
  * throws a Refusal, and `label(record)` names a record to its user. `serverFields` are the
- * server's own, and outlast a client's write.
+ * server's own, and outlast a client's write. An edit of one of the `inseparable` fields clashes
+ * with another device's edit of any of them.
  */
 export const WATCHLISTS = {
   name: 'watchlists',

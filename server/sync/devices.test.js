@@ -69,6 +69,25 @@ test('clashing edits lose to the server, and are reported until dismissed', asyn
   assert.equal((await open()).reports().length, 2);
 });
 
+test("a level set offline never joins another device's % move", async (t) => {
+  const { server, user, phone, desk, link, reconnect } = await twoDevices(t);
+  await addInstruments(server, ['A']);
+  const id = await desk.rules.create({
+    kind: 'price',
+    ric: 'A',
+    condition: 'above',
+    threshold: '2',
+  });
+  await reconnect();
+  link.up = false;
+  await phone.rules.update(id, { threshold: '3' });
+  await desk.rules.update(id, { condition: 'pct_move' });
+  await reconnect();
+  const [{ condition, threshold }] = (await user.get('/alerts/rules')).body.rules;
+  assert.deepEqual([condition, threshold], ['pct_move', '2']);
+  assert.match(phone.reports().join(), /was not saved/);
+});
+
 test('a limit reached meanwhile refuses one edit and not those behind it', async (t) => {
   const { user, phone, reconnect } = await twoDevices(t);
   await phone.create('Late');

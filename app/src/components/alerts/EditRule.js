@@ -18,8 +18,7 @@ const DELETE = {
   destructive: true,
 };
 
-// These mean something only together: a price level is no percentage, nor another instrument's.
-const TRIGGER = ['kind', 'ric', 'watchlistId', 'condition', 'threshold'];
+const TRIGGER = ALERT_RULES.inseparable;
 
 const sameTrigger = (one, other) => TRIGGER.every((name) => one[name] === other[name]);
 
