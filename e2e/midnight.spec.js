@@ -2,6 +2,7 @@ import { addEquity, saveLevel, sendPrices } from './support/alerts.js';
 import { expect, signIn, test } from './support/fixtures.js';
 import { card, openNews, publish } from './support/news.js';
 import { offlineBanner } from './support/offline.js';
+import { openList, row } from './support/watchlists.js';
 
 test.use({ still: true });
 
@@ -42,4 +43,13 @@ test('offline overnight, the price and the banner gain their date', async ({ pag
   await passMidnight(page);
   await expect(offlineBanner(page)).toHaveText(/updated \d+ \w{3} \d\d:\d\d$/);
   await expect(page.getByText(/^\d+ \w{3}, \d\d:\d\d$/)).toBeVisible();
+});
+
+test("offline overnight, a row's time becomes a date", async ({ page, demo }) => {
+  await openList(page, demo, ['A'], [{ ric: 'A', last: '10.00' }]);
+  await expect(row(page, 'A')).toContainText('Live');
+  await page.context().setOffline(true);
+  await expect(row(page, 'A')).toContainText(/Not updating\d\d:\d\d:\d\d/);
+  await passMidnight(page);
+  await expect(row(page, 'A')).toContainText(/Not updating\d+ \w{3}/);
 });

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useState } from 'react';
 import { useHeldQuote, useStreamedQuotes } from '../../hooks/useQuotes';
+import { useToday } from '../../hooks/useToday';
 import { ListSurface } from './ListSurface';
 import { MovableRow } from './MovableRow';
 import { QuoteRow, useRowHeight } from './QuoteRow';
@@ -40,19 +41,22 @@ function StreamingList({ span, renderRow, chosen, ...props }) {
 export const QuoteList = memo(function QuoteList(props) {
   const { rics, instruments, sparklines, viewMode, chosen, actions } = props;
   const rowHeight = useRowHeight(viewMode);
+  // A new day draws the rows afresh, as yesterday's times then need their date.
+  const today = useToday();
   const [first, setFirst] = useState(0);
   const [end, setEnd] = useState(0);
 
   const renderRow = useCallback(
     (ric) => (
       <LiveRow
+        key={today}
         ric={ric}
         viewMode={viewMode}
         instrument={instruments[ric]}
         sparkline={sparklines[ric]}
       />
     ),
-    [viewMode, instruments, sparklines],
+    [today, viewMode, instruments, sparklines],
   );
 
   function onViewport({ offset, height }) {
