@@ -22,7 +22,10 @@ export async function startMailServer(t) {
       done(responseCode && Object.assign(new Error('Refused'), { responseCode }));
     },
     async onData(stream, _session, done) {
-      received.push(await simpleParser(stream));
+      // A sender that is killed mid-mail has delivered nothing.
+      const mail = await simpleParser(stream).catch(done);
+      if (!mail) return;
+      received.push(mail);
       await pauses.shift()?.();
       done();
       arrivals.emit('mail');
