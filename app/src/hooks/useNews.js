@@ -1,18 +1,15 @@
 import { hasEntitlement } from '@fmd/core/accounts.js';
 import { SECOND } from '@fmd/core/time.js';
 import { ricsOf } from '@fmd/core/watchlists.js';
-import { focusManager, useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { api } from '../api/client';
 import { catchUp, loadOlder, offlineCopy } from '../api/news';
 import { queryClient } from '../api/queryClient';
 import { useSession } from '../store/session';
-import { stream } from '../ws/stream';
 import { usePreference } from './usePreference';
 import { useWatchlists } from './useWatchlists';
 
 const POLL_MS = 15 * SECOND;
-const BURST_PAUSE_MS = 300;
 const PAGE = 50;
 const NO_FILTER = {};
 
@@ -72,30 +69,4 @@ export function useStory(id, { enabled }) {
     enabled,
     refetchInterval: POLL_MS,
   });
-}
-
-/** Fetches as soon as the stream says that there is news. A burst makes one call at a time. */
-export function useNewsStream() {
-  useEffect(() => {
-    let busy = false;
-    let missed = false;
-    let pause;
-    async function refresh() {
-      missed = busy;
-      // Coming back to the foreground fetches by itself.
-      if (busy || !focusManager.isFocused()) return;
-      busy = true;
-      await queryClient.invalidateQueries({ queryKey: ['news'] });
-      pause = setTimeout(() => {
-        busy = false;
-        if (missed) refresh();
-      }, BURST_PAUSE_MS);
-    }
-    // 'ready' follows a reconnection, during which news may have been missed.
-    const stops = [stream.on('news', refresh), stream.on('ready', refresh)];
-    return () => {
-      clearTimeout(pause);
-      for (const stop of stops) stop();
-    };
-  }, []);
 }

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useQuoteFeed } from '../hooks/useQuoteFeed';
-import { useNewsStream } from '../hooks/useNews';
+import { useNewsStream } from '../hooks/useNewsStream';
 import { useUnreadNews } from '../hooks/useReadMarks';
 import { useAlertDelivery } from '../hooks/useAlertDelivery';
 import { useStream } from '../hooks/useStream';

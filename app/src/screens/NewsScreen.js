@@ -4,11 +4,13 @@ import { NewsFilters } from '../components/news/NewsFilters';
 import { StoryList } from '../components/news/StoryList';
 import { EmptyState, NotUpdating, QueryState } from '../components/primitives';
 import { useFilteredNews } from '../hooks/useNews';
+import { useReadingNews } from '../hooks/useNewsStream';
 import { useMarkNewsSeen } from '../hooks/useReadMarks';
 import { TabScreen } from '../layout/TabScreen';
 
 export function NewsScreen() {
   const { query, older, filter, setFilter, lists } = useFilteredNews();
+  useReadingNews();
   useMarkNewsSeen(useIsFocused() ? query.data?.cursor : undefined);
 
   const empty = Object.values(filter).some(Boolean)

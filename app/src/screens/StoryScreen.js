@@ -6,6 +6,7 @@ import { Article, OtherSources } from '../components/news/Article';
 import { StorySteps } from '../components/news/StorySteps';
 import { EmptyState, IconButton, QueryState } from '../components/primitives';
 import { useStory } from '../hooks/useNews';
+import { useReadingNews } from '../hooks/useNewsStream';
 import { markRead } from '../hooks/useReadMarks';
 import { Page, StackScreen } from '../layout/StackScreen';
 import { shareMessage } from '../services/share';
@@ -30,6 +31,7 @@ export function StoryScreen({ route, navigation }) {
   const [copy, setCopy] = useState(null);
   const shownId = copy?.of === id ? copy.id : id;
   const query = useStory(shownId, { enabled: useIsFocused() });
+  useReadingNews();
   const story = query.data;
 
   const shareButton = (

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNews } from '../../hooks/useNews';
+import { useReadingNews } from '../../hooks/useNewsStream';
 import { useOpenStory } from '../../hooks/useOpenStory';
 import { useWatchQuotes } from '../../hooks/useQuotes';
 import { space } from '../../theme';
@@ -12,6 +13,7 @@ const STEP = 5;
 
 export function RelatedNews({ ric }) {
   const { query, older } = useNews({ ric }, { pageSize: 2 * STEP, enabled: useIsFocused() });
+  useReadingNews();
   const [count, setCount] = useState(STEP);
   const { stories: loaded = [], hasOlder } = query.data ?? {};
   const stories = loaded.slice(0, count);
