@@ -3,6 +3,7 @@ import { DAY, SECOND } from '@fmd/core/time.js';
 import { inChunks } from '../market/batch.js';
 import { readMeta, writeMeta } from '../platform/database/meta.js';
 import { commitEntries } from './commit.js';
+import { readRenamed } from './renamed-stories.js';
 import { createRoster } from './roster.js';
 import { createRulebook } from './rulebook.js';
 import { factsOf } from './story-facts.js';
@@ -13,6 +14,9 @@ const PLACE = 'alertsPlace';
 const PLACE_SAVED_EVERY = 10 * SECOND;
 // Covers a tick on its way between servers, and their clocks' differences.
 const IN_FLIGHT = 5 * SECOND;
+
+/** The news revision up to which every judgement is committed. */
+export const storiesJudgedTo = async (db) => (await readMeta(db, PLACE))?.revision ?? 0;
 
 /** A story is judged as it arrives, and at each change in its first day: a flash gains its text late. */
 const isNews = ({ archive, withdrawn, seq, revision, received }, now) =>
@@ -80,12 +84,16 @@ export async function startEngine(platform, deps) {
     storiesOwed = false;
     for (;;) {
       const stories = await news.changedAfter(revision, BATCH);
+      const revised = stories.some((story) => story.revision > story.seq);
+      const renamed = revised ? await readRenamed(store.db) : new Set();
       // A rule saved just before one of these stories must be in force for it.
       if (stories.length > 0) await bus.settle();
       if (outdated.size > 0) await reload();
       for (const story of stories) {
         if (story.revision > story.seq) rulebook.reviseDigests(story);
-        if (isNews(story, clock.now())) rulebook.onStory(story, factsOf(market, story));
+        if (isNews(story, clock.now()) && !renamed.has(story.revision)) {
+          rulebook.onStory(story, factsOf(market, story));
+        }
         revision = story.revision;
       }
       if (stories.length < BATCH) return;

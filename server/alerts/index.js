@@ -4,9 +4,10 @@ import { TOPICS } from '@fmd/core/news.js';
 import { toInstant } from '@fmd/core/time.js';
 import { followActions } from './actions.js';
 import { deviceRoutes } from './device-routes.js';
-import { startEngine } from './engine.js';
+import { startEngine, storiesJudgedTo } from './engine.js';
 import { createRecorder } from './fires.js';
 import { keepHistory } from './history.js';
+import { noteRenamed } from './renamed-stories.js';
 import { alertRoutes } from './routes.js';
 import { readStates, trackRule } from './states.js';
 
@@ -45,6 +46,9 @@ export function createAlerts(platform, { market, news, sync, mail }) {
     },
   });
   followActions(platform, deps);
+  news.onRenamed(async (trx, stories) =>
+    noteRenamed(trx, stories, { judgedTo: await storiesJudgedTo(trx), now: platform.clock.now() }),
+  );
 
   return {
     /** Resolves once every event so far has been judged and its fires committed. */

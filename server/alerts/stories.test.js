@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, MINUTE } from '@fmd/core/time.js';
+import { buildServer } from '../build.js';
+import { openPlatform } from '../platform/index.js';
 import { startAlertDesk } from '../testing/alerts.js';
 import { addInstruments } from '../testing/market.js';
 
@@ -182,4 +184,30 @@ test("a withdrawn story gives way in a digest to another source's copy, or to no
     (await fires()).map(({ payload }) => payload.body),
     ['Wire', 'Ledger'],
   );
+});
+
+const rename = (ric, newRic) => ({ type: 'symbol_change', ric, newRic });
+
+test('a symbol change alerts no one to a story that came while the rule was off', async (t) => {
+  const { server, save, publish, titles } = await startAlertDesk(t, { durable: true });
+  const rule = await save({ kind: 'news', keywords: ['oil'], enabled: false });
+  await publish('Oil climbs', { id: '1', rics: ['AAA'] });
+  await save({ ...rule, enabled: true });
+  const actions = [rename('AAA', 'CCC'), rename('CCC', 'DDD')];
+  await (await server.feed()).post('/ingest/actions', { actions });
+  await server.restart();
+  assert.deepEqual(await titles(), []);
+  await publish('Oil climbs again', { id: '1', rics: ['AAA'] });
+  assert.deepEqual(await titles(), ['Oil climbs again']);
+});
+
+test('a story that is renamed before any engine has judged it still alerts', async (t) => {
+  const { server, titles } = await startNewsDesk(t, { keywords: ['oil'] }, { durable: true });
+  await server.stop();
+  const idle = await buildServer(await openPlatform(server.config, { clock: server.clock }));
+  await idle.news.ingest([{ id: '1', source: 'Wire', headline: 'Oil climbs', rics: ['AAA'] }]);
+  await idle.market.ingestActions([rename('AAA', 'CCC')]);
+  await idle.stop();
+  await server.start();
+  assert.deepEqual(await titles(), ['Oil climbs']);
 });

@@ -49,12 +49,17 @@ export function createNews(platform, { market, sync }) {
     return answer;
   }
 
+  const renameListeners = [];
   market.onAction(async (trx, announce, action) => {
-    if (action.type === 'symbol_change') await followSymbol(trx, announce, action);
+    if (action.type !== 'symbol_change') return;
+    const moved = await followSymbol(trx, announce, action);
+    for (const listener of renameListeners) await listener(trx, moved);
   });
 
   return {
     ingest,
+    /** `listener(trx, stories)` hears which stories a symbol change revised, in its transaction. */
+    onRenamed: (listener) => void renameListeners.push(listener),
     search: reader.search,
     after: reader.after,
     latestSeq: reader.latestSeq,

@@ -142,9 +142,10 @@ export async function saveStories({ store, clock }, stories, tag) {
   return changed;
 }
 
-/** Moves an instrument's stories to its new symbol. */
-export const followSymbol = (trx, announce, { ric, newRic }) =>
-  inEdition(trx, announce, async (edition) => {
+/** Moves an instrument's stories to its new symbol. Gives `{ former, revision, received }` of each. */
+export async function followSymbol(trx, announce, { ric, newRic }) {
+  const moved = [];
+  await inEdition(trx, announce, async (edition) => {
     const rows = await trx
       .selectFrom('storyTags')
       .innerJoin('stories', 'stories.seq', 'storyTags.seq')
@@ -154,5 +155,8 @@ export const followSymbol = (trx, announce, { ric, newRic }) =>
     for (const row of rows) {
       const revision = edition.nextRevision();
       await edition.write({ ...row, revision, rics: renamed(row.rics, { ric, newRic }) }, row);
+      moved.push({ former: row.revision, revision, received: row.received });
     }
   });
+  return moved;
+}
