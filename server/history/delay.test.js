@@ -112,3 +112,20 @@ test("a fund's new valuation hides no earlier one from a delayed chart", async (
   await server.market.save();
   assert.deepEqual(await closes('range=1M', delayed), ['20']);
 });
+
+test("a delayed 1D chart is intraday from the moment that the day's first trade arrives", async (t) => {
+  const options = { exchange: 'XNYS', now: '2027-03-10T14:30:05Z' };
+  const { server, tick, skip, get, storeCloses, delayed } = await setUp(t, options);
+  await storeCloses({ '2027-03-09': '100' });
+  tick('101');
+  await server.clock.advance(30 * SECOND);
+  tick('177');
+  await skip(15 * MINUTE - 20 * SECOND);
+  const { intraday, bars } = (await get('range=1D', delayed)).body;
+  assert.equal(intraday, true);
+  assert.deepEqual(
+    bars.map(({ time, close }) => [time, close]),
+    [['2027-03-10T14:30:00.000Z', '101']],
+  );
+  assert.doesNotMatch(JSON.stringify(bars), /177/);
+});

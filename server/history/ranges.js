@@ -45,6 +45,8 @@ async function intradayChart(reader, range, days) {
   if (to < days.at(-1)?.time) return null;
   const from = addDays(to, -DAYS_BACK[range]);
   const all = await intradayOfDays(reader, from, to);
+  const latest = reader.withheldMinute();
+  if (latest) all.push(latest);
   // In the pre-market `days` end a day earlier, and so begin before the range does.
   const firstDay = days.find(({ time }) => time >= from)?.time;
   if (all.length === 0 || firstDay < reader.dayOf(all[0].time)) return null;

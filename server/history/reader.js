@@ -94,6 +94,14 @@ export async function openReader({ store, clock }, market, instrument, user, spl
       return [...bars, { ...mergeBars(parts), volume: parts.at(-1).volume ?? parts[0].volume }];
     },
 
+    /** The stored bar of a delayed quote's minute holds later prices until that minute ends. */
+    withheldMinute() {
+      if (!delayed || tradedAt === null) return null;
+      const time = Math.floor(tradedAt / MINUTE) * MINUTE;
+      if (time <= horizon - MINUTE) return null;
+      return { time, open: null, high: null, low: null, close: quote.last, volume: null };
+    },
+
     /** Times are in milliseconds. A feed's bar outranks an imported one of the same minute. */
     async intraday(from, to) {
       const imported = (await importedUntil(from, to).execute()).map(shareBase.imported);
