@@ -70,6 +70,8 @@ export async function openReader({ store, clock }, market, instrument, user, spl
     splits: shareBase.splits,
     dayInProgress: current && inSession(tradedAt) ? current.time : undefined,
 
+    isFinished: (day) => day < today || (day === today && horizon > venue.closeOf(day)),
+
     async lastDay() {
       const stored = await newest(storedDays('0000', NO_DAY));
       return [stored?.time, current?.time].filter(Boolean).sort().at(-1) ?? null;

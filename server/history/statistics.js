@@ -43,7 +43,7 @@ export async function readStatistics(reader, instrument, companies) {
   const [price, day] = quote?.dated ? [year.at(-1)?.close, lastDay] : [quote?.last, today];
   const valued = instrument.assetClass === 'equity' && instrument.companyId && price != null;
   const facts = valued ? await companies.fundamentals(instrument.companyId) : null;
-  const finished = year.filter(({ time }) => time < today);
+  const finished = year.filter(({ time }) => reader.isFinished(time));
   return {
     yearLow: low,
     yearHigh: high,

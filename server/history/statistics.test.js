@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY } from '@fmd/core/time.js';
+import { DAY, HOUR } from '@fmd/core/time.js';
 import { fact, loadFacts } from '../companies/financials/testing/facts.js';
 import { fmd } from '../testing/cli.js';
 import { needsSamples, sample } from '../testing/files.js';
@@ -78,6 +78,19 @@ test('the 52-week range and average volume leave out what is older or unfinished
   tick('7', { volume: '5' });
   const { yearLow, yearHigh, averageVolume } = await statistics();
   assert.deepEqual([yearLow, yearHigh, averageVolume], ['7', '12', '151']);
+});
+
+test('average volume counts a day from its close, and not from its lunch break', async (t) => {
+  const options = { exchange: 'XTKS', now: '2027-03-12T01:00:00Z' };
+  const { load, tick, skip, statistics } = await startWithInstrument(t, options);
+  await load('Date,Close,Volume\n2027-03-11,10,100');
+  tick('10', { volume: '300' });
+  const averages = [];
+  for (const wait of [2 * HOUR, 4 * HOUR, DAY]) {
+    await skip(wait);
+    averages.push((await statistics()).averageVolume);
+  }
+  assert.deepEqual(averages, ['100', '200', '200']);
 });
 
 test('facts imported before their instrument are tied to it by CIK', needsSamples, async (t) => {

@@ -94,6 +94,12 @@ function createVenue(rules) {
     endsOn,
     neverCloses: weekend.length === 0,
 
+    /** When a trading day's last regular session ends. */
+    closeOf(day) {
+      const phases = phasesOf(Date.parse(day));
+      return phases[phases.findLastIndex(([, state]) => state === 'open') + 1]?.[0];
+    },
+
     /**
      * `{ day, dayStart, state, from, until, certain }`. A trading day lasts until the next one
      * begins. It is not `certain` to be one where no calendar lists that year's holidays.
