@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { toInstant } from '@fmd/core/time.js';
-import { readMeta, writeMeta } from '../platform/database/meta.js';
+import { counterFloor, readMeta, writeMeta } from '../platform/database/meta.js';
 import { toMail } from './payloads.js';
 
 export const lastFireSeq = async (db) => (await readMeta(db, 'fireSeq')) ?? 0;
@@ -50,7 +50,7 @@ export function createRecorder({ config }, { sync, mail }) {
 
   return async function record(trx, announce, fires) {
     if (fires.length === 0) return;
-    let seq = await lastFireSeq(trx);
+    let seq = Math.max(await lastFireSeq(trx), await counterFloor(trx));
     const settingsOf = new Map();
     const rows = [];
     for (const fire of fires) {

@@ -108,8 +108,7 @@ export function alertRoutes(app, { store, clock }, { market, news, sync, mail, r
       const rule = ALERT_RULES.parse({ ...body, kind: 'news' });
       const list = rule.watchlistId && (await sync.watchlist(user.id, rule.watchlistId));
       const members = list ? ricsOf(list) : [];
-      const since = Math.max(0, (await news.latestSeq()) - PREVIEW.searched);
-      const recent = (await news.after(since, PREVIEW.searched)).reverse();
+      const recent = await news.latest(PREVIEW.searched);
       const copies = recent.filter((story) =>
         matchesStory(rule, factsOf(market, story).readableBy(user), members),
       );

@@ -1,5 +1,5 @@
 import { inChunks, upsert } from '../market/batch.js';
-import { readMeta, writeMeta } from '../platform/database/meta.js';
+import { counterFloor, readMeta, writeMeta } from '../platform/database/meta.js';
 import { tagsOf } from './filters.js';
 import { recencyOf, wordsOf } from './text-index.js';
 
@@ -30,6 +30,7 @@ async function addToIndexes(trx, rows) {
  */
 export async function inEdition(trx, announce, change) {
   const counter = (await readMeta(trx, 'news')) ?? { revision: 0, position: 0 };
+  counter.revision = Math.max(counter.revision, await counterFloor(trx));
   const written = new Map();
   await change({
     nextRevision: () => ++counter.revision,

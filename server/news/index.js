@@ -62,6 +62,7 @@ export function createNews(platform, { market, sync }) {
     onRenamed: (listener) => void renameListeners.push(listener),
     search: reader.search,
     after: reader.after,
+    latest: reader.latest,
     latestSeq: reader.latestSeq,
     changedAfter: reader.changedAfter,
     latestRevision: reader.latestRevision,

@@ -173,6 +173,12 @@ export function createReader(store) {
     latestSeq: () => highest('seq'),
     latestRevision: () => highest('revision'),
 
+    /** The last stories to arrive, newest first, with no body withheld. */
+    async latest(limit) {
+      const standing = stories().selectAll().where('withdrawn', '=', 0);
+      return (await standing.orderBy('seq', 'desc').limit(limit).execute()).map(toStory);
+    },
+
     /** Arrivals after `seq`. An edit is no new arrival. */
     after: (seq, limit) => readAfter(stories().where('withdrawn', '=', 0), 'seq', seq, limit),
     /** The stories that have arrived, changed or been withdrawn since `revision`. */

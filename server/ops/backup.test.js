@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE } from '@fmd/core/time.js';
+import { startAlertDesk } from '../testing/alerts.js';
 import { fmd } from '../testing/cli.js';
 import { temporaryFolder } from '../testing/files.js';
 import { startServer } from '../testing/server.js';
@@ -82,4 +83,46 @@ test("a device's version from after the backup overwrites no edit made since the
   const { status, body } = await rename(client, 'From the phone', onPhone);
   assert.deepEqual([status, body.current], [409, onDesk]);
   assert.equal((await rename(client, 'Again', onDesk)).body.version, onDesk.version + 1);
+});
+
+/** A server that has lost its disk, and what `lose(desk)` gave its client after the backup. */
+async function restoreAfter(t, lose) {
+  const desk = await startAlertDesk(t, { durable: true, sqlite: true });
+  const file = join(temporaryFolder(), 'backup.sqlite');
+  const dataDir = temporaryFolder();
+  await desk.user.post('/devices', { platform: 'ios' });
+  await desk.publish('Oil is backed up');
+  await backUp(desk.server.config.dataDir, file);
+  const held = await lose(desk);
+  const now = desk.server.clock.now() + MINUTE;
+  await restore(file, dataDir, now);
+  const server = await startServer(t, { dataDir, now });
+  return { server, client: server.client(await desk.user.token()), held };
+}
+
+test('a news cursor from after the backup skips no story stored since the restore', async (t) => {
+  const { server, client, held } = await restoreAfter(t, async ({ publish, user }) => {
+    await publish('Lost with the disk');
+    return (await user.get('/news')).body.cursor;
+  });
+  const story = (headline) => ({ id: headline, source: 'Wire', headline });
+  await server.news.ingest(['Oil climbs', 'Gold falls'].map(story));
+  const { stories } = (await client.get(`/news?since=${held}`)).body;
+  assert.deepEqual(
+    stories.map(({ headline }) => headline),
+    ['Gold falls', 'Oil climbs'],
+  );
+  assert.equal((await client.get('/search?q=oil')).body.news.length, 2);
+  assert.equal((await client.post('/alerts/preview', { keywords: ['oil'] })).body.matched, 2);
+});
+
+test('confirming or reading a fire that a restore lost hides no later one', async (t) => {
+  const { client, held } = await restoreAfter(t, async ({ user, fires }) => {
+    await user.post('/alerts/test');
+    return (await fires())[0].seq;
+  });
+  await client.post('/alerts/test');
+  await client.post('/devices/current/delivered', { seq: held, shown: true });
+  await client.post('/alerts/fires/read', { from: 0, to: held });
+  assert.equal((await client.get('/devices/current/fires')).body.fires.length, 1);
 });
