@@ -1,17 +1,27 @@
+import { invalid } from '@fmd/core/errors.js';
+import { isRic } from '@fmd/core/instruments.js';
 import { toSettings } from '@fmd/core/settings.js';
 import { USER_SETTINGS, WATCHLISTS } from '@fmd/core/sync/kinds.js';
 import { DAY, HOUR } from '@fmd/core/time.js';
-import { followSymbol } from '@fmd/core/watchlists.js';
+import { followSymbol, ricsOf } from '@fmd/core/watchlists.js';
 import { findRow, liveRows, rowsNaming, saveVersion, toRecord } from './records.js';
 import { syncRoutes } from './routes.js';
 import { applyWrite } from './writes.js';
 
 const RECEIPT_LIFE = 30 * DAY;
 
+/** Only new rows are checked, so that a bad one that is stored already blocks no other edit. */
+function checkSymbols(_trx, { fields, previous }) {
+  const held = previous ? ricsOf(previous) : [];
+  const bad = ricsOf(fields).find((ric) => !isRic(ric) && !held.includes(ric));
+  if (bad) throw invalid(`“${bad}” is not a symbol.`);
+}
+
 /** Versioned records of each user: watchlists, settings, and the kinds that others register. */
 export function createSync(platform, { market }) {
   const { store, clock, duties } = platform;
-  const kinds = new Map([WATCHLISTS, USER_SETTINGS].map((kind) => [kind.name, kind]));
+  const watchlists = { ...WATCHLISTS, check: checkSymbols };
+  const kinds = new Map([watchlists, USER_SETTINGS].map((kind) => [kind.name, kind]));
 
   /**
    * An edit by the server, inside the caller's transaction, of the records that may name `ric`.

@@ -20,6 +20,21 @@ test('the manual order of a list is kept (case 22)', async (t) => {
   assert.deepEqual(ricsOf(stored), ['Z', 'A', 'M']);
 });
 
+test('a list takes no symbol that cannot be quoted, and one that holds it can be edited', async (t) => {
+  const { server, user } = await signedIn(t);
+  for (const ric of ['A,B', 'A B']) {
+    const { status, body } = await user.put('/watchlists/a', list({ items: toItems([ric]) }));
+    assert.deepEqual([status, body.message], [400, `“${ric}” is not a symbol.`]);
+  }
+  await user.put('/watchlists/a', list({ items: toItems(['A']) }));
+  const held = list({ items: toItems(['A,B']) });
+  await server.store.write((trx, announce) =>
+    server.sync.rewrite(trx, announce, { name: 'watchlists', ric: 'A' }, () => held),
+  );
+  const renamed = await user.put('/watchlists/a', { ...held, name: 'New', version: 2 });
+  assert.equal(renamed.body.name, 'New');
+});
+
 test('a stale write or delete gets the server copy and changes nothing', async (t) => {
   const { user } = await signedIn(t);
   await user.put('/watchlists/a', list());
