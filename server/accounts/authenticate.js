@@ -1,7 +1,7 @@
 import { SECOND } from '@fmd/core/time.js';
 import { LRUCache } from 'lru-cache';
 import { signedOut } from './sessions.js';
-import { toUser } from './users.js';
+import { getUserOfSession } from './users.js';
 
 /** Gives `authenticate(accessToken)`: `{ user, sessionId, expiresAt }`, or a 401. */
 export function createAuthenticator({ store, bus, clock }, signer) {
@@ -19,14 +19,8 @@ export function createAuthenticator({ store, bus, clock }, signer) {
 
   async function loadUser(sessionId) {
     const before = changes;
-    const row = await store.db
-      .selectFrom('sessions')
-      .innerJoin('users', 'users.id', 'sessions.owner')
-      .selectAll('users')
-      .where('sessions.id', '=', sessionId)
-      .executeTakeFirst();
-    if (!row) throw signedOut();
-    const user = toUser(row);
+    const user = await getUserOfSession(store.db, sessionId);
+    if (!user) throw signedOut();
     if (before === changes) users.set(sessionId, user);
     return user;
   }

@@ -8,7 +8,7 @@ import { accountRoutes } from './routes.js';
 import { createSigner } from './secrets.js';
 import { createSessions } from './sessions.js';
 import { createSsoMethod } from './sso.js';
-import { getUser } from './users.js';
+import { getUserOfSession } from './users.js';
 
 export async function createAccounts(platform, { mail }) {
   const { store, clock, duties } = platform;
@@ -33,7 +33,7 @@ export async function createAccounts(platform, { mail }) {
     openSession: sessions.open,
     authenticate: createAuthenticator(platform, signer),
     authenticateFeed: createFeedAuthenticator(platform),
-    getUser: (id) => getUser(store.db, id),
+    userOfSession: (sessionId) => getUserOfSession(store.db, sessionId),
     routes(app) {
       accountRoutes(app, { ...platform, sessions, attempts, methods });
       methods.sso.routes(app);

@@ -39,6 +39,17 @@ export async function getUser(db, id) {
   return row ? toUser(row) : null;
 }
 
+/** Null once the session has ended. */
+export async function getUserOfSession(db, sessionId) {
+  const row = await db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.owner')
+    .selectAll('users')
+    .where('sessions.id', '=', sessionId)
+    .executeTakeFirst();
+  return row ? toUser(row) : null;
+}
+
 export async function listUsers(db) {
   return (await db.selectFrom('users').selectAll().orderBy('userIdKey').execute()).map(toUser);
 }

@@ -77,6 +77,15 @@ test('a link stops with the entitlement or the subscription', async (t) => {
   assert.equal((await download(ticket)).body.reason, 'entitlement');
 });
 
+test('a link outlasts a restart, and stops when its session ends', async (t) => {
+  const { server, user, report, download } = await setUp(t, { durable: true });
+  const [, ticket] = (await user.get(report.url)).body.viewUrl.split('#');
+  await server.restart();
+  assert.equal((await download(ticket)).status, 200);
+  await user.post('/auth/sign-out', {});
+  assert.equal((await download(ticket)).body.reason, 'ticket');
+});
+
 test('a file that cannot be read is named, and leaves the stored report alone', async (t) => {
   const { add, list, report } = await setUp(t);
   const withPassword = await makePdf((context) => {

@@ -10,10 +10,10 @@ const tags = ['Research'];
 
 /** A web view cannot send a bearer token, so it gets a ticket for one report that soon expires. */
 export function reportRoutes(app, { store, clock }, accounts) {
-  async function ticketFor({ params, user }) {
+  async function ticketFor({ params, user, sessionId }) {
     const report = await getRecord(store.db, 'reports', params.id);
     requireEntitlement(user, report.entitlement);
-    const content = { id: report.id, owner: user.id, expires: clock.now() + LINK_LIFE };
+    const content = { id: report.id, sessionId, expires: clock.now() + LINK_LIFE };
     return { report, ticket: accounts.signer.sign('report', content) };
   }
 
@@ -50,7 +50,8 @@ export function reportRoutes(app, { store, clock }, accounts) {
     },
     async (request, reply) => {
       const ticket = accounts.signer.verify('report', request.query.ticket);
-      const user = ticket?.expires > clock.now() && (await accounts.getUser(ticket.owner));
+      const user =
+        ticket?.expires > clock.now() && (await accounts.userOfSession(ticket.sessionId));
       if (!user) throw new Refusal(401, 'ticket', 'This link has expired. Open the report again.');
       requireSubscription(user);
       requireEntitlement(user, 'research');
