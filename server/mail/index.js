@@ -10,6 +10,13 @@ const CLAIM = MINUTE;
 const retryDelay = (attempts) => Math.min(5 * SECOND * 2 ** (attempts - 1), 15 * MINUTE);
 
 /**
+ * The only final refusal. The operator can mend a refused login, sender or relay, which many
+ * servers report only at the recipient, as 530 or with a status of 5.7.x.
+ */
+const isUnknownRecipient = ({ command, responseCode, response }) =>
+  command === 'RCPT TO' && responseCode >= 500 && !/^(530|\d{3}[ -]5\.7\.)/.test(response);
+
+/**
  * A durable outbox. A mail is `queued`, then `retrying`, and ends as `sent` or `failed`; each step
  * is announced as 'mail.changed'. A crash between sending and recording sends the mail again,
  * under the same Message-ID.
@@ -32,8 +39,7 @@ export function createMail({ config, log, clock, store, bus, duties }) {
       return settled('sent');
     } catch (error) {
       log.warn({ mail: id, reason: error.message }, 'A mail was not accepted');
-      // Only an unknown recipient is final: the operator can mend a refused login or sender.
-      if (error.command === 'RCPT TO' && error.responseCode >= 500) return settled('failed');
+      if (isUnknownRecipient(error)) return settled('failed');
       return { id, status: 'retrying', dueAt: clock.now() + retryDelay(attempts + 1) };
     }
   }

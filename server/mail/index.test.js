@@ -32,6 +32,15 @@ test('a mail to an unknown recipient is given up', async (t) => {
   assert.equal((await outbox(server)).status, 'failed');
 });
 
+test('a refused login or relay is retried, also when it is told at the recipient', async (t) => {
+  const smtp = await startMailServer(t);
+  const server = await startServer(t, { smtpUrl: smtp.url });
+  smtp.refuse([530, 'Authentication required'], [554, '5.7.1 Relay access denied']);
+  await send(server);
+  await server.clock.advance(MINUTE);
+  assert.deepEqual([smtp.received.length, (await outbox(server)).status], [1, 'sent']);
+});
+
 test('a line break in a subject adds no header', async (t) => {
   const smtp = await startMailServer(t);
   const server = await startServer(t, { smtpUrl: smtp.url });

@@ -5,6 +5,7 @@ import { SMTPServer } from 'smtp-server';
 /**
  * A real SMTP server on loopback; pass its `url` as `smtpUrl`. `received` holds the parsed mails,
  * `next()` waits for the next unread one, and `refuse(...codes)` turns away that many recipients.
+ * A refusal may also be `[code, words]`.
  */
 export async function startMailServer(t) {
   const received = [];
@@ -18,8 +19,8 @@ export async function startMailServer(t) {
     disableReverseLookup: true,
     closeTimeout: 100,
     onRcptTo(_address, _session, done) {
-      const responseCode = refusals.shift();
-      done(responseCode && Object.assign(new Error('Refused'), { responseCode }));
+      const [responseCode, words = 'Refused'] = [refusals.shift()].flat();
+      done(responseCode && Object.assign(new Error(words), { responseCode }));
     },
     async onData(stream, _session, done) {
       // A sender that is killed mid-mail has delivered nothing.
