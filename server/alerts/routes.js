@@ -108,7 +108,7 @@ export function alertRoutes(app, { store, clock }, { market, news, sync, mail, r
       const rule = ALERT_RULES.parse({ ...body, kind: 'news' });
       const list = rule.watchlistId && (await sync.watchlist(user.id, rule.watchlistId));
       const members = list ? ricsOf(list) : [];
-      const recent = await news.latest(PREVIEW.searched);
+      const recent = (await news.latest(PREVIEW.searched)).reverse();
       const copies = recent.filter((story) =>
         matchesStory(rule, factsOf(market, story).readableBy(user), members),
       );

@@ -61,7 +61,6 @@ export function createNews(platform, { market, sync }) {
     /** `listener(trx, stories)` hears which stories a symbol change revised, in its transaction. */
     onRenamed: (listener) => void renameListeners.push(listener),
     search: reader.search,
-    after: reader.after,
     latest: reader.latest,
     latestSeq: reader.latestSeq,
     changedAfter: reader.changedAfter,

@@ -51,12 +51,6 @@ export function createReader(store) {
     return (await query.executeTakeFirst()).value ?? 0;
   }
 
-  /** Oldest first, with no body withheld. */
-  async function readAfter(query, column, value, limit) {
-    const rows = query.selectAll().where(column, '>', value);
-    return (await rows.orderBy(column).limit(limit).execute()).map(toStory);
-  }
-
   /** Gives each row its `copies`: the standing stories of its group, in order of arrival. */
   async function withCopies(rows) {
     if (rows.length === 0) return [];
@@ -173,15 +167,16 @@ export function createReader(store) {
     latestSeq: () => highest('seq'),
     latestRevision: () => highest('revision'),
 
-    /** The last stories to arrive, newest first, with no body withheld. */
+    /** The last stories to arrive, oldest first, with no body withheld. An edit is no arrival. */
     async latest(limit) {
       const standing = stories().selectAll().where('withdrawn', '=', 0);
-      return (await standing.orderBy('seq', 'desc').limit(limit).execute()).map(toStory);
+      return (await standing.orderBy('seq', 'desc').limit(limit).execute()).map(toStory).reverse();
     },
 
-    /** Arrivals after `seq`. An edit is no new arrival. */
-    after: (seq, limit) => readAfter(stories().where('withdrawn', '=', 0), 'seq', seq, limit),
-    /** The stories that have arrived, changed or been withdrawn since `revision`. */
-    changedAfter: (revision, limit) => readAfter(stories(), 'revision', revision, limit),
+    /** The stories that have arrived, changed or been withdrawn since `revision`, likewise. */
+    async changedAfter(revision, limit) {
+      const changed = stories().selectAll().where('revision', '>', revision);
+      return (await changed.orderBy('revision').limit(limit).execute()).map(toStory);
+    },
   };
 }

@@ -18,7 +18,7 @@ test('an edited headline under a new id updates its story (case 36)', async (t) 
   const { stories } = await page();
   assert.deepEqual(headlines(stories), ['Bad loans fall']);
   assert.equal(stories[0].updated, true);
-  assert.equal((await server.news.after(0, 10)).length, 1);
+  assert.equal((await server.news.latest(10)).length, 1);
 });
 
 test('a repeat under a new id is one story, and a reused headline is two', async (t) => {

@@ -35,7 +35,7 @@ test(
       JSON.parse((await fmd(['import', 'news', ...files, ...options])).stdout);
 
     const first = await run();
-    const stories = await server.news.after(0, 1000);
+    const stories = await server.news.latest(1000);
     assert.equal(
       first.read,
       rows.reduce((sum, { items }) => sum + items, 0),
