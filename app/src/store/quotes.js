@@ -33,13 +33,14 @@ export function onQuote(ric, listener) {
   };
 }
 
-/** Tells of a change to any quote, at most once a second: for work that reads a whole list. */
+/** Tells of changes once a second, and of first prices at once: for work that reads a whole list. */
 export function onAnyQuote(listener) {
   surveyors.add(listener);
   return () => surveyors.delete(listener);
 }
 
 function survey() {
+  clearTimeout(surveyTimer);
   surveyTimer = null;
   surveyedAt = performance.now();
   surveyors.forEach((listener) => listener());
@@ -83,8 +84,10 @@ function laterOf(before, quote, source) {
 
 /** The newer copy wins, whether its `source` is 'streamed' or 'polled'. */
 export function receiveQuotes(quotes, source, heardAt = Date.now()) {
+  let anyFirst = false;
   for (const offered of quotes) {
     const before = heldQuote(offered.ric);
+    anyFirst ||= before.freshness === 'old';
     const quote = laterOf(before, offered, source);
     const streaming = before.freshness === 'streamed';
     if (streaming && quote === before.quote) continue;
@@ -92,6 +95,7 @@ export function receiveQuotes(quotes, source, heardAt = Date.now()) {
     hold(quote.ric, { quote, freshness, heardAt, flash: flashOf(before, quote) });
   }
   endFlashes();
+  if (anyFirst) survey();
 }
 
 const isUnanswered = ({ absence }) => absence === 'loading' || absence === 'unavailable';

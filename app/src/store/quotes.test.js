@@ -99,3 +99,12 @@ test('work on a whole list hears of a burst once a second', () => {
   stop();
   expect(listener).toHaveBeenCalledTimes(3);
 });
+
+test("a list's count hears of first prices at once", () => {
+  const listener = jest.fn();
+  const stop = onAnyQuote(listener);
+  receiveQuotes([quote(1)], 'streamed');
+  receiveQuotes([quote(1, { ric: 'B' })], 'polled');
+  stop();
+  expect(listener).toHaveBeenCalledTimes(2);
+});
