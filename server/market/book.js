@@ -7,6 +7,8 @@ const STALE_AFTER = 15 * MINUTE;
 const blankEntry = (ric) => ({
   ric,
   state: blankState(),
+  // Kept once read: among 100,000, finding it costs as much as building its quote.
+  instrument: null,
   unsaved: false,
   // What is being built from the ticks.
   sample: null,
@@ -69,6 +71,8 @@ export function createBook(parts, delay, isHeldUp = () => false) {
       }
     }
   }
+
+  const instrumentOf = (entry) => (entry.instrument ??= instruments.get(entry.ric));
 
   function changed(entry) {
     entry.quote = null;
@@ -154,7 +158,7 @@ export function createBook(parts, delay, isHeldUp = () => false) {
 
     quote(ric) {
       const entry = entries.get(ric);
-      const instrument = entry && instruments.get(ric);
+      const instrument = entry && instrumentOf(entry);
       if (!instrument) return null;
       if (age(entry, instrument) && entry.quote) changed(entry);
       return (entry.quote ??= toQuote(entry, instrument));
@@ -183,19 +187,23 @@ export function createBook(parts, delay, isHeldUp = () => false) {
     /** Tells listeners of quotes that have gone stale, lost their feed or begun a session. */
     sweep() {
       for (const entry of entries.values()) {
-        const instrument = entry.quote && instruments.get(entry.ric);
+        const instrument = entry.quote && instrumentOf(entry);
         if (instrument && age(entry, instrument)) changed(entry);
       }
     },
 
     /** For a change of the instrument itself, such as its delay. */
     refresh(ric) {
-      if (entries.has(ric)) changed(entries.get(ric));
+      const entry = entries.get(ric);
+      if (!entry) return;
+      entry.instrument = null;
+      changed(entry);
     },
 
     rename(entry, newRic) {
       entries.delete(entry.ric);
       entry.ric = newRic;
+      entry.instrument = null;
       entries.set(newRic, entry);
     },
   };
