@@ -53,10 +53,10 @@ export async function loadTokens() {
 }
 
 /** A keychain that could not be read at the start is asked again by each call that needs it. */
-async function withCredentials(use) {
+async function withCredentials(work) {
   if (unread) await loadTokens().catch(() => {});
   if (!credentials) throw new ApiError();
-  return use(credentials);
+  return work(credentials);
 }
 
 export const accessToken = () => withCredentials((held) => held.accessToken());
